@@ -1,0 +1,61 @@
+/** A calendar date, `YYYY-MM-DD`. Days compare and sort as strings. */
+export type Day = string & { readonly brand: 'Day' };
+/** A calendar month, `YYYY-MM`. */
+export type Month = string & { readonly brand: 'Month' };
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Dates are counted in UTC, where every day is 24 hours long. `zone.ts` turns instants into days.
+const midnight = (day: Day): number => Date.parse(day);
+
+export const utcDay = (at: number): Day => new Date(at).toISOString().slice(0, 10) as Day;
+
+export function isDay(text: string): text is Day {
+  const at = Date.parse(text);
+  return !Number.isNaN(at) && /^\d{4}-\d\d-\d\d$/.test(text) && utcDay(at) === text;
+}
+
+export const addDays = (day: Day, count: number): Day => utcDay(midnight(day) + count * DAY);
+
+export const daysBetween = (from: Day, to: Day): number => (midnight(to) - midnight(from)) / DAY;
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(midnight(day)).getUTCDay() || 7;
+
+export const mondayOf = (day: Day): Day => addDays(day, 1 - weekdayOf(day));
+
+/** The ISO week with its week-year, such as `2026-W53`. */
+export function isoWeekOf(day: Day): string {
+  const thursday = addDays(day, 4 - weekdayOf(day));
+  const year = thursday.slice(0, 4);
+  const week = Math.floor(daysBetween(`${year}-01-01` as Day, thursday) / 7) + 1;
+  return `${year}-W${String(week).padStart(2, '0')}`;
+}
+
+export const monthOf = (day: Day): Month => day.slice(0, 7) as Month;
+
+export const utcMonth = (at: number): Month => monthOf(utcDay(at));
+
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export const dayIn = (month: Month, date: number): Day =>
+  `${month}-${String(date).padStart(2, '0')}` as Day;
+
+export const addMonths = (month: Month, count: number): Month =>
+  utcMonth(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + count));
+
+export const lastDayIn = (month: Month): Day => addDays(dayIn(addMonths(month, 1), 1), -1);
+
+export const daysInMonth = (month: Month): number => dayOfMonth(lastDayIn(month));
+
+export const daysIn = ({ from, to }: DayRange): Day[] =>
+  Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, i) => addDays(from, i));
+
+export const isWithin = (day: Day, { from, to }: DayRange): boolean => day >= from && day <= to;

@@ -1,0 +1,25 @@
+import { PET_NAME_MAX, textProblem, type TextProblem } from '../records/text';
+import type { Language } from '../settings/settings';
+import type { Command, Refusal } from '../store/command';
+import type { Species } from './species';
+
+export interface Adoption {
+  language: Language;
+  species: Species;
+  name: string;
+}
+
+/** Ends onboarding: creates the pet and the settings together. */
+export const adoptPet =
+  ({ language, species, name }: Adoption): Command<Refusal<TextProblem>> =>
+  (state, { now }) => {
+    const problem = textProblem(name, PET_NAME_MAX);
+    if (problem) return { refused: problem };
+    if (state.pet) return {};
+    return {
+      put: [
+        { ...state.settings, language },
+        { kind: 'pet', id: 'pet', species, name: name.trim(), bornAt: now, wearing: [] },
+      ],
+    };
+  };

@@ -1,0 +1,30 @@
+import type { Command, Refusal } from '../store/command';
+import { coinsOf } from '../wallet/wallet';
+import type { Effect } from './attributes';
+
+export const INTERACTIONS = {
+  feed: { cost: 1, effect: { health: 25, energy: 5 } },
+  bathe: { cost: 1, effect: { cleanliness: 40 } },
+  pet: { cost: 1, effect: { happiness: 20 } },
+  sleep: { cost: 1, effect: { health: 5, energy: 30 } },
+  play: { cost: 2, effect: { happiness: 45, cleanliness: -5, energy: -10 } },
+  walk: { cost: 2, effect: { health: 30, happiness: 25, cleanliness: -5, energy: -5 } },
+  praise: { cost: 5, effect: { happiness: 15, loyalty: 1 } },
+  train: { cost: 10, effect: { energy: -15, intelligence: 5, loyalty: 2 } },
+  massage: { cost: 15, effect: { health: 20, happiness: 20, energy: 40, loyalty: 3 } },
+  treat: { cost: 25, effect: { happiness: 50, energy: 10, loyalty: 6 } },
+} satisfies Record<string, { cost: number; effect: Effect }>;
+
+export type Action = keyof typeof INTERACTIONS;
+export const ACTIONS = Object.keys(INTERACTIONS) as Action[];
+
+export type Shortage = Refusal<'not-enough-coins'> & { missing: number };
+
+export const interact =
+  (action: Action): Command<Shortage> =>
+  (state, { now, newId }) => {
+    const { cost, effect } = INTERACTIONS[action];
+    const missing = cost - coinsOf(state);
+    if (missing > 0) return { refused: 'not-enough-coins', missing };
+    return { put: [{ kind: 'interaction', id: newId(), action, at: now, cost, effect }] };
+  };

@@ -1,0 +1,33 @@
+import type { Session } from '../focus/schema';
+import { decayBetween, NO_STEPS, type Steps, thenEffect } from './attributes';
+import type { Interaction } from './schema';
+
+/** What a run of facts did to the pet, with the decay between the first and the last. */
+export interface LifeSpan {
+  from: number;
+  to: number;
+  steps: Steps;
+  xp: number;
+}
+
+/** Facts apply in order of time, then id. A session's time is its start. */
+export function lifeSpanOf(
+  bornAt: number,
+  sessions: readonly Session[],
+  interactions: readonly Interaction[],
+): LifeSpan | null {
+  const facts = [
+    ...sessions
+      .filter((session) => session.source === 'timer')
+      .map(({ id, startedAt, effect, xp }) => ({ id, at: startedAt, effect, xp })),
+    ...interactions.map(({ id, at, effect }) => ({ id, at, effect, xp: 0 })),
+  ].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+  if (!facts[0]) return null;
+  const span = { from: facts[0].at, to: facts[0].at, steps: NO_STEPS, xp: 0 };
+  for (const { at, effect, xp } of facts) {
+    span.steps = thenEffect(thenEffect(span.steps, decayBetween(bornAt, span.to, at)), effect);
+    span.to = at;
+    span.xp += xp;
+  }
+  return span;
+}

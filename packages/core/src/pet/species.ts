@@ -1,0 +1,16 @@
+export const SPECIES = [
+  'cat',
+  'dog',
+  'rabbit',
+  'dinosaur',
+  'panda',
+  'fox',
+  'penguin',
+  'hamster',
+  'owl',
+  'turtle',
+  'dragon',
+  'axolotl',
+] as const;
+
+export type Species = (typeof SPECIES)[number];

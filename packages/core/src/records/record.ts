@@ -1,0 +1,23 @@
+import type { AnyRecord } from './schema';
+
+export type Kind = AnyRecord['kind'];
+export type RecordOf<K extends Kind> = Extract<AnyRecord, { kind: K }>;
+
+/** A record as a command states it. The store adds the stamp. */
+export type Draft<R = AnyRecord> = R extends unknown ? Omit<R, 'updatedAt' | 'deviceId'> : never;
+
+/** A record on the device. It is `dirty` until the account is known to hold this version. */
+export type Stored<R = AnyRecord> = R & { dirty?: true };
+
+export interface Stamp {
+  updatedAt: number;
+  deviceId: string;
+}
+
+export const isLater = (a: Stamp, b: Stamp): boolean =>
+  a.updatedAt === b.updatedAt ? a.deviceId > b.deviceId : a.updatedAt > b.updatedAt;
+
+export const isLive = (record: { deleted?: true }): boolean => !record.deleted;
+
+/** A tombstone keeps its fields, because they say which page it belongs to. */
+export const tombstone = <R extends Draft>(record: R): R => ({ ...record, deleted: true });

@@ -1,0 +1,34 @@
+import type { Draft } from '../records/record';
+import type { Command } from '../store/command';
+import type { Settings } from './schema';
+import { DEFAULT_THEME } from './themes';
+
+export const LANGUAGES = ['en', 'zh'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const FONT_SIZE = { min: 12, max: 24 };
+export const LINE_SPACING = { min: 1, max: 2 };
+export const DAY_START_MAX = 6 * 60;
+export const BREAK_MINUTES = { min: 1, max: 60 };
+
+export const DEFAULT_SETTINGS: Draft<Settings> = {
+  kind: 'settings',
+  id: 'settings',
+  language: 'en',
+  themeId: DEFAULT_THEME,
+  customColor: '#7a5cc6',
+  appearance: 'system',
+  fontSize: 16,
+  lineSpacing: 1.4,
+  dayStart: 0,
+  firstWeekday: 1,
+  haptics: true,
+  breakMin: 5,
+  longBreakMin: 15,
+};
+
+export type SettingsPatch = Partial<Omit<Draft<Settings>, 'kind' | 'id' | 'deleted'>>;
+
+export const changeSettings =
+  (patch: SettingsPatch): Command =>
+  (state) => ({ put: [{ ...state.settings, ...patch }] });

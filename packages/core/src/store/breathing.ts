@@ -1,0 +1,14 @@
+const SLICE_MS = 25;
+const AT_ONCE = Promise.resolve();
+
+/** Makes `Environment.breathe`: work yields to the screen once it has run for a slice unbroken. */
+export function createBreathing(
+  elapsed: () => number,
+  nextTurn: () => Promise<void>,
+): () => Promise<void> {
+  let slice: { began: number; turn: Promise<void> } | null = null;
+  return () => {
+    slice ??= { began: elapsed(), turn: nextTurn().then(() => void (slice = null)) };
+    return elapsed() - slice.began < SLICE_MS ? AT_ONCE : slice.turn;
+  };
+}

@@ -1,0 +1,96 @@
+import type { Unlock } from '../achievements/schema';
+import type { Challenge } from '../challenges/schema';
+import type { Trial } from '../coach/schema';
+import type { Session } from '../focus/schema';
+import type { Interaction, Pet, Purchase } from '../pet/schema';
+import { type Draft, isLive } from '../records/record';
+import type { Settings } from '../settings/schema';
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import type { TaskEntry } from '../tasks/progress';
+import type { Summaries } from '../wallet/month-summary';
+import { type Catalog, EMPTY_CATALOG } from './catalog';
+import type { TaskPage } from './pages';
+import { isEntry } from './task-pages';
+
+/** What is in memory. A field, and each task's entry, keeps its identity until it changes. */
+export interface State {
+  deviceId: string;
+  /** Changes when all data is replaced. */
+  profile: number;
+  /** Whether the data from before the last replacement is still there to go back to. */
+  canRevert: boolean;
+  settings: Draft<Settings>;
+  /** Null until onboarding ends. */
+  pet: Pet | null;
+  /** Unfinished tasks, archived ones included, and those finished in the last week. */
+  tasks: ReadonlyMap<string, TaskEntry>;
+  /** At least the last eight days, in no order, with tombstones. */
+  sessions: readonly Session[];
+  interactions: readonly Interaction[];
+  purchases: readonly Purchase[];
+  unlocks: readonly Unlock[];
+  challenges: readonly Challenge[];
+  trials: readonly Trial[];
+  summaries: Summaries;
+  catalog: Catalog;
+  slots: Readonly<Record<string, unknown>>;
+}
+
+type Identity = Pick<State, 'deviceId' | 'profile' | 'canRevert'>;
+
+export interface Snapshot {
+  state: State;
+  resident: ReadonlyMap<string, unknown>;
+}
+
+export function snapshotOf(
+  identity: Identity,
+  resident: ReadonlyMap<string, unknown>,
+  before?: Snapshot,
+): Snapshot {
+  const under = (documents: Snapshot['resident'], folders: string[]): unknown[] =>
+    [...documents]
+      .filter(([name, value]) => value && folders.includes(name.split('/')[0]!))
+      .map(([, value]) => value);
+
+  function field<K extends keyof State, D>(
+    key: K,
+    folders: string[],
+    build: (documents: D[]) => State[K],
+  ): State[K] {
+    const now = under(resident, folders);
+    const then = before && under(before.resident, folders);
+    const same = then?.length === now.length && then.every((each, i) => each === now[i]);
+    return same ? before!.state[key] : build(now as D[]);
+  }
+
+  const all = <R>(pages: R[][]): R[] => pages.flat();
+  const live = <R extends Draft>(pages: R[][]): R[] => pages.flat().filter(isLive);
+  const entries = (pages: TaskPage[]): State['tasks'] => {
+    const tasks = new Map<string, TaskEntry>();
+    for (const page of pages) {
+      for (const row of Object.values(page)) if (isEntry(row)) tasks.set(row.task.id, row);
+    }
+    return tasks;
+  };
+
+  const state: State = {
+    ...identity,
+    settings: field('settings', ['settings'], (pages: Settings[][]) => ({
+      ...DEFAULT_SETTINGS,
+      ...live(pages)[0],
+    })),
+    pet: field('pet', ['pet'], (pages: Pet[][]) => live(pages)[0] ?? null),
+    tasks: field('tasks', ['open'], entries),
+    sessions: field('sessions', ['session'], all<Session>),
+    interactions: field('interactions', ['interaction'], all<Interaction>),
+    purchases: field('purchases', ['purchase'], live<Purchase>),
+    unlocks: field('unlocks', ['unlock'], live<Unlock>),
+    challenges: field('challenges', ['challenge'], live<Challenge>),
+    trials: field('trials', ['trial'], live<Trial>),
+    summaries: field('summaries', ['summaries'], ([one]: Summaries[]) => one ?? {}),
+    catalog: field('catalog', ['catalog'], ([one]: Catalog[]) => one ?? EMPTY_CATALOG),
+    slots: field('slots', ['profile', 'device'], (both: object[]) => Object.assign({}, ...both)),
+  };
+  return { state, resident };
+}

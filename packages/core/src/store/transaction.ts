@@ -1,0 +1,100 @@
+import { type Clock, dayAt } from '../calendar/zone';
+import { applyChange } from './apply';
+import { type Catalog, EMPTY_CATALOG } from './catalog';
+import type { Change, Context } from './command';
+import { damageNotice, setAside } from './damage';
+import { rebuild, updateCatalog } from './derive';
+import { encode, openDocuments } from './documents';
+import { createHistory } from './history';
+import { residentNames } from './pages';
+import { ROOT, type Root } from './root';
+import { type Snapshot, snapshotOf, type State } from './state';
+import type { Storage } from './storage';
+import { staleTaskIds } from './task-pages';
+
+export interface Environment {
+  storage: Storage;
+  clock: Clock;
+  /** A version 7 UUID. */
+  newId(): string;
+  /** Resolves at once, or after a turn of the event loop when the screen is due one. */
+  breathe(): Promise<void>;
+}
+
+export interface Transaction {
+  state: State;
+  context: Context;
+  /** Stores the change and returns what is then in memory. With no `pointer`, the root is left alone. */
+  commit(change: Change, options: { pointer: Root | null; tidy?: boolean }): Promise<Committed>;
+}
+
+export interface Committed {
+  snapshot: Snapshot;
+  wrote: boolean;
+}
+
+/** Reads whatever should be in memory at this time and is not yet in `held`. */
+export async function begin(env: Environment, root: Root, held?: Snapshot): Promise<Transaction> {
+  const { storage, clock, newId, breathe } = env;
+  const now = clock.now();
+  const identity = {
+    deviceId: root.deviceId,
+    profile: root.profile,
+    canRevert: root.previous !== null,
+  };
+  const resident = new Map(held?.resident);
+  const documents = openDocuments(storage, root.profile, resident);
+  const names = residentNames(now);
+
+  async function settle(before?: Snapshot): Promise<Snapshot> {
+    const values = await documents.read(names);
+    const next = new Map(names.map((name, i) => [name, values[i]]));
+    const same = names.every(
+      (name) => before?.resident.has(name) && before.resident.get(name) === next.get(name),
+    );
+    for (const [name, value] of next) resident.set(name, value);
+    return same ? before! : snapshotOf(identity, next, before);
+  }
+
+  let snapshot = await settle(held);
+  if (documents.unreadable.has('catalog') || documents.unreadable.has('summaries')) {
+    const prefix = documents.keyOf('');
+    const stored = (await storage.keys(prefix)).map((key) => key.slice(prefix.length));
+    await rebuild(documents, stored, breathe);
+    snapshot = await settle(snapshot);
+  }
+
+  const { state } = snapshot;
+  const context: Context = {
+    now,
+    zone: clock.zone,
+    today: dayAt(now, clock.zone, state.settings.dayStart),
+    date: dayAt(now, clock.zone),
+    newId,
+    breathe,
+    history: createHistory(documents, state.catalog, breathe),
+  };
+
+  return {
+    state,
+    context,
+    async commit(change, { pointer, tidy }) {
+      const stale = tidy ? await staleTaskIds(documents, context.today) : [];
+      await applyChange(documents, change, root.deviceId, context, stale);
+      if (documents.unreadable.size > 0) {
+        await applyChange(documents, { slots: [damageNotice.set(true)] }, root.deviceId, context);
+        const { stamp } = (await documents.get<Catalog>('catalog')) ?? EMPTY_CATALOG;
+        await updateCatalog(documents, [...documents.unreadable.keys()], stamp);
+      }
+      if (documents.changed.size === 0) return { snapshot, wrote: false };
+      const writes = setAside(documents, newId());
+      for (const [name, value] of documents.changed) {
+        writes.set(documents.keyOf(name), encode(value));
+        await breathe();
+      }
+      if (pointer) writes.set(ROOT, encode(pointer));
+      await storage.commit(writes);
+      return { snapshot: await settle(snapshot), wrote: true };
+    },
+  };
+}

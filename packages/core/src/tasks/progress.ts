@@ -1,0 +1,87 @@
+import { type Day, dayOfMonth, type Month, monthOf } from '../calendar/day';
+import { bitOf, type DayMask, latestIn } from '../calendar/day-mask';
+import type { Session } from '../focus/schema';
+import type { Stored } from '../records/record';
+import { currentRepeat } from './schedule';
+import type { Completion, Task } from './schema';
+
+/** One task's completions in one month. `counts` lists only the days with more than one tick. */
+export type Marks = readonly [
+  done: DayMask,
+  rest: DayMask,
+  checkedIn: DayMask,
+  counts?: Readonly<Record<number, number>>,
+];
+
+export type FocusTime = readonly [minutes: number, lastDay: Day];
+
+/** A task's whole history in a few bytes a month. The store derives it from the facts. */
+export interface Progress {
+  marks: Readonly<Record<Month, Marks>>;
+  focus: Readonly<Record<Month, FocusTime>>;
+}
+
+export interface TaskEntry extends Progress {
+  task: Stored<Task>;
+}
+
+export function marksOf(completions: readonly Completion[]): Marks {
+  let [done, rest, checkedIn] = [0, 0, 0];
+  const ticks = new Map<number, number>();
+  for (const { day, count, checkedInAt } of completions) {
+    if (count === 0) rest |= bitOf(day);
+    else done |= bitOf(day);
+    if (checkedInAt !== undefined) checkedIn |= bitOf(day);
+    ticks.set(dayOfMonth(day), (ticks.get(dayOfMonth(day)) ?? 0) + count);
+  }
+  const counts = [...ticks].filter(([, count]) => count > 1);
+  const masks = [done, rest & ~done, checkedIn] as const;
+  return counts.length > 0 ? [...masks, Object.fromEntries(counts)] : masks;
+}
+
+export const focusTimeOf = (sessions: readonly Session[]): FocusTime => [
+  sessions.reduce((sum, session) => sum + session.actualMin, 0),
+  sessions.map((session) => session.day).reduce((a, b) => (a > b ? a : b)),
+];
+
+const has = (progress: Progress, day: Day, mask: 0 | 1 | 2): boolean =>
+  ((progress.marks[monthOf(day)]?.[mask] ?? 0) & bitOf(day)) !== 0;
+
+export const isDone = (progress: Progress, day: Day): boolean => has(progress, day, 0);
+export const isRest = (progress: Progress, day: Day): boolean => has(progress, day, 1);
+export const isCheckedIn = (progress: Progress, day: Day): boolean => has(progress, day, 2);
+
+export const ticksOn = (progress: Progress, day: Day): number =>
+  progress.marks[monthOf(day)]?.[3]?.[dayOfMonth(day)] ?? Number(isDone(progress, day));
+
+export const focusMinutes = (progress: Progress): number =>
+  Object.values(progress.focus).reduce((sum, [minutes]) => sum + minutes, 0);
+
+/** Every day with a tick, oldest first. */
+export function doneDays(progress: Progress): Day[] {
+  const days: Day[] = [];
+  for (const month of Object.keys(progress.marks).sort() as Month[]) {
+    for (let left = progress.marks[month]![0]; left !== 0; left &= left - 1) {
+      days.push(latestIn(month, left & -left));
+    }
+  }
+  return days;
+}
+
+/** The day on which a task that does not repeat was finished. */
+export function finishedOn(entry: TaskEntry): Day | null {
+  const { task } = entry;
+  if (currentRepeat(task).rule !== 'none') return null;
+  if (task.targetMinutes !== null) {
+    if (focusMinutes(entry) < task.targetMinutes) return null;
+    return Object.values(entry.focus).reduce((a, b) => (a[1] > b[1] ? a : b))[1];
+  }
+  // Ticks made while the task still repeated belong to those earlier occurrences.
+  const since = task.schedules.length > 1 ? task.schedules.at(-1)!.from : '';
+  let ticks = 0;
+  for (const day of doneDays(entry)) {
+    if (day >= since) ticks += ticksOn(entry, day);
+    if (ticks >= (task.targetCount ?? 1)) return day;
+  }
+  return null;
+}

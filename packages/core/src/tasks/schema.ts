@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import {
+  countSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  stampFields,
+  textSchema,
+} from '../records/fields';
+import { NOTE_MAX, TITLE_MAX } from '../records/text';
+
+const upTo = (max: number): z.ZodInt => z.int().min(1).max(max);
+
+export const repeatSchema = z.discriminatedUnion('rule', [
+  z.object({ rule: z.literal('none') }),
+  z.object({ rule: z.literal('daily') }),
+  z.object({ rule: z.literal('weekly'), weekdays: z.array(upTo(7)).min(1).max(7) }),
+  z.object({ rule: z.literal('monthly'), monthDays: z.array(upTo(31)).min(1).max(31) }),
+  z.object({ rule: z.literal('timesPerWeek'), times: upTo(7) }),
+]);
+
+export const taskSchema = z.object({
+  ...stampFields,
+  kind: z.literal('task'),
+  title: textSchema(1, TITLE_MAX),
+  note: textSchema(0, NOTE_MAX),
+  type: z.enum(['normal', 'goal', 'habit']),
+  /** A one-off task's due date, or a repeating task's first day. */
+  startDate: daySchema,
+  /** Oldest first. Each rule holds from its day until the next one's; the first also before its day. */
+  schedules: z
+    .array(z.object({ from: daySchema, repeat: repeatSchema }))
+    .min(1)
+    .max(1000),
+  /** Minutes after local midnight. */
+  reminderTime: z.int().min(0).max(1439).nullable(),
+  targetCount: countSchema.min(1).nullable(),
+  /** Set for a goal that is measured in focus time. */
+  targetMinutes: countSchema.min(1).nullable(),
+  deadline: daySchema.nullable(),
+  archived: z.boolean(),
+  createdAt: instantSchema,
+});
+
+export const completionSchema = z.object({
+  ...stampFields,
+  kind: z.literal('completion'),
+  taskId: idSchema,
+  day: daySchema,
+  /** 0 marks a rest day. */
+  count: countSchema,
+  /** Set when a challenge accepted this as a check-in, by network time. */
+  checkedInAt: instantSchema.optional(),
+  imported: z.literal(true).optional(),
+});
+
+export type Repeat = z.infer<typeof repeatSchema>;
+export type Task = z.infer<typeof taskSchema>;
+export type TaskType = Task['type'];
+export type Completion = z.infer<typeof completionSchema>;
