@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const project = (platform) => ({
+  displayName: platform,
+  rootDir: __dirname,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: ['<rootDir>/src/**/*.phone.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/src/testing/native-fakes.js'],
+  transform: {
+    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*react-native.*|@react-navigation|@shopify|uuid|react-error-boundary|standard-navigation)/)',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { linking, navigationRef, type StackParams, type TabParams } from '../navigation/routes';
+import { CONCEALED } from '../platform/shell';
+import { useTheme } from '../ui/theme';
+import { CrashBoundary } from './CrashBoundary';
+import { PAGES, TABS } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+const NO_HEADER = { headerShown: false };
+
+function Scene({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={[{ flex: 1 }, !useIsFocused() && CONCEALED]}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </View>
+  );
+}
+
+const inScene = ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>;
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={inScene}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {Object.entries(TABS).map(([name, component]) => (
+        <Tab.Screen key={name} name={name as keyof TabParams} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactNode {
+  const { colors, dark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.ground },
+    }),
+    [colors, dark],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inScene}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(PAGES).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as keyof StackParams} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

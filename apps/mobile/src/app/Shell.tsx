@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { FocusGate } from '../features/focus/FocusGate';
+import { usePaywall } from '../state/paywall';
+import { useStore } from '../state/store';
+import { useMember } from '../state/time';
+import { ConfirmHost } from '../ui/confirm';
+import { deferred } from '../ui/deferred';
+import { ToastHost } from '../ui/toast';
+import { CrashBoundary } from './CrashBoundary';
+import { DamageNotice } from './DamageNotice';
+import { Look } from './Look';
+import { Navigator } from './Navigator';
+
+const Onboarding = deferred(
+  async () => (await import('../features/onboarding/Onboarding')).Onboarding,
+);
+const Paywall = deferred(async () => (await import('../features/membership/Paywall')).Paywall);
+const Services = deferred(async () => (await import('./Services')).Services);
+
+/** Long enough for the list to be drawn and usable first. */
+const SERVICES_DELAY_MS = 400;
+
+function Main(): ReactNode {
+  const benefit = usePaywall((paywall) => paywall.benefit);
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), SERVICES_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <>
+      <FocusGate>
+        <Navigator />
+      </FocusGate>
+      {benefit && <Paywall benefit={benefit} />}
+      <ErrorBoundary fallback={null}>{settled && <Services />}</ErrorBoundary>
+    </>
+  );
+}
+
+export function Shell(): ReactNode {
+  const settings = useStore((state) => state.settings);
+  const onboarded = useStore((state) => state.pet !== null);
+  return (
+    <Look settings={settings} member={useMember()}>
+      <CrashBoundary>
+        {onboarded ? <Main /> : <Onboarding />}
+        <DamageNotice />
+        <ConfirmHost />
+        <ToastHost />
+      </CrashBoundary>
+    </Look>
+  );
+}

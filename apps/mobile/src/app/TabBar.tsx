@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Timer from 'lucide-react-native/icons/timer';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { commonText } from '../i18n/common';
+import { useText } from '../i18n/text';
+import type { TabParams } from '../navigation/routes';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { makeStyles } from '../ui/theme';
+import { CONTENT_WIDTH, radius, space } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+
+const GLYPHS = {
+  Tasks: ListChecks,
+  Focus: Timer,
+  Pet: PawPrint,
+  Stats: ChartColumn,
+  Me: UserRound,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { tabs } = useText(commonText);
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const tone = index === state.index ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={index === state.index}
+              testID={`tab-${name.toLowerCase()}`}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, index === state.index && styles.chosen]}>
+                <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
+              </View>
+              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.2} style={styles.label}>
+                {tabs[name]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, type }) => ({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.md },
+  chosen: { backgroundColor: colors.accentSoft },
+  label: { fontSize: Math.min(15, type.caption.fontSize - 1), lineHeight: 18, fontWeight: '700' },
+}));

@@ -1,0 +1,94 @@
+import { account } from '@focus/core/accounts/account';
+import { focusStreak } from '@focus/core/wallet/wallet';
+import Award from 'lucide-react-native/icons/award';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Crown from 'lucide-react-native/icons/crown';
+import Database from 'lucide-react-native/icons/database';
+import Flag from 'lucide-react-native/icons/flag';
+import Settings from 'lucide-react-native/icons/settings';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { commonText } from '../../i18n/common';
+import { useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
+import { useStore } from '../../state/store';
+import { useMember, useToday } from '../../state/time';
+import { Badge, MembersBadge } from '../../ui/Badge';
+import { Card, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { meText } from './text';
+
+const GROUPS = [
+  [
+    ['Challenges', Flag],
+    ['Achievements', Award],
+    ['Leaderboard', Trophy],
+    ['History', CalendarClock],
+  ],
+  [
+    ['Membership', Crown],
+    ['Data', Database],
+    ['Settings', Settings],
+  ],
+] as const;
+
+function Totals(): ReactNode {
+  const t = useText(meText);
+  const summaries = useStore((state) => state.summaries);
+  const totals = [
+    [t.streak, focusStreak(summaries, useToday())],
+    [t.sessions, Object.values(summaries).reduce((sum, month) => sum + month.sessions, 0)],
+    [t.badges, useStore((state) => state.unlocks.length)],
+  ] as const;
+  return (
+    <Row wrap style={{ padding: space.md }}>
+      {totals.map(([label, value]) => (
+        <Column key={label} center accessible style={{ flexGrow: 1 }}>
+          <Text variant="title">{value}</Text>
+          <Text variant="caption" tone="muted" center>
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function MeScreen(): ReactNode {
+  const t = useText(meText);
+  const user = useStore(account.get);
+  const plan = useMember() ? <MembersBadge /> : <Badge tone="muted" label={t.free} />;
+  return (
+    <Screen kind="tab" title={useText(commonText).tabs.Me} actions={plan}>
+      <Card flush>
+        <ListRow
+          glyph={UserRound}
+          title={user?.displayName ?? t.guest}
+          detail={user ? t.signedIn : t.guestDetail}
+          onPress={() => openPage('Account')}
+          testID="me-account"
+        />
+        <Totals />
+      </Card>
+      {GROUPS.map((group) => (
+        <Card flush key={group[0][0]}>
+          {group.map(([page, glyph]) => (
+            <ListRow
+              key={page}
+              glyph={glyph}
+              tone={page === 'Membership' ? 'gold' : 'accent'}
+              title={t.pages[page][0]!}
+              detail={t.pages[page][1]}
+              onPress={() => openPage(page)}
+              testID={`me-${page.toLowerCase()}`}
+            />
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

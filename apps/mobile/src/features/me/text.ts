@@ -1,0 +1,40 @@
+import { defineText } from '../../i18n/text';
+
+export const meText = defineText(
+  {
+    guest: 'Not signed in',
+    guestDetail: 'Your data is on this device only',
+    signedIn: 'Account and sync',
+    free: 'Free',
+    streak: 'Day streak',
+    sessions: 'Sessions',
+    badges: 'Badges',
+    pages: {
+      Challenges: ['Challenges', 'Keep a habit, earn membership'],
+      Achievements: ['Achievements', 'Badges for milestones'],
+      Leaderboard: ['Leaderboard', 'This week’s focus minutes'],
+      History: ['Focus history', 'Every session, by day'],
+      Membership: ['Membership', 'Benefits and plans'],
+      Data: ['Your data', 'Backup, restore, import and export'],
+      Settings: ['Settings', 'Theme, text, language and reminders'],
+    },
+  },
+  {
+    guest: '未登录',
+    guestDetail: '数据仅保存在本机',
+    signedIn: '账号与同步',
+    free: '免费版',
+    streak: '连续天数',
+    sessions: '专注次数',
+    badges: '徽章',
+    pages: {
+      Challenges: ['挑战', '坚持一个习惯，赢取会员'],
+      Achievements: ['成就', '每个里程碑都有一枚徽章'],
+      Leaderboard: ['排行榜', '本周专注时长排名'],
+      History: ['专注记录', '按天查看每一次专注'],
+      Membership: ['会员', '权益与套餐'],
+      Data: ['我的数据', '备份、恢复、导入与导出'],
+      Settings: ['设置', '主题、文字、语言与提醒'],
+    },
+  },
+);

@@ -1,0 +1,69 @@
+import {
+  createNavigationContainerRef,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+
+export type TabParams = {
+  Tasks: undefined;
+  Focus: { taskId?: string } | undefined;
+  Pet: undefined;
+  Stats: undefined;
+  Me: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  TaskEditor: { taskId?: string } | undefined;
+  TaskDetail: { taskId: string };
+  TaskArchive: undefined;
+  History: { taskId?: string } | undefined;
+  PetChat: undefined;
+  Wardrobe: undefined;
+  Achievements: undefined;
+  Challenges: undefined;
+  Leaderboard: undefined;
+  Membership: { order?: string } | undefined;
+  Account: undefined;
+  Settings: undefined;
+  Data: undefined;
+};
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['focustimerhabit://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Tasks: 'tasks', Focus: 'focus', Pet: 'pet', Stats: 'stats', Me: 'me' } },
+      TaskEditor: 'tasks/edit/:taskId?',
+      TaskArchive: 'tasks/archive',
+      TaskDetail: 'tasks/detail/:taskId',
+      History: 'history',
+      PetChat: 'pet/chat',
+      Wardrobe: 'pet/wardrobe',
+      Achievements: 'achievements',
+      Challenges: 'challenges',
+      Leaderboard: 'leaderboard',
+      Membership: 'membership',
+      Account: 'account',
+      Settings: 'settings',
+      Data: 'data',
+    },
+  },
+};
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+type Page = Exclude<keyof StackParams, 'Tabs'>;
+
+/** Opens a page, or returns to it if it is already in the stack. */
+export function openPage<P extends Page>(page: P, params?: StackParams[P]): void {
+  navigationRef.dispatch({ type: 'NAVIGATE', payload: { name: page, params, pop: true } });
+}
+
+export function openTab<T extends keyof TabParams>(screen: T, params?: TabParams[T]): void {
+  navigationRef.dispatch({
+    type: 'NAVIGATE',
+    payload: { name: 'Tabs', params: { screen, params }, pop: true },
+  });
+}

@@ -1,0 +1,54 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform, Pressable, Text, type TextStyle } from 'react-native';
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`. */
+  value: string;
+  /** The value as the user's language writes it. */
+  shown: string;
+  onChange(value: string): void;
+  label: string;
+  locale: string;
+  dark: boolean;
+  accent: string;
+  style: TextStyle;
+  testID?: string;
+}
+
+const two = (n: number): string => String(n).padStart(2, '0');
+
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
+  const { mode, label, testID } = props;
+  const value = new Date(mode === 'date' ? `${props.value}T12:00` : `2001-01-01T${props.value}`);
+  const onValueChange = (_event: unknown, date: Date): void =>
+    props.onChange(
+      mode === 'date'
+        ? `${date.getFullYear()}-${two(date.getMonth() + 1)}-${two(date.getDate())}`
+        : `${two(date.getHours())}:${two(date.getMinutes())}`,
+    );
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...{ mode, value, onValueChange, testID }}
+        display="compact"
+        locale={props.locale}
+        accentColor={props.accent}
+        themeVariant={props.dark ? 'dark' : 'light'}
+        accessibilityLabel={label}
+      />
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}, ${props.shown}`}
+      testID={testID}
+      onPress={() => DateTimePickerAndroid.open({ mode, value, onValueChange })}
+    >
+      <Text style={[props.style, { textAlignVertical: 'center' }]}>{props.shown}</Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { create } from 'zustand';
+import { type Animation, fullFrames, type MotionProps, type REST } from './keyframes';
+
+export const useReducedMotion = create<boolean>((set) => {
+  void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => set(reduced, true));
+  AccessibilityInfo.addEventListener('reduceMotionChanged', (reduced) => set(reduced, true));
+  return false;
+});
+
+// The native driver cannot ease between frames, so each stretch is sampled from the curve.
+const SAMPLES = [1, 2, 3, 4, 5, 6].map((n) => [n / 6, Easing.inOut(Easing.ease)(n / 6)] as const);
+
+function styleOf(animation: Animation, progress: Animated.Value): object {
+  const frames = fullFrames(animation);
+  const track = (key: keyof typeof REST | 'at'): number[] =>
+    frames.flatMap((frame, i) => {
+      const from = frames[i - 1]?.[key];
+      if (from === undefined) return frame[key];
+      return SAMPLES.map(
+        ([even, eased]) => from + (frame[key] - from) * (key === 'at' ? even : eased),
+      );
+    });
+  const inputRange = track('at');
+  const along = (key: keyof typeof REST): unknown =>
+    progress.interpolate({ inputRange, outputRange: track(key) });
+  const degrees = track('rotate').map((angle) => `${angle}deg`);
+  return {
+    opacity: along('opacity'),
+    transform: [
+      { translateX: along('x') },
+      { translateY: along('y') },
+      { rotate: progress.interpolate({ inputRange, outputRange: degrees }) },
+      { scaleX: along('scaleX') },
+      { scaleY: along('scaleY') },
+    ],
+  };
+}
+
+/** Plays keyframes off the JavaScript thread, without rendering. */
+export function Motion({ animation: wanted, style, children }: MotionProps): ReactNode {
+  const animation = useReducedMotion() ? null : wanted;
+  const [progress] = useState(() => new Animated.Value(0));
+  const moving = useMemo(() => animation && styleOf(animation, progress), [animation, progress]);
+
+  useEffect(() => {
+    if (!animation) return;
+    const { duration, delay = 0, loop } = animation;
+    const once = Animated.timing(progress, {
+      toValue: 1,
+      duration,
+      easing: Easing.linear,
+      useNativeDriver: true,
+    });
+    const playing = loop ? Animated.loop(once) : once;
+    progress.setValue(0);
+    const timer = setTimeout(() => playing.start(), delay);
+    return () => {
+      clearTimeout(timer);
+      playing.stop();
+    };
+  }, [animation, progress]);
+
+  return <Animated.View style={[style, moving]}>{children}</Animated.View>;
+}

@@ -1,0 +1,4 @@
+import 'react-native-get-random-values';
+import { v7 } from 'uuid';
+
+export const newId = (): string => v7();

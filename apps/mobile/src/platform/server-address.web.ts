@@ -1,0 +1,2 @@
+/** The page's own server. */
+export const DEFAULT_SERVER: string | null = '';

@@ -1,0 +1,63 @@
+import type { Storage } from '@focus/core/store/storage';
+import { type IDBPDatabase, openDB } from 'idb';
+
+const NAME = 'focus-timer-habit';
+const TABLE = 'documents';
+
+let tabs: BroadcastChannel | undefined;
+
+export function onForeignCommit(listener: () => void): void {
+  tabs ??= new BroadcastChannel(NAME);
+  tabs.addEventListener('message', listener);
+}
+
+export function openStorage(): Storage {
+  let opening: Promise<IDBPDatabase> | undefined;
+  const forget = (): void => (opening = undefined);
+
+  function database(): Promise<IDBPDatabase> {
+    if (!opening) {
+      opening = openDB(NAME, 1, {
+        upgrade(db) {
+          db.createObjectStore(TABLE);
+          void globalThis.navigator?.storage?.persist?.();
+        },
+        terminated: forget,
+      });
+      opening.catch(forget);
+    }
+    return opening;
+  }
+
+  return {
+    async read(keys) {
+      const { store } = (await database()).transaction(TABLE);
+      const values: unknown[] = await Promise.all(keys.map((key) => store.get(key)));
+      return values.map((value) =>
+        value === undefined || typeof value === 'string' ? value : JSON.stringify(value),
+      );
+    },
+    async commit(writes) {
+      const transaction = (await database()).transaction(TABLE, 'readwrite');
+      const requests: Promise<unknown>[] = [transaction.done];
+      try {
+        for (const [key, value] of writes) {
+          const { store } = transaction;
+          requests.push(value === null ? store.delete(key) : store.put(value, key));
+        }
+      } catch (error) {
+        // A request that throws does not abort the transaction, which would keep the earlier ones.
+        transaction.abort();
+        requests.unshift(Promise.reject(error));
+      }
+      await Promise.all(requests);
+      tabs?.postMessage(null);
+    },
+    keys: async (prefix) =>
+      (await database()).getAllKeys(TABLE, IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as Promise<
+        string[]
+      >,
+    // Web Locks exist on HTTPS and localhost only.
+    exclusive: (work) => globalThis.navigator?.locks?.request(NAME, work) ?? work(),
+  };
+}

@@ -1,0 +1,23 @@
+import type { MembersOnly } from '@focus/core/membership/benefits';
+import type { Command, Outcome, Refusal } from '@focus/core/store/command';
+import type { WriteFailed } from '@focus/core/store/store';
+import { commonText } from '../i18n/common';
+import { vibrate } from '../platform/haptics';
+import { toast } from '../ui/toast';
+import { currentText } from './language';
+import { showPaywall } from './paywall';
+import { store } from './store';
+
+/** Runs a user's command. It shows a failed write and the paywall; other refusals are the caller's to explain. */
+export async function perform<No extends Refusal = never, Extra = unknown>(
+  command: Command<No, Extra>,
+): Promise<Outcome<No, Extra> | WriteFailed> {
+  const outcome = await store.run(command);
+  if (outcome.refused === 'write-failed') toast(currentText(commonText).writeFailed);
+  if (outcome.refused === 'members-only') showPaywall((outcome as Refusal as MembersOnly).benefit);
+  return outcome;
+}
+
+export function haptic(kind: 'tick' | 'reward'): void {
+  if (store.getState().settings.haptics) vibrate(kind);
+}

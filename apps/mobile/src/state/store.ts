@@ -1,0 +1,21 @@
+import { createBreathing } from '@focus/core/store/breathing';
+import type { State } from '@focus/core/store/state';
+import { createStore } from '@focus/core/store/store';
+import { useSyncExternalStore } from 'react';
+import { clock } from '../platform/clock';
+import { newId } from '../platform/ids';
+import { openStorage } from '../platform/storage';
+import { nextTurn } from '../platform/turns';
+
+export const storage = openStorage();
+
+export const store = createStore({
+  storage,
+  clock,
+  newId,
+  breathe: createBreathing(() => Date.now(), nextTurn),
+});
+
+/** Renders again when the selected value changes. Return a field or a primitive, never a new object. */
+export const useStore = <T>(select: (state: State) => T): T =>
+  useSyncExternalStore(store.subscribe, () => select(store.getState()));

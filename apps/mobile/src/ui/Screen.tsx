@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '../i18n/common';
+import { useText } from '../i18n/text';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { CONTENT_WIDTH, space } from './tokens';
+
+export interface ScreenProps {
+  /** A `tab` has a large title above the tab bar, a `page` has a back button, and `full` has neither. */
+  kind?: 'tab' | 'page' | 'full';
+  title?: string;
+  /** At the end of the header. */
+  actions?: ReactNode;
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen behind everything. */
+  backdrop?: ReactNode;
+  /** False for a screen that brings its own list, which gives its content the `gutter` style. */
+  scroll?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      glyph={ChevronLeft}
+      label={useText(commonText).back}
+      onPress={() => navigation.goBack()}
+      style={styles.back}
+      testID="back"
+    />
+  );
+}
+
+export function Screen({
+  kind = 'page',
+  title,
+  actions,
+  footer,
+  backdrop,
+  scroll = true,
+  children,
+  testID,
+}: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingBottom: kind === 'tab' ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      testID={testID}
+      style={[styles.fill, { backgroundColor: colors.ground }]}
+    >
+      {backdrop}
+      <View style={[styles.fill, insets]}>
+        {title !== undefined && (
+          <Row gap="xs" style={[styles.column, gutter, styles.header]}>
+            {kind === 'page' && <BackButton />}
+            <Text
+              variant={kind === 'tab' ? 'title' : 'heading'}
+              level={1}
+              numberOfLines={2}
+              style={styles.fill}
+            >
+              {title}
+            </Text>
+            {actions}
+          </Row>
+        )}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, gutter, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, gutter, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const gutter = { paddingHorizontal: space.lg };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 64, paddingVertical: space.sm },
+  back: { marginLeft: -space.md },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: { gap: space.sm, paddingVertical: space.md },
+});

@@ -1,0 +1,89 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Motion } from '../platform/Motion';
+import { RISE } from './animations';
+import { Row } from './layout';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { CONTENT_WIDTH, radius, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Action {
+  label: string;
+  onPress(): void;
+}
+
+const useToast = create<{ text?: string; action?: Action }>(() => ({}));
+const hide = (): void => useToast.setState({}, true);
+
+/** A snackbar. A new one replaces the last. */
+export const toast = (text: string, action?: Action): void =>
+  useToast.setState({ text, action }, true);
+
+/** Clears the tab bar, and a footer's button or the floating one above it. */
+const ABOVE_CONTROLS = 148;
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const shown = useToast();
+  const { text, action } = shown;
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!shown.text) return;
+    AccessibilityInfo.announceForAccessibility(shown.text);
+    const timer = setTimeout(hide, shown.action ? 8000 : 5000);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View role="status" style={[styles.place, { bottom: bottom + ABOVE_CONTROLS }]}>
+      {text ? (
+        <Motion key={text} animation={RISE} style={styles.through}>
+          <Row spread testID="toast" style={[styles.toast, styles.through]}>
+            <View style={styles.words}>
+              <Text tone="ground">{text}</Text>
+            </View>
+            {action && (
+              <Touchable
+                testID="toast-action"
+                style={styles.action}
+                onPress={() => {
+                  hide();
+                  action.onPress();
+                }}
+              >
+                <Text variant="label" tone="ground" style={styles.actionText}>
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Row>
+        </Motion>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  place: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  through: { pointerEvents: 'box-none' },
+  toast: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.ink,
+  },
+  words: { flex: 1, paddingVertical: space.sm, pointerEvents: 'none' },
+  action: { justifyContent: 'center', alignItems: 'flex-end' },
+  actionText: { textDecorationLine: 'underline' },
+}));
