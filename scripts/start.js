@@ -1,0 +1,5 @@
+import { ensureBuilt, ensureInstalled } from './setup.js';
+
+ensureInstalled();
+ensureBuilt();
+await import('../dist/server/cli.js');
