@@ -1,9 +1,24 @@
 import { type ReactNode, useEffect } from 'react';
+import { ReminderService } from '../features/reminders/ReminderService';
+import { SyncService } from '../features/sync/SyncService';
+import { MembershipWatcher } from '../features/membership/MembershipWatcher';
+import { ChallengeWatcher } from '../features/challenges/ChallengeWatcher';
+import { AutoExportService } from '../features/data/AutoExportService';
+import { Celebrations } from '../features/achievements/Celebrations';
 import { store } from '../state/store';
 
 /** What works in the background while the app is open. It loads after the first screen. */
 export function Services(): ReactNode {
   // A failure here loses nothing, and the next command reports it.
   useEffect(() => void store.tidy().catch(() => undefined), []);
-  return null;
+  return (
+    <>
+      <ReminderService />
+      <SyncService />
+      <MembershipWatcher />
+      <ChallengeWatcher />
+      <AutoExportService />
+      <Celebrations />
+    </>
+  );
 }

@@ -11,6 +11,32 @@ export const TABS = {
 };
 
 export const PAGES = {
+  TaskDetail: deferred(
+    async () => (await import('../features/tasks/TaskDetailScreen')).TaskDetailScreen,
+  ),
+  TaskArchive: deferred(
+    async () => (await import('../features/tasks/TaskArchiveScreen')).TaskArchiveScreen,
+  ),
+  History: deferred(async () => (await import('../features/history/HistoryScreen')).HistoryScreen),
+  PetChat: deferred(async () => (await import('../features/chat/PetChatScreen')).PetChatScreen),
+  Wardrobe: deferred(
+    async () => (await import('../features/wardrobe/WardrobeScreen')).WardrobeScreen,
+  ),
+  Achievements: deferred(
+    async () => (await import('../features/achievements/AchievementsScreen')).AchievementsScreen,
+  ),
+  Challenges: deferred(
+    async () => (await import('../features/challenges/ChallengesScreen')).ChallengesScreen,
+  ),
+  Leaderboard: deferred(
+    async () => (await import('../features/leaderboard/LeaderboardScreen')).LeaderboardScreen,
+  ),
+  Membership: deferred(
+    async () => (await import('../features/membership/MembershipScreen')).MembershipScreen,
+  ),
+  Account: deferred(async () => (await import('../features/account/AccountScreen')).AccountScreen),
+  Data: deferred(async () => (await import('../features/data/DataScreen')).DataScreen),
+
   TaskEditor: deferred(
     async () => (await import('../features/tasks/TaskEditorScreen')).TaskEditorScreen,
   ),
