@@ -1,0 +1,7 @@
+import { ensureBuilt, ensureInstalled, markInstalled } from './setup.js';
+
+// npm runs `prepare` after every install, which for a git address is the only chance to build.
+// `prepack` can come on a fresh clone, before any install.
+if (process.env.npm_lifecycle_event === 'prepack') ensureInstalled();
+else markInstalled();
+ensureBuilt();
