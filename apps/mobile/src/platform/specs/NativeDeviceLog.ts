@@ -1,0 +1,16 @@
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
+
+export type SteadyReading = {
+  /** Milliseconds since the phone started, sleep included. */
+  elapsed: number;
+  bootId: string;
+};
+
+/** The app's own native module. It only records; core decides. */
+export interface Spec extends TurboModule {
+  readClock(): SteadyReading;
+  /** A JSON array of the latest `{ kind, at, elapsed, bootId }` events, oldest first. It survives a kill. */
+  readEvents(): string;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeDeviceLog');

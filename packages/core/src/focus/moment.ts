@@ -1,0 +1,5 @@
+export interface SteadyReading {
+  /** Milliseconds since the phone started, sleep included. */
+  elapsed: number;
+  bootId: string;
+}
