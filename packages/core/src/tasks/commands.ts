@@ -3,6 +3,7 @@ import { membersOnly, type MembersOnly } from '../membership/benefits';
 import { type Draft, isLive, tombstone } from '../records/record';
 import { textProblem, type TextProblem, TITLE_MAX } from '../records/text';
 import type { Command, Refusal } from '../store/command';
+import { onEditableTask, type TaskGone } from './editable';
 import { activeTasksLeft } from './limit';
 import type { Completion, Task, TaskType } from './schema';
 
@@ -66,3 +67,14 @@ export const deleteTask =
       ],
     };
   };
+
+/** `time` is minutes after local midnight, or null for no reminder. */
+export const setReminder = (
+  taskId: string,
+  time: number | null,
+): Command<TaskGone | MembersOnly | Refusal<'bad-time'>> =>
+  onEditableTask<Refusal<'bad-time'>>(taskId, ({ task }) =>
+    time === null || (Number.isInteger(time) && time >= 0 && time < 1440)
+      ? { put: [{ ...task, reminderTime: time }] }
+      : { refused: 'bad-time' },
+  );

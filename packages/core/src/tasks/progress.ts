@@ -1,5 +1,5 @@
 import { type Day, dayOfMonth, type Month, monthOf } from '../calendar/day';
-import { bitOf, type DayMask, latestIn } from '../calendar/day-mask';
+import { bitOf, countDays, type DayMask, latestIn } from '../calendar/day-mask';
 import type { Session } from '../focus/schema';
 import type { Stored } from '../records/record';
 import { currentRepeat } from './schedule';
@@ -53,6 +53,25 @@ export const isCheckedIn = (progress: Progress, day: Day): boolean => has(progre
 
 export const ticksOn = (progress: Progress, day: Day): number =>
   progress.marks[monthOf(day)]?.[3]?.[dayOfMonth(day)] ?? Number(isDone(progress, day));
+
+/** The ticks on some days of one month. */
+export function ticksIn(marks: Marks | undefined, days: DayMask): number {
+  const ticked = (marks?.[0] ?? 0) & days;
+  if (!marks?.[3]) return countDays(ticked);
+  let ticks = 0;
+  for (let left = ticked; left !== 0; left &= left - 1) {
+    ticks += marks[3][32 - Math.clz32(left & -left)] ?? 1;
+  }
+  return ticks;
+}
+
+export function lastDoneDay({ marks }: Progress): Day | null {
+  let last: Month | undefined;
+  for (const month of Object.keys(marks) as Month[]) {
+    if (marks[month]![0] !== 0 && (!last || month > last)) last = month;
+  }
+  return last ? latestIn(last, marks[last]![0]) : null;
+}
 
 export const focusMinutes = (progress: Progress): number =>
   Object.values(progress.focus).reduce((sum, [minutes]) => sum + minutes, 0);

@@ -8,6 +8,7 @@ import {
   textSchema,
 } from '../records/fields';
 import { NOTE_MAX, TITLE_MAX } from '../records/text';
+import { SCHEDULES_MAX } from './schedule';
 
 const upTo = (max: number): z.ZodInt => z.int().min(1).max(max);
 
@@ -19,6 +20,15 @@ export const repeatSchema = z.discriminatedUnion('rule', [
   z.object({ rule: z.literal('timesPerWeek'), times: upTo(7) }),
 ]);
 
+const scheduleSchema = z.object({
+  from: daySchema,
+  repeat: repeatSchema,
+  /** The ticks that an occurrence needed, kept once a later schedule follows this one. */
+  target: countSchema.min(1).optional(),
+  /** The task was archived, so nothing was due. */
+  paused: z.literal(true).optional(),
+});
+
 export const taskSchema = z.object({
   ...stampFields,
   kind: z.literal('task'),
@@ -28,10 +38,7 @@ export const taskSchema = z.object({
   /** A one-off task's due date, or a repeating task's first day. */
   startDate: daySchema,
   /** Oldest first. Each rule holds from its day until the next one's; the first also before its day. */
-  schedules: z
-    .array(z.object({ from: daySchema, repeat: repeatSchema }))
-    .min(1)
-    .max(1000),
+  schedules: z.array(scheduleSchema).min(1).max(SCHEDULES_MAX),
   /** Minutes after local midnight. */
   reminderTime: z.int().min(0).max(1439).nullable(),
   targetCount: countSchema.min(1).nullable(),
@@ -55,6 +62,7 @@ export const completionSchema = z.object({
 });
 
 export type Repeat = z.infer<typeof repeatSchema>;
+export type Schedule = z.infer<typeof scheduleSchema>;
 export type Task = z.infer<typeof taskSchema>;
 export type TaskType = Task['type'];
 export type Completion = z.infer<typeof completionSchema>;

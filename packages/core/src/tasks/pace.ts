@@ -1,0 +1,32 @@
+import { type Day, daysBetween } from '../calendar/day';
+import type { Session } from '../focus/schema';
+import { isLive } from '../records/record';
+import { focusMinutes, type TaskEntry } from './progress';
+
+export interface Pace {
+  targetMinutes: number;
+  spentMinutes: number;
+  /** Counting today. 0 once the deadline has passed. */
+  daysLeft: number;
+  /** Today's even share of what was left this morning. */
+  dailyMinutes: number;
+  /** The part of that share which is still to do. */
+  neededToday: number;
+}
+
+export const minutesOn = (sessions: readonly Session[], taskId: string, day: Day): number =>
+  sessions
+    .filter((session) => session.taskId === taskId && session.day === day && isLive(session))
+    .reduce((sum, session) => sum + session.actualMin, 0);
+
+/** The pace of a goal that is measured in focus time. `minutesToday` comes from `minutesOn`. */
+export function goalPace(entry: TaskEntry, minutesToday: number, today: Day): Pace | null {
+  const { targetMinutes, deadline, startDate } = entry.task;
+  if (targetMinutes === null || deadline === null) return null;
+  const spentMinutes = focusMinutes(entry);
+  const daysLeft = Math.max(0, daysBetween(today > startDate ? today : startDate, deadline) + 1);
+  const leftThisMorning = Math.max(0, targetMinutes - spentMinutes + minutesToday);
+  const dailyMinutes = Math.ceil(leftThisMorning / Math.max(1, daysLeft));
+  const neededToday = today < startDate ? 0 : Math.max(0, dailyMinutes - minutesToday);
+  return { targetMinutes, spentMinutes, daysLeft, dailyMinutes, neededToday };
+}
