@@ -1,3 +1,6 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
@@ -14,19 +17,58 @@ const extensions = [
   '.json',
 ];
 
-export default defineConfig(({ mode }) => ({
+const require = createRequire(import.meta.url);
+// Its built files are CommonJS, in which the worklets plugin does not recognise its calls.
+const victorySource = path.join(path.dirname(require.resolve('victory-native')), '../src/index.ts');
+
+/** The chart libraries need their worklets compiled. Babel is slow, so it sees no other file. */
+const worklets = () =>
+  babel({
+    include:
+      /node_modules[/\\](victory-native|@shopify[/\\]react-native-skia|react-native-(reanimated|worklets|gesture-handler))[/\\]/,
+    exclude: /\0/,
+    sourceMap: false,
+    presets: [
+      {
+        preset: {
+          plugins: [
+            [require.resolve('react-native-worklets/plugin'), { omitNativeOnlyData: true }],
+          ],
+        },
+        rolldown: {
+          filter: { code: /['"]worklet['"]|\buse(Animated|Derived)\w+\(|\bGesture\.\w+\(/ },
+        },
+      },
+    ],
+  });
+
+export default defineConfig(async ({ mode }) => ({
   root: import.meta.dirname,
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
-  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^victory-native$/, replacement: victorySource },
+      {
+        find: 'react-native/Libraries/Image/AssetRegistry',
+        replacement: 'react-native-web/dist/modules/AssetRegistry',
+      },
+    ],
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets()] } },
   build: {
     outDir: '../../dist/web',
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,
+    assetsInlineLimit: 0,
+    // CanvasKit requires these two only when it runs under Node.
+    rolldownOptions: { external: ['fs', 'path'], checks: { bundlerTimings: false } },
   },
   plugins: [
     react(),
+    { ...(await worklets()), apply: 'build' },
     VitePWA({
       injectRegister: false,
       manifest: {
@@ -44,7 +86,7 @@ export default defineConfig(({ mode }) => ({
       },
       workbox: {
         clientsClaim: true,
-        globPatterns: ['**/*.{js,css,html,svg,png,woff2,wasm}'],
+        globPatterns: ['**/*.{js,css,html,svg,png,woff2,wasm,ogg,m4a,mp3}'],
         maximumFileSizeToCacheInBytes: 12 * 2 ** 20,
         navigateFallbackDenylist: [/^\/api\//],
       },
