@@ -31,12 +31,17 @@ export const DEFAULT_THEME = 'jade' satisfies ThemeId;
 export const CUSTOM_THEME = 'custom';
 export const FREE_THEMES: readonly string[] = ['jade', 'persimmon', 'lake', 'plum'];
 
-/** The colour in force. A lapsed member sees the default, and gets their choice back on renewing. */
+/** A lapsed member sees the default, and gets their choice back on renewing. */
+export function themeInForce(themeId: string, member: boolean): ThemeId | typeof CUSTOM_THEME {
+  if (!member && !FREE_THEMES.includes(themeId)) return DEFAULT_THEME;
+  if (themeId === CUSTOM_THEME) return CUSTOM_THEME;
+  return Object.hasOwn(THEMES, themeId) ? (themeId as ThemeId) : DEFAULT_THEME;
+}
+
 export function accentOf(
   { themeId, customColor }: { themeId: string; customColor: string },
   member: boolean,
 ): string {
-  if (!member && !FREE_THEMES.includes(themeId)) return THEMES[DEFAULT_THEME];
-  if (themeId === CUSTOM_THEME) return customColor;
-  return THEMES[Object.hasOwn(THEMES, themeId) ? (themeId as ThemeId) : DEFAULT_THEME];
+  const theme = themeInForce(themeId, member);
+  return theme === CUSTOM_THEME ? customColor : THEMES[theme];
 }

@@ -1,31 +1,166 @@
-import { changeSettings, LANGUAGES } from '@focus/core/settings/settings';
+import {
+  BREAK_MINUTES,
+  changeSettings,
+  DAY_START_MAX,
+  LANGUAGES,
+  type SettingsPatch,
+} from '@focus/core/settings/settings';
+import Crown from 'lucide-react-native/icons/crown';
+import Database from 'lucide-react-native/icons/database';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactNode } from 'react';
-import { defineText, LANGUAGE_NAMES, useLanguage, useText } from '../../i18n/text';
+import { clockTime, dateText } from '../../i18n/dates';
+import { LANGUAGE_NAMES, useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
 import { perform } from '../../state/perform';
+import { useStore } from '../../state/store';
 import { Segmented } from '../../ui/choices';
-import { Section } from '../../ui/layout';
+import { Card, Section } from '../../ui/layout';
+import { ListRow, SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { ReminderBanner } from '../reminders/ReminderBanner';
+import { PhotoCard } from './PhotoCard';
+import { settingsText } from './text';
+import { TextCard } from './TextCard';
+import { ThemeCard } from './ThemeCard';
 
-const settingsText = defineText(
-  { title: 'Settings', language: 'Language' },
-  { title: '设置', language: '语言' },
-);
+const APPEARANCES = ['system', 'light', 'dark'] as const;
+const FIRST_WEEKDAYS = [6, 7, 1];
+const PAGES = [
+  ['Account', UserRound],
+  ['Data', Database],
+  ['Membership', Crown],
+] as const;
+
+const change = (patch: SettingsPatch): void => void perform(changeSettings(patch));
+
+function Hint({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="caption" tone="muted">
+      {children}
+    </Text>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const t = useText(settingsText);
+  const dates = useText(dateText);
+  const settings = useStore((state) => state.settings);
   return (
-    <Screen title={t.title}>
+    <Screen title={t.title} testID="settings">
+      <ReminderBanner />
       <Section title={t.language}>
         <Segmented
           label={t.language}
-          value={useLanguage()}
-          onChange={(language) => void perform(changeSettings({ language }))}
+          value={settings.language}
+          onChange={(language) => change({ language })}
           options={LANGUAGES.map((value) => ({
             value,
             label: LANGUAGE_NAMES[value],
             testID: `language-${value}`,
           }))}
         />
+      </Section>
+
+      <Section title={t.look}>
+        <Segmented
+          label={t.look}
+          value={settings.appearance}
+          onChange={(appearance) => change({ appearance })}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t.appearances[value],
+            testID: `appearance-${value}`,
+          }))}
+        />
+        <ThemeCard />
+        <PhotoCard />
+      </Section>
+
+      <Section title={t.text}>
+        <TextCard />
+      </Section>
+
+      <Section title={t.days}>
+        <Card gap="sm">
+          <Stepper
+            label={t.dayStart}
+            value={settings.dayStart}
+            shown={clockTime(settings.dayStart)}
+            min={0}
+            max={DAY_START_MAX}
+            step={30}
+            onChange={(dayStart) => change({ dayStart })}
+            testID="day-start"
+          />
+          <Hint>{t.dayStartHint}</Hint>
+        </Card>
+        <Card gap="sm">
+          <Text variant="label">{t.firstWeekday}</Text>
+          <Segmented
+            label={t.firstWeekday}
+            value={settings.firstWeekday}
+            onChange={(firstWeekday) => change({ firstWeekday })}
+            options={FIRST_WEEKDAYS.map((value) => ({
+              value,
+              label: dates.weekdayShort(value),
+              testID: `first-weekday-${value}`,
+            }))}
+          />
+          <Hint>{t.firstWeekdayHint}</Hint>
+        </Card>
+      </Section>
+
+      <Section title={t.breaks}>
+        <Card gap="sm">
+          <Stepper
+            label={t.shortBreak}
+            value={settings.breakMin}
+            shown={dates.duration(settings.breakMin)}
+            {...BREAK_MINUTES}
+            onChange={(breakMin) => change({ breakMin })}
+            testID="short-break"
+          />
+          <Stepper
+            label={t.longBreak}
+            value={settings.longBreakMin}
+            shown={dates.duration(settings.longBreakMin)}
+            {...BREAK_MINUTES}
+            onChange={(longBreakMin) => change({ longBreakMin })}
+            testID="long-break"
+          />
+          <Hint>{t.longBreakHint}</Hint>
+        </Card>
+      </Section>
+
+      <Card flush>
+        <SwitchRow
+          glyph={Vibrate}
+          title={t.haptics}
+          detail={t.hapticsDetail}
+          value={settings.haptics}
+          onChange={(haptics) => change({ haptics })}
+          testID="haptics"
+        />
+      </Card>
+
+      <Section title={t.more}>
+        <Card flush>
+          {PAGES.map(([page, glyph]) => (
+            <ListRow
+              key={page}
+              glyph={glyph}
+              tone={page === 'Membership' ? 'gold' : 'accent'}
+              title={t.pages[page][0]!}
+              detail={t.pages[page][1]}
+              onPress={() => openPage(page)}
+              testID={`settings-${page.toLowerCase()}`}
+            />
+          ))}
+        </Card>
       </Section>
     </Screen>
   );

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { isMember } from '../membership/member-state';
+import { createLocalMembershipService } from '../membership/membership-service';
+import { createDevice } from '../testing/device';
+import { backgroundImage, backgroundSetAt, PHOTO_MAX_CHARS, setBackground } from './background';
+import { chooseCustomColor, chooseTheme } from './choose-theme';
+import { accentOf, THEMES, type ThemeId } from './themes';
+
+const accent = ({ store, clock }) =>
+  accentOf(store.getState().settings, isMember(store.getState(), clock.now()));
+
+test('a free user may choose 4 of the 24 themes, and no custom colour', async () => {
+  const { store } = await createDevice();
+  const refusals = [];
+  for (const id of Object.keys(THEMES) as ThemeId[]) {
+    refusals.push((await store.run(chooseTheme(id))).refused);
+  }
+  expect(refusals).toEqual([...Array(4).fill(undefined), ...Array(20).fill('members-only')]);
+  expect(await store.run(chooseCustomColor('#123456'))).toMatchObject({ benefit: 'customColor' });
+});
+
+test('a lapse shows the default theme, and renewing brings the choice back', async () => {
+  const device = await createDevice();
+  const membership = createLocalMembershipService(device.store);
+  await membership.grantReward(3);
+  await device.store.run(chooseCustomColor(' F0a '));
+  expect(accent(device)).toBe('#ff00aa');
+  device.passMinutes(4 * 1440);
+  expect(accent(device)).toBe(THEMES.jade);
+  await membership.grantReward(3);
+  expect(accent(device)).toBe('#ff00aa');
+});
+
+test.each(['', 'red', '#12345', '#12345678', '#12345g', '#123456;color:red'])(
+  '"%s" is not a colour',
+  async (text) => {
+    const device = await createDevice();
+    await createLocalMembershipService(device.store).grantReward(3);
+    expect(await device.store.run(chooseCustomColor(text))).toEqual({ refused: 'not-a-color' });
+    expect(accent(device)).toBe(THEMES.jade);
+  },
+);
+
+test('a photo survives a restart and a refused replacement, and can be removed', async () => {
+  const device = await createDevice();
+  const stored = () => device.store.query((_state, { history }) => history.large(backgroundImage));
+  const photo = 'data:image/jpeg;base64,'.padEnd(PHOTO_MAX_CHARS, 'A');
+  await device.store.run(setBackground(photo));
+  await device.restart();
+
+  for (const [image, refused] of [
+    [`${photo}A`, 'photo-too-large'],
+    ['https://example.com/a.jpg', 'photo-unreadable'],
+    ['data:image/svg+xml;base64,AAAA', 'photo-unreadable'],
+    ['data:image/png;base64,', 'photo-unreadable'],
+  ]) {
+    expect(await device.store.run(setBackground(image))).toEqual({ refused });
+  }
+  expect((await stored()) === photo).toBe(true);
+  expect(backgroundSetAt.get(device.store.getState())).not.toBeNull();
+
+  await device.store.run(setBackground(null));
+  expect(await stored()).toBeNull();
+  expect(backgroundSetAt.get(device.store.getState())).toBeNull();
+});
