@@ -1,6 +1,22 @@
-import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Routes } from '../http/api';
 
-export function statusRoutes(api: FastifyInstance, now: () => number): void {
-  api.get('/health', () => ({ status: 'ok' }));
-  api.get('/time', () => ({ now: now() }));
+export function statusRoutes(api: Routes, { db, now }: Context): void {
+  const health = z.object({ status: z.literal('ok') });
+  api.get(
+    '/health',
+    { schema: { summary: 'Whether the server reaches its database', response: { 200: health } } },
+    async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' as const };
+    },
+  );
+  api.get(
+    '/time',
+    { schema: { summary: 'The network time', response: { 200: z.object({ now: z.number() }) } } },
+    async () => ({ now: now() }),
+  );
+  api.get('/openapi.json', { schema: { summary: 'This document' } }, async () => api.swagger());
 }

@@ -1,0 +1,137 @@
+import {
+  accountSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  passwordCheckSchema,
+  recoveryCodeSchema,
+  recoverySchema,
+  registrationSchema,
+  signInSchema,
+} from '@focus/core/accounts/schema';
+import { HOUR } from '@focus/core/calendar/day';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Routes } from '../http/api';
+import { byAddress, rateLimit } from '../http/rate-limits';
+import {
+  checkPassword,
+  recover,
+  register,
+  renewRecoveryCode,
+  setPassword,
+  signIn,
+} from './accounts';
+import { throttleGuessing } from './guessing';
+import { revokeOtherTokens, signedIn } from './tokens';
+
+/** From this machine itself, and not through a proxy on it. */
+const isLocal = ({ ip, headers }: FastifyRequest): boolean =>
+  /^(127\.|::1$|::ffff:127\.)/.test(ip) && !headers['x-forwarded-for'] && !headers.forwarded;
+
+export function accountRoutes(api: Routes, context: Context): void {
+  const { db } = context;
+  const onRequest = signedIn(context);
+  const attempt = throttleGuessing(api);
+  const confirm = (request: FastifyRequest<{ Body: { password: string } }>): Promise<void> =>
+    attempt(request, () => checkPassword(db, request.account.id, request.body.password));
+
+  api.post(
+    '/accounts',
+    {
+      // A class behind one address can register together.
+      preHandler: rateLimit(api, {
+        name: 'register',
+        max: (request) => (isLocal(request) ? 2000 : 60),
+        windowMs: HOUR,
+        by: byAddress,
+      }),
+      schema: {
+        summary: 'Register',
+        body: credentialsSchema,
+        response: { 201: registrationSchema },
+      },
+    },
+    async ({ body }, reply) => reply.code(201).send(await register(context, body)),
+  );
+
+  api.post(
+    '/tokens',
+    { schema: { summary: 'Sign in', body: credentialsSchema, response: { 200: signInSchema } } },
+    (request) => attempt(request, () => signIn(context, request.body)),
+  );
+
+  api.post(
+    '/recoveries',
+    {
+      schema: {
+        summary: 'Set a new password with the recovery code',
+        body: recoverySchema,
+        response: { 200: registrationSchema },
+      },
+    },
+    (request) => attempt(request, () => recover(context, request.body)),
+  );
+
+  api.get(
+    '/account',
+    { onRequest, schema: { summary: 'Who is signed in', response: { 200: accountSchema } } },
+    async ({ account }) => ({ userId: account.id, displayName: account.displayName }),
+  );
+
+  api.delete(
+    '/tokens/current',
+    { onRequest, schema: { summary: 'Sign out' } },
+    async ({ account }, reply) => {
+      await db.deleteFrom('tokens').where('hash', '=', account.tokenHash).execute();
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/tokens/others',
+    { onRequest, schema: { summary: 'Sign the other devices out' } },
+    async ({ account }, reply) => {
+      await revokeOtherTokens(db, account);
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/account/password',
+    { onRequest, schema: { summary: 'Change the password', body: passwordChangeSchema } },
+    async (request, reply) => {
+      await confirm(request);
+      await setPassword(db, request.account, request.body.newPassword);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/account/recovery-code',
+    {
+      onRequest,
+      schema: {
+        summary: 'Replace the recovery code',
+        body: passwordCheckSchema,
+        response: { 200: recoveryCodeSchema },
+      },
+    },
+    async (request) => {
+      await confirm(request);
+      return { recoveryCode: await renewRecoveryCode(db, request.account.id) };
+    },
+  );
+
+  api.post(
+    '/account/deletion',
+    {
+      onRequest,
+      schema: { summary: 'Delete the account with all its data', body: passwordCheckSchema },
+    },
+    async (request, reply) => {
+      await confirm(request);
+      await db.deleteFrom('accounts').where('id', '=', request.account.id).execute();
+      return reply.code(204).send();
+    },
+  );
+}

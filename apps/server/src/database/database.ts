@@ -1,0 +1,38 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { AccountTables } from '../accounts/migration';
+import type { RateLimitTables } from '../http/shared-counts';
+import type { MembershipTables } from '../membership/migration';
+import { type Settings, StartupError } from '../settings';
+import { migrate } from './migrations';
+import { sqliteDialect } from './sqlite';
+
+/** Instants are milliseconds in `bigint` columns and booleans are 0 or 1, so both engines agree. */
+export type Tables = AccountTables & RateLimitTables & MembershipTables;
+export type Database = Kysely<Tables>;
+
+function postgresDialect(connectionString: string): PostgresDialect {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A broken connection fails the query that uses it. Unheard, its event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}
+
+/** Opens SQLite in `DATA_DIR`, or PostgreSQL at `DATABASE_URL`, and brings its tables up to date. */
+export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {
+  const dialect = DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR);
+  const db = new Kysely<Tables>({ dialect });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy().catch(() => undefined);
+    const { message, code } = error as NodeJS.ErrnoException;
+    const where = DATABASE_URL ? 'at DATABASE_URL' : `in ${DATA_DIR}`;
+    throw new StartupError(`The database ${where} cannot be opened: ${message || code}.`);
+  }
+}

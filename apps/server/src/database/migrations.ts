@@ -1,0 +1,18 @@
+import { type Migration, Migrator } from 'kysely';
+import { accountsMigration } from '../accounts/migration';
+import { rateLimitsMigration } from '../http/shared-counts';
+import { membershipMigration } from '../membership/migration';
+import type { Database } from './database';
+
+/** They run in the order of their names. A released one never changes: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accountsMigration,
+  '002-rate-limits': rateLimitsMigration,
+  '003-membership': membershipMigration,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
