@@ -3,6 +3,10 @@ import { describe, expect, test, vi } from 'vitest';
 import * as phone from './storage.ts';
 import * as browser from './storage.web.ts';
 
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.mock('react-native-blob-util', () => ({
+  default: { fs: { dirs: { LibraryDir: '/Library' } } },
+}));
 vi.mock('react-native-mmkv', async () => {
   const { createFakeFiles } = await import('@focus/core/testing/key-value-files');
   const { open } = createFakeFiles();

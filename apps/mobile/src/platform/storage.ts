@@ -1,10 +1,15 @@
 import { createJournaledStorage } from '@focus/core/store/journaled-storage';
 import type { Storage } from '@focus/core/store/storage';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { createMMKV } from 'react-native-mmkv';
+
+// On iOS, MMKV's own folder is in Documents, which the Files app shows for the sake of exports.
+const path = Platform.OS === 'ios' ? BlobUtil.fs.dirs.LibraryDir : undefined;
 
 // Without this strategy, MMKV discards a whole file when its checksum is wrong.
 export const openStorage = (): Storage =>
-  createJournaledStorage((id) => createMMKV({ id, recoveryStrategy: 'recover-on-error' }));
+  createJournaledStorage((id) => createMMKV({ id, path, recoveryStrategy: 'recover-on-error' }));
 
 /** A phone runs one window of the app, so there is never a foreign commit. */
 export function onForeignCommit(_listener: () => void): void {}

@@ -169,6 +169,7 @@ describe('replacing all data', () => {
       throw new Error('Truncated');
     });
     await expect(failing).rejects.toThrow('Truncated');
+    expect(await device.storage.keys('2/')).toEqual([]);
     await device.restart();
     expect(device.store.getState()).toMatchObject({ pet: { name: 'Mochi' }, tasks: new Map() });
   });

@@ -94,13 +94,20 @@ export function createStore(env: Environment): Store {
         await dropProfilesExcept([root.profile, root.previous]);
         const profile = Math.max(root.profile, root.previous ?? 0) + 1;
         let staged: Snapshot | undefined;
-        await fill(async (change) => {
-          const transaction = await begin(env, { ...root, profile }, staged);
-          staged = (await transaction.commit(change, { pointer: null })).snapshot;
-        });
-        await switchTo(root, profile);
-        // The switch has happened. What cannot be dropped now is dropped before the next one.
-        await dropProfilesExcept([profile, root.profile]).catch(nothing);
+        let kept = [root.profile, root.previous];
+        try {
+          await fill(async (change) => {
+            const transaction = await begin(env, { ...root, profile }, staged);
+            staged = (await transaction.commit(change, { pointer: null })).snapshot;
+          });
+          // Should the switch fail half way, either profile may be the one in use.
+          kept = [...kept, profile];
+          await switchTo(root, profile);
+          kept = [root.profile, profile];
+        } finally {
+          // What cannot be dropped now is dropped before the next replacement.
+          await dropProfilesExcept(kept).catch(nothing);
+        }
       }),
     revert: () =>
       inTurn(async (root) => {
