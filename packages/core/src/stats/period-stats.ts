@@ -1,0 +1,58 @@
+import type { Query } from '../store/command';
+import { type Occurrence, occurrencesIn } from '../tasks/occurrences';
+import { bucketsOf } from './buckets';
+import { readFacts } from './facts';
+import { type FocusFigures, focusFigures, type Frame, type Trend, trendOf } from './focus-figures';
+import { type Period, rangeBefore, rangeOf } from './period';
+import {
+  type Completions,
+  completionsOf,
+  type HabitRate,
+  habitRates,
+  type TimeByTask,
+  timeByTask,
+} from './task-figures';
+
+export interface PeriodStats extends Frame {
+  period: Period;
+  focus: FocusFigures;
+  /** Null for all time, which has nothing before it. */
+  trend: Trend | null;
+  byTask: TimeByTask;
+  habits: HabitRate[];
+  completions: Completions;
+}
+
+/** Every figure of one period, for Stats and the report. */
+export const periodStats =
+  (period: Period): Query<PeriodStats> =>
+  async (state, context) => {
+    const { today, history, breathe } = context;
+    const range = rangeOf(period, today);
+    const facts = await readFacts(state, context, range);
+    const occurrences: Occurrence[] = [];
+    for (const entry of facts.tasks.values()) {
+      for (const occurrence of occurrencesIn(entry, range, today)) occurrences.push(occurrence);
+      await breathe();
+    }
+    if (period.kind === 'all') {
+      const dated = [...facts.sessions, ...occurrences];
+      range.from = dated.reduce((first, { day }) => (day < first ? day : first), today);
+    }
+
+    const frame = { range, buckets: bucketsOf(range), today, dayStart: state.settings.dayStart };
+    const focus = focusFigures(facts.sessions, frame);
+    await breathe();
+    const before = rangeBefore(period, today);
+    return {
+      ...frame,
+      period,
+      focus,
+      trend:
+        before &&
+        trendOf(focus.minutes, { range: before, sessions: await history.sessions(before) }, frame),
+      byTask: timeByTask(facts),
+      habits: habitRates(facts, range, today),
+      completions: completionsOf(occurrences, frame),
+    };
+  };
