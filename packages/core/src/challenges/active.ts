@@ -1,0 +1,14 @@
+import type { State } from '../store/state';
+import type { TaskEntry } from '../tasks/progress';
+import { currentRepeat } from '../tasks/schedule';
+import type { Challenge } from './schema';
+
+/** Oldest first. There is one at most, unless two devices each joined before they synced. */
+export const activeRuns = (state: State): Challenge[] =>
+  state.challenges.filter((run) => run.state === 'active').sort((a, b) => a.joinedAt - b.joinedAt);
+
+export const isChallengeHabit = (state: State, taskId: string): boolean =>
+  state.challenges.some((run) => run.state === 'active' && run.taskId === taskId);
+
+export const isDailyHabit = ({ task }: TaskEntry): boolean =>
+  task.type === 'habit' && !task.archived && currentRepeat(task).rule === 'daily';

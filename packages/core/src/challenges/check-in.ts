@@ -1,0 +1,54 @@
+import { type Day, isWithin } from '../calendar/day';
+import { dayAt } from '../calendar/zone';
+import { type Draft, isLive } from '../records/record';
+import type { Change, Command, Refusal } from '../store/command';
+import { completionOf } from '../tasks/commands';
+import { isCheckedIn } from '../tasks/progress';
+import { activeRuns } from './active';
+import { type ClockOff, clockProblem, fairNow, type Steady } from './fair-time';
+import { daysOfRun, skippedDays } from './progress';
+
+/**
+ * Makes a check-in of the tick that `tick` puts for today, or rejects it when the clock is off.
+ * Unticking, rest days and other days pass through as they are.
+ */
+export const asCheckIn =
+  <No extends Refusal>(taskId: string, tick: Command<No>, steady: Steady): Command<No | ClockOff> =>
+  async (state, context) => {
+    const outcome = await tick(state, context);
+    if (outcome.refused !== undefined) return outcome;
+    const { now, zone, today } = context;
+    const { put = [] } = outcome as Change;
+    const isTick = (record: Draft): boolean =>
+      record.kind === 'completion' &&
+      record.taskId === taskId &&
+      record.day === today &&
+      record.count > 0 &&
+      isLive(record);
+    const habit = state.tasks.get(taskId);
+    const runs = activeRuns(state).filter((run) => run.taskId === taskId);
+    if (!habit || runs.length === 0 || !put.some(isTick)) return outcome;
+
+    const fair = fairNow(state, now, steady);
+    const problem = clockProblem(now, fair);
+    if (problem) return problem;
+
+    // Within minutes of the day's end the two clocks can name different days. The earlier open one counts.
+    const isOpen = (day: Day): boolean =>
+      runs.some((run) => isWithin(day, daysOfRun(run))) && !isCheckedIn(habit, day);
+    const day = [dayAt(fair, zone, state.settings.dayStart), today].sort().find(isOpen) ?? today;
+    const utcOffset = zone(fair);
+    const moved = runs
+      .filter((run) => run.travel?.utcOffset !== utcOffset)
+      .map((run) => ({
+        ...run,
+        travel: { utcOffset, skipped: skippedDays(run, habit, day, utcOffset) },
+      }));
+    const checkIn = { ...completionOf(taskId, day), checkedInAt: fair };
+    return { ...outcome, put: [...put.filter((record) => !isTick(record)), checkIn, ...moved] };
+  };
+
+/** A plain tick of today, for a screen that has only the check-in to offer. */
+export const tickToday =
+  (taskId: string): Command =>
+  (_state, { today }) => ({ put: [completionOf(taskId, today)] });
