@@ -1,27 +1,101 @@
-import { mondayOf } from '@focus/core/calendar/day';
-import type { ReactNode } from 'react';
+import { type Efficiency, weekEfficiency } from '@focus/core/stats/efficiency';
+import { isFreePeriod, type Period, THIS_WEEK } from '@focus/core/stats/period';
+import { type PeriodStats, periodStats } from '@focus/core/stats/period-stats';
+import type { Query } from '@focus/core/store/command';
+import { useIsFocused } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { commonText } from '../../i18n/common';
-import { dateText } from '../../i18n/dates';
-import { defineText, useText } from '../../i18n/text';
-import { useStore } from '../../state/store';
-import { useToday } from '../../state/time';
-import { Card } from '../../ui/layout';
+import { useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
+import { useHistory } from '../../state/history';
+import { requireMember } from '../../state/paywall';
+import { useMember, useToday } from '../../state/time';
+import { Button } from '../../ui/Button';
+import { deferred } from '../../ui/deferred';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { FailedState, LoadingState } from '../../ui/states';
+import { EfficiencyCard } from './EfficiencyCard';
+import { FocusCard, TrendCard } from './FocusCard';
+import { HeatmapCard, LockedCard, WeekdayHoursCard } from './PatternCards';
+import { PeriodPicker } from './PeriodPicker';
+import { CompletionCard, HabitsCard, TimeByTaskCard } from './TaskCards';
+import { statsText } from './text';
 
-const statsText = defineText({ week: 'Focus this week' }, { week: '本周专注' });
+const AdviceCard = deferred(async () => (await import('../coach/AdviceCard')).AdviceCard);
+
+interface Figures {
+  stats: PeriodStats;
+  efficiency: Efficiency;
+}
+
+const figuresOf =
+  (period: Period): Query<Figures> =>
+  async (state, context) => ({
+    stats: await periodStats(period)(state, context),
+    efficiency: await weekEfficiency(state, context),
+  });
+
+const LowerCards = memo(function LowerCards({ stats }: { stats: PeriodStats }): ReactNode {
+  const member = useMember();
+  return (
+    <>
+      <AdviceCard />
+      <TrendCard stats={stats} />
+      <TimeByTaskCard stats={stats} />
+      <CompletionCard stats={stats} />
+      <HabitsCard stats={stats} />
+      {member && <WeekdayHoursCard stats={stats} />}
+      {member ? <HeatmapCard stats={stats} /> : <LockedCard />}
+    </>
+  );
+});
 
 export function StatsScreen(): ReactNode {
+  const t = useText(statsText);
   const today = useToday();
-  const minutes = useStore((state) => state.sessions)
-    .filter(({ day, deleted }) => !deleted && day >= mondayOf(today) && day <= today)
-    .reduce((sum, session) => sum + session.actualMin, 0);
+  const [chosen, setChosen] = useState(THIS_WEEK);
+  const period = useMember() || isFreePeriod(chosen) ? chosen : THIS_WEEK;
+  // A new query on each new day, which moves the figures on with no record changed.
+  const query = useMemo(() => today && figuresOf(period), [period, today]);
+  const { data, failed, retry } = useHistory(useIsFocused() ? query : null);
+  // What is below the fold is drawn after the numbers at the top.
+  const lower = useDeferredValue(data?.stats);
+  const mayLookBack = (): boolean => requireMember('statistics');
+
   return (
-    <Screen kind="tab" title={useText(commonText).tabs.Stats}>
-      <Card gap="xs">
-        <Text tone="muted">{useText(statsText).week}</Text>
-        <Text variant="title">{useText(dateText).duration(minutes)}</Text>
-      </Card>
+    <Screen
+      kind="tab"
+      title={useText(commonText).tabs.Stats}
+      actions={
+        <Button
+          small
+          kind="soft"
+          glyph={CalendarClock}
+          label={t.history}
+          onPress={() => openPage('History')}
+          testID="stats-history"
+        />
+      }
+      testID="stats"
+    >
+      <PeriodPicker
+        period={period}
+        onChange={(next) => (isFreePeriod(next) || mayLookBack()) && setChosen(next)}
+        mayOpenRanges={mayLookBack}
+        testID="period"
+      />
+      {data ? (
+        <>
+          <FocusCard stats={data.stats} />
+          <EfficiencyCard efficiency={data.efficiency} />
+          {lower && <LowerCards stats={lower} />}
+        </>
+      ) : failed ? (
+        <FailedState onRetry={retry} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

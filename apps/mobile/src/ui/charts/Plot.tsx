@@ -1,17 +1,10 @@
 import { DashPathEffect } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { Area, Bar, CartesianChart, Line, Scatter } from 'victory-native';
+import { barWidthFor, type ChartData, type Value } from './chart-data';
 
-/** Null where there is nothing to draw, such as a day that has not come. */
-export type Value = number | null;
-
-export interface PlotProps {
-  kind: 'bars' | 'lines';
-  main: readonly Value[];
-  /** Drawn behind `main`: paler bars, or a dashed line. */
-  behind?: readonly Value[];
-  /** The value at the top of the axis. */
-  top: number;
+interface Props {
+  chart: ChartData;
   width: number;
   height: number;
   /** Room above and below the axis, so that a line's stroke is not cut off. */
@@ -20,16 +13,16 @@ export interface PlotProps {
   behindColor: string;
 }
 
-const WIDEST_BAR = 28;
 const NO_AXIS = [{ tickCount: 0, lineWidth: 0 }];
 
 /** Only the marks. Skia has no font for Chinese, so `Chart` lays ordinary text around them. */
-export const Plot = memo(function Plot(props: PlotProps): ReactNode {
-  const { kind, main, behind, top, width, height, inset, mainColor, behindColor } = props;
+export const Plot = memo(function Plot(props: Props): ReactNode {
+  const { chart, width, height, inset, mainColor, behindColor } = props;
+  const { kind, main, behind, top } = chart;
   // victory-native rounds a domain outward, which would part the marks from the labels. It leaves 0 to 1 alone.
   const share = (value: Value = null): Value => (value === null ? null : value / top);
   const data = main.map((value, x) => ({ x, main: share(value), behind: share(behind?.[x]) }));
-  const barWidth = Math.min(WIDEST_BAR, (width / data.length) * 0.64);
+  const barWidth = barWidthFor(data.length, width);
   const corner = Math.min(8, barWidth / 2);
   const bar = { barWidth, roundedCorners: { topLeft: corner, topRight: corner } };
   const line = { strokeCap: 'round', strokeJoin: 'round' } as const;

@@ -1,0 +1,67 @@
+import type { Language } from '@focus/core/settings/settings';
+import type { PeriodStats } from '@focus/core/stats/period-stats';
+import type { HabitRate } from '@focus/core/stats/task-figures';
+import { dateText } from '../../i18n/dates';
+import { beforeName } from './period-names';
+import { statsText } from './text';
+
+// The figures of a period in words, for both the screen and the report.
+
+export const percentText = (percent: number | null): string =>
+  percent === null ? '–' : `${percent}%`;
+
+export function focusFacts(
+  { focus, range }: PeriodStats,
+  language: Language,
+): [label: string, value: string][] {
+  const t = statsText[language];
+  const { duration } = dateText[language];
+  const always: [string, string][] = [
+    [t.completed, `${focus.completed} / ${focus.sessions}`],
+    [t.longest, duration(focus.longest)],
+  ];
+  if (range.from === range.to) return always;
+  return [
+    [t.dailyAverage, duration(focus.dailyAverage)],
+    [t.focusDays, String(focus.days)],
+    ...always,
+  ];
+}
+
+export function trendWords(
+  stats: PeriodStats,
+  language: Language,
+): { change: string | null; against: string } | null {
+  const { trend, period, range, today } = stats;
+  if (!trend) return null;
+  const t = statsText[language];
+  const { percent, comparable } = trend;
+  const duration = dateText[language].duration(comparable);
+  const against = t.against(beforeName(period, language), duration, range.to > today);
+  if (percent === null) return { change: null, against };
+  return {
+    change: percent === 0 ? t.level : (percent > 0 ? t.up : t.down)(Math.abs(percent)),
+    against,
+  };
+}
+
+export interface TimeShare {
+  key: string;
+  title: string;
+  minutes: number;
+  /** False for the rows that gather what is left. */
+  isTask: boolean;
+}
+
+export function timeShares({ byTask }: PeriodStats, language: Language): TimeShare[] {
+  const rest = (['otherTasks', 'unlinked'] as const)
+    .map((key) => ({ key, title: statsText[language][key], minutes: byTask[key], isTask: false }))
+    .filter(({ minutes }) => minutes > 0);
+  return [...byTask.top.map((time) => ({ ...time, key: time.taskId, isTask: true })), ...rest];
+}
+
+export function habitDetail({ inPeriod, sinceStart }: HabitRate, language: Language): string {
+  const t = statsText[language];
+  const days = inPeriod.due === 0 ? t.notDueYet : t.daysOf(inPeriod.done, inPeriod.due);
+  return sinceStart.percent === null ? days : `${days} · ${t.sinceStart(sinceStart.percent)}`;
+}
