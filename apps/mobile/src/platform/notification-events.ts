@@ -16,7 +16,7 @@ export interface Notice {
   channel: { id: string; name: string; silent?: boolean };
   /** Comes back with each event. */
   data?: Record<string, string>;
-  /** Buttons, which act without opening the app. Use one set per channel. */
+  /** Buttons, which act without opening the app. */
   actions?: readonly NoticeAction[];
 }
 

@@ -5,6 +5,7 @@ import notifee, {
   AuthorizationStatus,
   type Event,
   EventType,
+  type IOSNotificationCategory,
   type Notification,
   type NotificationAndroid,
   type NotificationSettings,
@@ -13,6 +14,7 @@ import notifee, {
 import {
   dataOf,
   type Notice,
+  type NoticeAction,
   type NoticeEvent,
   type NoticeRef,
   type NotificationAccess,
@@ -93,29 +95,35 @@ export const openNotificationSettings: ((page: 'permission' | 'exact') => Promis
     : system().openNotificationSettings();
 };
 
-const declared = new Map<string, string>();
-const categories = new Map<string, NonNullable<Notice['actions']>>();
+const channelNames = new Map<string, string>();
+const categories = new Map<string, IOSNotificationCategory>();
 
-/** Declares a channel and its buttons once, and again when their language changes. */
-async function declare({ channel, actions }: Notice): Promise<void> {
-  const wording = JSON.stringify([channel.name, actions]);
-  if (declared.get(channel.id) === wording) return;
+/** Declares a channel once, and again when its language changes. */
+async function declareChannel({ id, name, silent }: Notice['channel']): Promise<void> {
+  if (channelNames.get(id) === name) return;
   await system().createChannel({
-    id: channel.id,
-    name: channel.name,
-    importance: channel.silent ? AndroidImportance.LOW : AndroidImportance.HIGH,
-    ...(channel.silent ? { vibration: false } : { sound: 'default' }),
+    id,
+    name,
+    importance: silent ? AndroidImportance.LOW : AndroidImportance.HIGH,
+    ...(silent ? { vibration: false } : { sound: 'default' }),
   });
-  if (actions) {
-    categories.set(channel.id, actions);
-    await notifee.setNotificationCategories(
-      [...categories].map(([id, buttons]) => ({
-        id,
-        actions: buttons.map((button) => ({ id: button.id, title: button.label })),
-      })),
-    );
+  channelNames.set(id, name);
+}
+
+/** iOS knows a set of buttons as a category. Returns its id. */
+async function declareButtons(buttons: readonly NoticeAction[]): Promise<string> {
+  const actions = buttons.map(({ id, label }) => ({ id, title: label }));
+  const category = { id: actions.map(({ id }) => id).join('+'), actions };
+  if (JSON.stringify(categories.get(category.id)) !== JSON.stringify(category)) {
+    // Setting replaces them all, and waiting notifications still use those of earlier launches.
+    const held = await system().getNotificationCategories();
+    await notifee.setNotificationCategories([
+      ...held.filter(({ id }) => id !== category.id),
+      category,
+    ]);
+    categories.set(category.id, category);
   }
-  declared.set(channel.id, wording);
+  return category.id;
 }
 
 // Android reads a notification's text as HTML.
@@ -124,7 +132,8 @@ const plain = (text: string): string =>
 
 async function prepare(notice: PhoneNotice): Promise<Notification> {
   const { id, channel, actions } = notice;
-  await declare(notice);
+  await declareChannel(channel);
+  const categoryId = actions && (await declareButtons(actions));
   return {
     id,
     title: plain(notice.title),
@@ -139,7 +148,7 @@ async function prepare(notice: PhoneNotice): Promise<Notification> {
       ...notice.android,
     },
     ios: {
-      ...(actions && { categoryId: channel.id }),
+      ...(categoryId && { categoryId }),
       ...(!channel.silent && { sound: 'default' }),
     },
   };

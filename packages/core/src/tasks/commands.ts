@@ -1,72 +1,56 @@
-import type { Day } from '../calendar/day';
+import type { Session } from '../focus/schema';
 import { membersOnly, type MembersOnly } from '../membership/benefits';
-import { type Draft, isLive, tombstone } from '../records/record';
-import { textProblem, type TextProblem, TITLE_MAX } from '../records/text';
+import { isLive, tombstone } from '../records/record';
 import type { Command, Refusal } from '../store/command';
-import { onEditableTask, type TaskGone } from './editable';
-import { activeTasksLeft } from './limit';
-import type { Completion, Task, TaskType } from './schema';
+import { onEditableTask, onTask, type TaskGone } from './editable';
+import {
+  blankForm,
+  fieldsOf,
+  type FormProblem,
+  type FormProblems,
+  isTimeOfDay,
+  problemsIn,
+  type TaskForm,
+} from './form';
+import { exceedsLimit } from './limit';
+import type { TaskEntry } from './progress';
+import { edited, newTask, withArchived } from './revision';
+import type { Completion, Task } from './schema';
 
-/** Two devices that tick the same task on the same day state the same fact. */
-export const completionId = (taskId: string, day: Day): string => `${taskId}:${day}`;
+export { completionId, completionOf, setDone } from './ticks';
 
-export const completionOf = (taskId: string, day: Day): Draft<Completion> => ({
-  kind: 'completion',
-  id: completionId(taskId, day),
-  taskId,
-  day,
-  count: 1,
-});
+/** `refused` is the first of the `problems`. */
+export type InvalidForm = Refusal<FormProblem> & { problems: FormProblems };
+
+function invalid(problems: FormProblems): InvalidForm | undefined {
+  const [refused] = Object.values(problems) as FormProblem[];
+  return refused && { refused, problems };
+}
 
 export const createTask =
-  (input: {
-    title: string;
-    type: TaskType;
-  }): Command<Refusal<TextProblem> | MembersOnly, { taskId: string }> =>
+  (
+    input: Pick<TaskForm, 'title' | 'type'> & Partial<TaskForm>,
+  ): Command<InvalidForm | MembersOnly, { taskId: string }> =>
   (state, { now, today, newId }) => {
-    const problem = textProblem(input.title, TITLE_MAX);
-    if (problem) return { refused: problem };
-    if (input.type !== 'normal' && activeTasksLeft(state, now) === 0) return membersOnly('tasks');
-    const task: Draft<Task> = {
-      kind: 'task',
-      id: newId(),
-      title: input.title.trim(),
-      note: '',
-      type: input.type,
-      startDate: today,
-      schedules: [{ from: today, repeat: { rule: input.type === 'habit' ? 'daily' : 'none' } }],
-      reminderTime: null,
-      targetCount: input.type === 'goal' ? 1 : null,
-      targetMinutes: null,
-      deadline: null,
-      archived: false,
-      createdAt: now,
-    };
+    const form = { ...blankForm(today, input.type), ...input };
+    const refusal = invalid(problemsIn(form, today));
+    if (refusal) return refusal;
+    const task = newTask(newId(), fieldsOf(form), now);
+    const entry = { task: task as Task, marks: {}, focus: {} };
+    if (exceedsLimit(state, now, entry)) return membersOnly('tasks');
     return { put: [task], taskId: task.id };
   };
 
-export const setDone =
-  (taskId: string, day: Day, done: boolean): Command =>
-  () => {
-    const completion = completionOf(taskId, day);
-    return { put: [done ? completion : tombstone(completion)] };
-  };
-
-/** Also deletes the task's completions and unlinks its sessions. */
-export const deleteTask =
-  (taskId: string): Command =>
-  async (_state, { history }) => {
-    const [entry] = await history.tasks([taskId]);
-    if (!entry) return {};
-    const { completions, sessions } = await history.factsOf(entry);
-    return {
-      put: [
-        tombstone(entry.task),
-        ...completions.filter(isLive).map(tombstone),
-        ...sessions.map((session) => ({ ...session, taskId: null })),
-      ],
-    };
-  };
+export const editTask = (
+  taskId: string,
+  form: TaskForm,
+): Command<InvalidForm | MembersOnly | TaskGone> =>
+  onEditableTask<InvalidForm | MembersOnly>(taskId, (entry, state, { now, today }) => {
+    const refusal = invalid(problemsIn(form, today, entry.task));
+    if (refusal) return refusal;
+    const task = edited(entry.task, fieldsOf(form), today);
+    return exceedsLimit(state, now, { ...entry, task }) ? membersOnly('tasks') : { put: [task] };
+  });
 
 /** `time` is minutes after local midnight, or null for no reminder. */
 export const setReminder = (
@@ -74,7 +58,50 @@ export const setReminder = (
   time: number | null,
 ): Command<TaskGone | MembersOnly | Refusal<'bad-time'>> =>
   onEditableTask<Refusal<'bad-time'>>(taskId, ({ task }) =>
-    time === null || (Number.isInteger(time) && time >= 0 && time < 1440)
+    time === null || isTimeOfDay(time)
       ? { put: [{ ...task, reminderTime: time }] }
       : { refused: 'bad-time' },
   );
+
+export const setArchived = (taskId: string, archived: boolean): Command<MembersOnly | TaskGone> =>
+  onTask<MembersOnly>(taskId, (entry, state, { now, today }) => {
+    if (entry.task.archived === archived) return {};
+    const task = withArchived(entry, archived, today);
+    return exceedsLimit(state, now, { ...entry, task }) ? membersOnly('tasks') : { put: [task] };
+  });
+
+/** What a delete removed. It is held in memory for the undo, and stored nowhere. */
+export interface Deleted {
+  entry: TaskEntry;
+  completions: Completion[];
+  sessions: Session[];
+}
+
+/** Also deletes the task's completions and unlinks its sessions. Its tombstone keeps no words. */
+export const deleteTask = (taskId: string): Command<TaskGone, { deleted: Deleted }> =>
+  onTask<never, { deleted: Deleted }>(taskId, async (entry, _state, { history }) => {
+    const facts = await history.factsOf(entry);
+    const completions = facts.completions.filter(isLive);
+    const sessions = facts.sessions.filter(isLive);
+    return {
+      put: [
+        tombstone({ ...entry.task, title: '-', note: '' }),
+        ...completions.map(tombstone),
+        ...sessions.map((session) => ({ ...session, taskId: null })),
+      ],
+      deleted: { entry, completions, sessions },
+    };
+  });
+
+export const undoDelete =
+  ({ entry, completions, sessions }: Deleted): Command<MembersOnly> =>
+  async (state, { now, history }) => {
+    if (exceedsLimit(state, now, entry)) return membersOnly('tasks');
+    // A session may have been edited, relinked or deleted in the meantime.
+    const relinked = (await history.find(sessions)).flatMap((held) =>
+      held?.kind === 'session' && isLive(held) && held.taskId === null
+        ? [{ ...held, taskId: entry.task.id }]
+        : [],
+    );
+    return { put: [entry.task, ...completions, ...relinked] };
+  };

@@ -30,5 +30,5 @@ export const onEditableTask = <No extends Refusal = never, Extra = unknown>(
   decide: Decision<No, Extra>,
 ): Command<No | TaskGone | MembersOnly, Extra> =>
   onTask<No | MembersOnly, Extra>(taskId, (entry, state, context) =>
-    isReadOnly(state, context.now, entry) ? membersOnly('tasks') : decide(entry, state, context),
+    isReadOnly(state, context.now, taskId) ? membersOnly('tasks') : decide(entry, state, context),
   );

@@ -13,6 +13,13 @@ export const activeTasksLeft = (state: State, now: number): number =>
     ? Infinity
     : Math.max(0, FREE_ACTIVE_TASKS - [...state.tasks.values()].filter(countsTowardLimit).length);
 
+/** Whether storing this version of a task would make one more active than a free user may have. */
+export function exceedsLimit(state: State, now: number, next: TaskEntry): boolean {
+  const held = state.tasks.get(next.task.id);
+  const wasActive = held !== undefined && countsTowardLimit(held);
+  return !wasActive && countsTowardLimit(next) && activeTasksLeft(state, now) === 0;
+}
+
 const NONE: ReadonlySet<string> = new Set();
 
 /** The goals and habits past the free limit: all but a challenge's habit and the oldest. */
@@ -33,5 +40,15 @@ export function readOnlyTasks(
   return new Set(ranked.slice(FREE_ACTIVE_TASKS).map(({ id }) => id));
 }
 
-export const isReadOnly = (state: State, now: number, { task }: TaskEntry): boolean =>
-  task.type !== 'normal' && readOnlyTasks(state, isMember(state, now)).has(task.id);
+// Every row in view asks after every change, so the answer is kept with the tasks that it is for.
+const known = new WeakMap<State['tasks'], [State['challenges'], ReadonlySet<string>]>();
+
+export function isReadOnly(state: State, now: number, taskId: string): boolean {
+  if (isMember(state, now)) return false;
+  let held = known.get(state.tasks);
+  if (held?.[0] !== state.challenges) {
+    held = [state.challenges, readOnlyTasks(state, false)];
+    known.set(state.tasks, held);
+  }
+  return held[1].has(taskId);
+}

@@ -10,7 +10,7 @@ import {
   wholeMonth,
 } from './months';
 import { finishedOn, lastDoneDay, type TaskEntry, ticksIn } from './progress';
-import { firstDayOf, repeatMask, repeats, stretchesIn } from './schedule';
+import { firstDayOf, repeatMask, repeats, type Stretch, stretchesIn, termsOf } from './schedule';
 import { quotaMask } from './weekly-quota';
 
 /** An occurrence is `open` while it has come due and can still be done in time. */
@@ -21,46 +21,51 @@ export type MonthOutcome = Record<OccurrenceState, DayMask>;
 const STATES = ['done', 'missed', 'open'] as const;
 
 /** A habit is done on its day or not at all. */
-function habitOutcome(entry: TaskEntry, grid: MonthGrid, today: Day): MonthOutcome {
-  const [ticked = 0, rest = 0] = entry.marks[grid.month] ?? [];
-  let due = 0;
-  for (const stretch of stretchesIn(entry.task, grid)) {
-    const { repeat } = stretch.schedule;
-    due |=
-      repeat.rule === 'timesPerWeek' ? quotaMask(entry, stretch, repeat.times, grid) : stretch.days;
-  }
-  due &= ~rest & daysThrough(grid, today);
+function habitOutcome(
+  entry: TaskEntry,
+  stretch: Stretch,
+  grid: MonthGrid,
+  today: Day,
+): MonthOutcome {
+  const { repeat } = stretch.schedule;
+  const marks = entry.marks[grid.month];
+  const ticked = marks?.[0] ?? 0;
+  const asked =
+    repeat.rule === 'timesPerWeek' ? quotaMask(entry, stretch, repeat.times, grid) : stretch.days;
+  const due = asked & ~(marks?.[1] ?? 0) & daysThrough(grid, today);
   const past = daysBefore(grid, today);
   return { done: due & ticked, missed: due & ~ticked & past, open: due & ~ticked & ~past };
 }
 
 /** An occurrence of a task or goal collects the ticks made until the next one. */
-function periodOutcome(entry: TaskEntry, grid: MonthGrid, today: Day): MonthOutcome {
+function periodOutcome(
+  entry: TaskEntry,
+  stretch: Stretch,
+  grid: MonthGrid,
+  today: Day,
+): MonthOutcome {
   const { task, marks } = entry;
-  const outcome = { done: 0, missed: 0, open: 0 };
-  const stretches = stretchesIn(task, grid);
-  if (stretches.length === 0) return outcome;
-  const starts = stretches.reduce((mask, { days }) => mask | days, 0);
+  const { type, target } = termsOf(task, stretch.schedule);
+  const starts = repeatMask(task, grid);
   const [lived, past] = [daysThrough(grid, today), daysBefore(grid, today)];
+  // The month's last occurrence runs on into the next month.
   const after = gridAt(grid.index + 1);
   const spill = (earliestBit(repeatMask(task, after)) - 1) & wholeMonth(after);
   const spilled = ticksIn(marks[after.month], spill & daysThrough(after, today));
   const spillIsOver = (spill & ~daysBefore(after, today)) === 0;
-  const rest = marks[grid.month]?.[1] ?? 0;
 
-  for (const { schedule, days } of stretches) {
-    const target = schedule.target ?? task.targetCount ?? 1;
-    for (let left = days & lived & ~rest; left !== 0; left &= left - 1) {
-      const start = earliestBit(left);
-      const next = earliestBit(starts & -start & ~start);
-      const period = (next - 1) & -start & wholeMonth(grid);
-      const ticks = ticksIn(marks[grid.month], period & lived) + (next === 0 ? spilled : 0);
-      const over =
-        task.type === 'goal'
-          ? (period & ~past) === 0 && (next !== 0 || spillIsOver)
-          : (start & past) !== 0;
-      outcome[ticks >= target ? 'done' : over ? 'missed' : 'open'] |= start;
-    }
+  const outcome = { done: 0, missed: 0, open: 0 };
+  const rest = marks[grid.month]?.[1] ?? 0;
+  for (let left = stretch.days & lived & ~rest; left !== 0; left &= left - 1) {
+    const start = earliestBit(left);
+    const next = earliestBit(starts & -start & ~start);
+    const period = (next - 1) & -start & wholeMonth(grid);
+    const ticks = ticksIn(marks[grid.month], period & lived) + (next === 0 ? spilled : 0);
+    const late =
+      type === 'goal'
+        ? (period & ~past) === 0 && (next !== 0 || spillIsOver)
+        : (start & past) !== 0;
+    outcome[ticks >= target ? 'done' : late ? 'missed' : 'open'] |= start;
   }
   return outcome;
 }
@@ -68,7 +73,12 @@ function periodOutcome(entry: TaskEntry, grid: MonthGrid, today: Day): MonthOutc
 /** What became of each repeat in one month. Rest days and days after `today` are left out. */
 export function monthOutcome(entry: TaskEntry, grid: MonthGrid, today: Day): MonthOutcome {
   const { task } = entry;
-  const outcome = (task.type === 'habit' ? habitOutcome : periodOutcome)(entry, grid, today);
+  const outcome = { done: 0, missed: 0, open: 0 };
+  for (const stretch of stretchesIn(task, grid)) {
+    const judge = termsOf(task, stretch.schedule).type === 'habit' ? habitOutcome : periodOutcome;
+    const part = judge(entry, stretch, grid, today);
+    for (const state of STATES) outcome[state] |= part[state];
+  }
   if (!task.archived || !repeats(task) || task.schedules.at(-1)!.paused) return outcome;
   // An import does not say when a task was archived, so its last tick stands for that day.
   const last = lastDoneDay(entry);

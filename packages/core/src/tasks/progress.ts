@@ -87,6 +87,13 @@ export function doneDays(progress: Progress): Day[] {
   return days;
 }
 
+/** Ticks made while a task still repeated belong to those earlier occurrences. */
+export function oneOffTickDays(entry: TaskEntry): Day[] {
+  const { schedules } = entry.task;
+  const days = doneDays(entry);
+  return schedules.length > 1 ? days.filter((day) => day >= schedules.at(-1)!.from) : days;
+}
+
 /** The day on which a task that does not repeat was finished. */
 export function finishedOn(entry: TaskEntry): Day | null {
   const { task } = entry;
@@ -95,11 +102,9 @@ export function finishedOn(entry: TaskEntry): Day | null {
     if (focusMinutes(entry) < task.targetMinutes) return null;
     return Object.values(entry.focus).reduce((a, b) => (a[1] > b[1] ? a : b))[1];
   }
-  // Ticks made while the task still repeated belong to those earlier occurrences.
-  const since = task.schedules.length > 1 ? task.schedules.at(-1)!.from : '';
   let ticks = 0;
-  for (const day of doneDays(entry)) {
-    if (day >= since) ticks += ticksOn(entry, day);
+  for (const day of oneOffTickDays(entry)) {
+    ticks += ticksOn(entry, day);
     if (ticks >= (task.targetCount ?? 1)) return day;
   }
   return null;

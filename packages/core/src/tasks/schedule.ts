@@ -23,6 +23,12 @@ export const repeats = (task: Scheduled): boolean => currentRepeat(task).rule !=
 export const scheduleOn = (task: Scheduled, day: Day): Schedule =>
   task.schedules.findLast(({ from }) => from <= day) ?? task.schedules[0]!;
 
+/** The task's type and the ticks that an occurrence needs, as they stood under one of its schedules. */
+export const termsOf = (
+  { type, targetCount }: Pick<Task, 'type' | 'targetCount'>,
+  schedule?: Schedule,
+): NonNullable<Schedule['was']> => schedule?.was ?? { type, target: targetCount ?? 1 };
+
 /** Where the task's history begins. One that has stopped repeating uses its start date as a due date. */
 export const firstDayOf = (task: Scheduled): Day =>
   task.schedules.length > 1 && !repeats(task) ? task.schedules[0]!.from : task.startDate;

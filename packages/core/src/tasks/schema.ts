@@ -20,11 +20,13 @@ export const repeatSchema = z.discriminatedUnion('rule', [
   z.object({ rule: z.literal('timesPerWeek'), times: upTo(7) }),
 ]);
 
+const typeSchema = z.enum(['normal', 'goal', 'habit']);
+
 const scheduleSchema = z.object({
   from: daySchema,
   repeat: repeatSchema,
-  /** The ticks that an occurrence needed, kept once a later schedule follows this one. */
-  target: countSchema.min(1).optional(),
+  /** What the task was, and the ticks that an occurrence needed. Set once a later schedule follows. */
+  was: z.object({ type: typeSchema, target: countSchema.min(1) }).optional(),
   /** The task was archived, so nothing was due. */
   paused: z.literal(true).optional(),
 });
@@ -34,7 +36,7 @@ export const taskSchema = z.object({
   kind: z.literal('task'),
   title: textSchema(1, TITLE_MAX),
   note: textSchema(0, NOTE_MAX),
-  type: z.enum(['normal', 'goal', 'habit']),
+  type: typeSchema,
   /** A one-off task's due date, or a repeating task's first day. */
   startDate: daySchema,
   /** Oldest first. Each rule holds from its day until the next one's; the first also before its day. */

@@ -1,5 +1,135 @@
-import type { ReactNode } from 'react';
+import { matching } from '@focus/core/tasks/agenda';
+import { type ArchiveItem, readArchive } from '@focus/core/tasks/archive';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dateText } from '../../i18n/dates';
+import { defineText, useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
+import { useHistory } from '../../state/history';
+import { IconButton } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Card } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { gutter, Screen } from '../../ui/Screen';
+import { EmptyState, FailedState, LoadingState } from '../../ui/states';
+import { space } from '../../ui/tokens';
+import { archiveTask, removeTask } from './actions';
+import { useArchiveSearch } from './archive-search';
+import { SwipeToDelete } from './list/SwipeToDelete';
+import { tasksText } from './text';
+
+const archiveText = defineText(
+  {
+    search: 'Search the archive',
+    empty: 'The archive is empty',
+    emptyBody: 'Tasks that you archive, and those finished over a week ago, are kept here.',
+    noMatchBody: 'Try fewer words. Titles and notes are both searched.',
+    archived: 'Archived',
+    finished: (day: string) => `Finished ${day}`,
+    bringBack: (title: string) => `Bring “${title}” back to the list`,
+  },
+  {
+    search: '搜索归档',
+    empty: '归档里还没有任务',
+    emptyBody: '你归档的任务，以及完成超过一周的任务，都会收在这里。',
+    noMatchBody: '换个关键词试试，标题和备注都能搜。',
+    archived: '已归档',
+    finished: (day) => `${day}完成`,
+    bringBack: (title) => `把“${title}”放回列表`,
+  },
+);
+
+function ArchiveRow({ task, finished }: ArchiveItem): ReactNode {
+  const t = useText(archiveText);
+  const list = useText(tasksText);
+  const dates = useText(dateText);
+  const state = finished ? t.finished(dates.dayWithYear(finished)) : t.archived;
+  return (
+    <SwipeToDelete
+      label={list.deleteTask(task.title)}
+      onDelete={() => removeTask(task)}
+      testID="archive-row"
+    >
+      <Card flush style={styles.row}>
+        <ListRow
+          title={task.title}
+          detail={`${list.types[task.type]} · ${state}`}
+          end={task.archived ? false : undefined}
+          onPress={() => openPage('TaskDetail', { taskId: task.id })}
+          style={styles.body}
+        />
+        {task.archived && (
+          <IconButton
+            kind="soft"
+            glyph={ArchiveRestore}
+            label={t.bringBack(task.title)}
+            onPress={() => void archiveTask(task, false)}
+            style={styles.restore}
+            testID="archive-restore"
+          />
+        )}
+      </Card>
+    </SwipeToDelete>
+  );
+}
 
 export function TaskArchiveScreen(): ReactNode {
-  return null;
+  const t = useText(archiveText);
+  const list = useText(tasksText);
+  const typed = useArchiveSearch();
+  const search = useDeferredValue(typed);
+  const { data, failed, retry } = useHistory(useIsFocused() ? readArchive : null);
+  const items = useMemo(() => {
+    const wanted = matching(search);
+    return data?.filter(({ task }) => wanted(task));
+  }, [data, search]);
+
+  return (
+    <Screen title={list.archive} scroll={false}>
+      <View style={[gutter, styles.search]}>
+        <Field
+          hideLabel
+          label={t.search}
+          placeholder={t.search}
+          enterKeyHint="search"
+          value={typed}
+          onChangeText={(text) => useArchiveSearch.setState(text, true)}
+          testID="archive-search"
+        />
+      </View>
+      {failed ? (
+        <FailedState onRetry={retry} />
+      ) : !items ? (
+        <LoadingState />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={({ task }) => task.id}
+          renderItem={({ item }) => <ArchiveRow {...item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={gutter}
+          ListEmptyComponent={
+            search.trim() ? (
+              <EmptyState glyph={Search} title={list.noMatch} body={t.noMatchBody} />
+            ) : (
+              <EmptyState glyph={Archive} title={t.empty} body={t.emptyBody} />
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: space.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1 },
+  restore: { marginRight: space.md },
+});

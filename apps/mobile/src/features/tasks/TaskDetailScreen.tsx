@@ -1,5 +1,130 @@
+import type { Day } from '@focus/core/calendar/day';
+import { focusMinutes, type TaskEntry } from '@focus/core/tasks/progress';
+import { currentRepeat, repeats } from '@focus/core/tasks/schedule';
+import { standingOf } from '@focus/core/tasks/standing';
+import { weekProgress } from '@focus/core/tasks/weekly-quota';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { clockTime, dateText } from '../../i18n/dates';
+import { useText } from '../../i18n/text';
+import { openPage, openTab, type StackParams } from '../../navigation/routes';
+import { useToday } from '../../state/time';
+import { Badge } from '../../ui/Badge';
+import { Button, IconButton } from '../../ui/Button';
+import { Card, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { CountCalendar, FocusCalendar, TickCalendar } from './detail/calendars';
+import { Figures } from './detail/Figures';
+import { GoalCard } from './detail/GoalCard';
+import { detailText } from './detail/text';
+import { ReadOnlyBanner, TaskControls, useReadOnly } from './TaskControls';
+import { TaskLoader } from './TaskLoader';
+import { tasksText } from './text';
+
+function Summary({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
+  const t = useText(detailText);
+  const list = useText(tasksText);
+  const dates = useText(dateText);
+  const { task } = entry;
+  const { group, day, overdue } = standingOf(entry, today);
+  const due = task.type === 'goal' ? task.deadline : task.startDate;
+  const when =
+    group === 'done' ? t.finished(dates.dayWithYear(day)) : due && t.due(dates.dayWithYear(due));
+  const week = weekProgress(entry, today);
+  return (
+    <Column gap="sm">
+      <Text variant="title" level={2} testID="detail-title">
+        {task.title}
+      </Text>
+      <Row wrap>
+        <Badge label={list.types[task.type]} />
+        {repeats(task) ? (
+          <Badge tone="muted" glyph={Repeat} label={list.repeat(currentRepeat(task))} />
+        ) : (
+          when && <Badge tone={overdue ? 'danger' : 'muted'} glyph={Calendar} label={when} />
+        )}
+        {week && <Badge tone="muted" label={list.thisWeek(week.done, week.quota)} />}
+        {task.reminderTime !== null && (
+          <Badge tone="muted" glyph={Bell} label={clockTime(task.reminderTime)} />
+        )}
+        {task.archived && <Badge tone="gold" glyph={Archive} label={t.archived} />}
+      </Row>
+      {task.note ? (
+        <Text selectable tone="muted" testID="detail-note">
+          {task.note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+function Detail({ entry }: { entry: TaskEntry }): ReactNode {
+  const t = useText(detailText);
+  const navigation = useNavigation();
+  const today = useToday();
+  const { task } = entry;
+  const taskId = task.id;
+  const isGoal = task.type === 'goal';
+  const timed = task.targetMinutes !== null;
+  const DayCalendar = timed ? FocusCalendar : isGoal ? CountCalendar : TickCalendar;
+  const finished = !repeats(task) && standingOf(entry, today).group === 'done';
+  return (
+    <Screen
+      title={t.title}
+      actions={
+        <IconButton
+          kind="soft"
+          glyph={Pencil}
+          label={t.edit}
+          onPress={() => openPage('TaskEditor', { taskId })}
+          testID="detail-edit"
+        />
+      }
+      footer={
+        !task.archived &&
+        !finished && (
+          <Button
+            glyph={Play}
+            label={t.startFocus}
+            onPress={() => openTab('Focus', { taskId })}
+            testID="detail-start-focus"
+          />
+        )
+      }
+    >
+      {useReadOnly(taskId) && <ReadOnlyBanner />}
+      <Summary entry={entry} today={today} />
+      {isGoal && <GoalCard entry={entry} today={today} />}
+      {!timed && <Figures entry={entry} today={today} />}
+      <DayCalendar entry={entry} today={today} />
+      {focusMinutes(entry) > 0 && (
+        <Card flush>
+          <ListRow
+            glyph={Clock}
+            title={t.sessions}
+            onPress={() => openPage('History', { taskId })}
+          />
+        </Card>
+      )}
+      <TaskControls task={task} onDeleted={() => navigation.goBack()} />
+    </Screen>
+  );
+}
 
 export function TaskDetailScreen(): ReactNode {
-  return null;
+  const { taskId } = useRoute<RouteProp<StackParams, 'TaskDetail'>>().params;
+  return (
+    <TaskLoader key={taskId} taskId={taskId} title={useText(detailText).title}>
+      {(entry) => <Detail entry={entry} />}
+    </TaskLoader>
+  );
 }

@@ -1,61 +1,142 @@
-import { type TextProblem, TITLE_MAX } from '@focus/core/records/text';
-import { createTask } from '@focus/core/tasks/commands';
-import type { TaskType } from '@focus/core/tasks/schema';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type FormProblems, isTimeGoal } from '@focus/core/tasks/form';
+import { activeTasksLeft } from '@focus/core/tasks/limit';
+import type { Task } from '@focus/core/tasks/schema';
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
-import { perform } from '../../state/perform';
-import { Button } from '../../ui/Button';
+import { openPage, type StackParams } from '../../navigation/routes';
+import { useTimed } from '../../state/time';
+import { Button, IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
-import { Field } from '../../ui/Field';
+import { Field, FieldNote } from '../../ui/Field';
+import { Card, Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { type Editing, useTaskDraft } from './editor/draft';
+import { GoalFields } from './editor/GoalFields';
+import { ReminderFields } from './editor/ReminderFields';
+import { DateFields, RepeatFields } from './editor/ScheduleFields';
+import { editorText } from './editor/text';
+import { ReadOnlyBanner, TaskControls, useReadOnly } from './TaskControls';
+import { TaskLoader } from './TaskLoader';
 import { tasksText } from './text';
 
-const TYPES: TaskType[] = ['normal', 'goal', 'habit'];
-
-export function TaskEditorScreen(): ReactNode {
-  const t = useText(tasksText);
-  const common = useText(commonText);
-  const navigation = useNavigation();
-  const [title, setTitle] = useState('');
-  const [type, setType] = useState<TaskType>('normal');
-  const [problem, setProblem] = useState<TextProblem | null>(null);
-  const [saving, setSaving] = useState(false);
-
-  async function save(): Promise<void> {
-    setSaving(true);
-    const { refused } = await perform(createTask({ title, type }));
-    if (!refused) return navigation.goBack();
-    setSaving(false);
-    setProblem(refused === 'empty' || refused === 'too-long' ? refused : null);
-  }
-
+function TypeField({ form, saved, change }: Editing): ReactNode {
+  const t = useText(editorText);
+  const { types } = useText(tasksText);
+  const left = useTimed(activeTasksLeft);
+  const takesAPlace = form.type !== 'normal' && (saved?.type ?? 'normal') === 'normal';
+  const limit = takesAPlace && left < Infinity ? `\n${t.freeLeft(left)}` : '';
   return (
-    <Screen
-      title={t.add}
-      footer={
-        <Button label={common.save} busy={saving} onPress={() => void save()} testID="task-save" />
-      }
-    >
-      <Field
-        autoFocus
-        label={t.title}
-        value={title}
-        onChangeText={setTitle}
-        error={problem && (problem === 'empty' ? t.titleMissing : common.tooLong(TITLE_MAX))}
-        testID="task-title"
-      />
+    <Column gap="xs">
       <Segmented
         label={t.type}
-        value={type}
-        onChange={setType}
-        options={TYPES.map((value) => ({
+        value={form.type}
+        onChange={(type) => change({ type })}
+        options={(['normal', 'goal', 'habit'] as const).map((value) => ({
           value,
-          label: t.types[value],
+          label: types[value],
           testID: `task-type-${value}`,
         }))}
       />
+      <FieldNote hint={t.typeHints[form.type] + limit} />
+    </Column>
+  );
+}
+
+/** Names the fields at fault beside the Save button, since they may have scrolled out of view. */
+function ProblemSummary({ problems }: { problems: FormProblems }): ReactNode {
+  const t = useText(editorText);
+  const fields = Object.keys(problems) as (keyof FormProblems)[];
+  if (fields.length === 0) return null;
+  return (
+    <Text variant="caption" tone="danger" center testID="task-problems">
+      {t.check(fields.map((field) => t[field]))}
+    </Text>
+  );
+}
+
+function Editor({ task }: { task?: Task }): ReactNode {
+  const t = useText(editorText);
+  const { add } = useText(tasksText);
+  const common = useText(commonText);
+  const { problems, saving, save, close, leave, ...editing } = useTaskDraft(task);
+  const { form, saved, change, errorOf } = editing;
+  const readOnly = useReadOnly(saved?.id);
+
+  return (
+    <Screen
+      title={saved ? t.edit : add}
+      actions={
+        saved && (
+          <IconButton
+            kind="soft"
+            glyph={CalendarCheck}
+            label={t.details}
+            onPress={() => openPage('TaskDetail', { taskId: saved.id })}
+            testID="task-editor-detail"
+          />
+        )
+      }
+      footer={
+        <>
+          <ProblemSummary problems={problems} />
+          <Button
+            label={common.save}
+            busy={saving}
+            onPress={() => void save()}
+            testID="task-save"
+          />
+        </>
+      }
+    >
+      {readOnly && <ReadOnlyBanner />}
+      <Field
+        autoFocus={!task}
+        label={t.title}
+        placeholder={t.examples[form.type]}
+        readOnly={readOnly}
+        enterKeyHint="done"
+        value={form.title}
+        onChangeText={(title) => change({ title })}
+        onSubmitEditing={() => void save()}
+        error={errorOf('title')}
+        testID="task-title"
+      />
+      {!readOnly && (
+        <>
+          <TypeField {...editing} />
+          {form.type === 'goal' && <GoalFields {...editing} />}
+          {!isTimeGoal(form) && <RepeatFields {...editing} />}
+          <Card>
+            <DateFields {...editing} />
+            <ReminderFields {...editing} />
+          </Card>
+        </>
+      )}
+      <Field
+        multiline
+        label={t.note}
+        readOnly={readOnly}
+        value={form.note}
+        onChangeText={(note) => change({ note })}
+        error={errorOf('note')}
+        testID="task-note"
+      />
+      {saved && <TaskControls task={saved} onArchived={close} onDeleted={leave} />}
     </Screen>
+  );
+}
+
+export function TaskEditorScreen(): ReactNode {
+  const taskId = useRoute<RouteProp<StackParams, 'TaskEditor'>>().params?.taskId;
+  const { edit } = useText(editorText);
+  if (!taskId) return <Editor />;
+  return (
+    <TaskLoader key={taskId} keep taskId={taskId} title={edit}>
+      {({ task }) => <Editor task={task} />}
+    </TaskLoader>
   );
 }

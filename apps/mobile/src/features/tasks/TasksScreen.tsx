@@ -1,49 +1,144 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
-import { useStore } from '../../state/store';
 import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Row } from '../../ui/layout';
 import { gutter, Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/states';
+import { space } from '../../ui/tokens';
 import { Greeting } from '../pet/Greeting';
-import { TaskRow } from './TaskRow';
+import { TasksBackdrop } from '../settings/TasksBackdrop';
+import { openArchive } from './archive-search';
+import { EmptyList } from './list/EmptyList';
+import { ClearDay, FoldingHeading, TodayHeading } from './list/headings';
+import { type Item, itemsOf, useSettledTasks } from './list/items';
+import { TaskRow } from './list/TaskRow';
 import { tasksText } from './text';
+
+const keyOf = (item: Item): string => item.key;
+const kindOf = (item: Item): string => item.kind;
+// The view stays put when a ticked row leaves for Done, and does not follow it.
+const STAY_PUT = { disabled: true };
+
+function TaskList({ search, greet }: { search: string; greet: boolean }): ReactNode {
+  const today = useToday();
+  const tasks = useSettledTasks();
+  const [folds, setFolds] = useState<Record<string, boolean>>({});
+  const items = useMemo(() => itemsOf(tasks, today, search, folds), [tasks, today, search, folds]);
+  const toggle = useCallback(
+    (group: string) => setFolds((held) => ({ ...held, [group]: !held[group] })),
+    [],
+  );
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item }) => {
+      if (item.kind === 'today') return <TodayHeading today={today} />;
+      if (item.kind === 'clear') return <ClearDay today={today} />;
+      if (item.kind !== 'fold') return <TaskRow taskId={item.key} today={today} />;
+      return (
+        <FoldingHeading
+          group={item.key}
+          count={item.count}
+          folded={item.folded}
+          onToggle={toggle}
+        />
+      );
+    },
+    [today, toggle],
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={greet ? Greeting : null}
+      ListEmptyComponent={<EmptyList search={search} />}
+      testID="task-list"
+    />
+  );
+}
 
 export function TasksScreen(): ReactNode {
   const t = useText(tasksText);
-  const today = useToday();
-  const tasks = useStore((state) => state.tasks);
-  const entries = useMemo(
-    () => [...tasks.values()].sort((a, b) => (a.task.id < b.task.id ? -1 : 1)),
-    [tasks],
-  );
+  const [search, setSearch] = useState<string | null>(null);
+  const searching = search !== null;
   return (
     <Screen
       kind="tab"
       scroll={false}
       title={useText(commonText).tabs.Tasks}
+      backdrop={<TasksBackdrop />}
       actions={
-        <IconButton
-          kind="primary"
-          glyph={Plus}
-          label={t.add}
-          onPress={() => openPage('TaskEditor')}
-          testID="task-add"
-        />
+        <Row>
+          <IconButton
+            kind="soft"
+            glyph={searching ? X : Search}
+            label={searching ? t.closeSearch : t.search}
+            onPress={() => setSearch(searching ? null : '')}
+            testID="tasks-search"
+          />
+          <IconButton
+            kind="soft"
+            glyph={Archive}
+            label={t.archive}
+            onPress={() => openArchive(search ?? '')}
+            testID="tasks-archive"
+          />
+        </Row>
       }
     >
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) => entry.task.id}
-        renderItem={({ item }) => <TaskRow entry={item} today={today} />}
-        contentContainerStyle={gutter}
-        ListHeaderComponent={Greeting}
-        ListEmptyComponent={<EmptyState title={t.empty} body={t.emptyBody} />}
+      {searching && (
+        <View style={gutter}>
+          <Field
+            autoFocus
+            hideLabel
+            label={t.search}
+            placeholder={t.search}
+            enterKeyHint="search"
+            value={search}
+            onChangeText={setSearch}
+            testID="tasks-search-field"
+          />
+        </View>
+      )}
+      {/* Before the list, so that the keyboard reaches it without passing every row. */}
+      <IconButton
+        kind="primary"
+        glyph={Plus}
+        label={t.add}
+        onPress={() => openPage('TaskEditor')}
+        style={styles.add}
+        testID="task-add"
       />
+      <TaskList search={useDeferredValue(search ?? '')} greet={!searching} />
     </Screen>
   );
 }
+
+const ADD_SIZE = 60;
+
+const styles = StyleSheet.create({
+  list: { ...gutter, paddingBottom: ADD_SIZE + space.xl },
+  add: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    zIndex: 1,
+    width: ADD_SIZE,
+    height: ADD_SIZE,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)',
+  },
+});

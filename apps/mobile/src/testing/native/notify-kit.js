@@ -78,6 +78,7 @@ NativeModules.NotifeeApiModule = {
   },
   getInitialNotification: async () => centre.launchedBy,
   createChannel: async (channel) => void centre.channels.set(channel.id, channel),
+  getNotificationCategories: async () => centre.categories,
   setNotificationCategories: async (categories) => void (centre.categories = categories),
   async displayNotification(notification) {
     if (centre.permission === 1) centre.shown.set(notification.id, notification);

@@ -1,0 +1,87 @@
+import { stillWanted } from '@focus/core/reminders/plan';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '../../i18n/common';
+import { useText } from '../../i18n/text';
+import { Motion } from '../../platform/Motion';
+import { useStore } from '../../state/store';
+import { useToday } from '../../state/time';
+import { RISE } from '../../ui/animations';
+import { Button, IconButton } from '../../ui/Button';
+import { Card, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { makeStyles } from '../../ui/theme';
+import { CONTENT_WIDTH, space } from '../../ui/tokens';
+import { handleReminder, silence, useRinging } from './background';
+import { canTick, type ReminderData } from './notices';
+import { remindersText } from './text';
+
+/** The latest reminder that rang in a browser and still has a point. */
+export function RingingCard(): ReactNode {
+  const styles = useStyles();
+  const t = useText(remindersText);
+  const common = useText(commonText);
+  const { top } = useSafeAreaInsets();
+  const today = useToday();
+  const { ringing } = useRinging();
+  const event = useStore((state) =>
+    ringing.findLast(({ data }) => {
+      const { taskId, day } = data as ReminderData;
+      return taskId && day === today && stillWanted(state, taskId, day, today);
+    }),
+  );
+  const task = useStore((state) => state.tasks.get(event?.data.taskId ?? '')?.task);
+  if (!event || !task) return null;
+  const act = (actionId: string): void =>
+    void handleReminder({ ...event, type: 'action', actionId });
+
+  return (
+    <View role="alert" style={[styles.place, { top: top + space.sm }]}>
+      <Motion key={event.id} animation={RISE}>
+        <Card flush style={styles.card} testID="reminder-card">
+          <Row gap="xs" style={styles.head}>
+            <ListRow
+              glyph={BellRing}
+              title={task.title}
+              detail={t.bodies[task.type]}
+              end={false}
+              onPress={() => void handleReminder({ ...event, type: 'press' })}
+              style={styles.body}
+              testID="reminder-open"
+            />
+            <IconButton glyph={X} label={common.close} onPress={() => silence(event.id)} />
+          </Row>
+          <Row wrap style={styles.actions}>
+            <Button
+              small
+              kind="soft"
+              label={t.snooze}
+              onPress={() => act('snooze')}
+              testID="reminder-snooze"
+            />
+            {canTick(task) && (
+              <Button small label={t.done} onPress={() => act('done')} testID="reminder-done" />
+            )}
+          </Row>
+        </Card>
+      </Motion>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  place: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    paddingHorizontal: space.sm,
+  },
+  card: { borderWidth: 1, borderColor: colors.line, boxShadow: '0 8px 28px rgba(0, 0, 0, 0.22)' },
+  head: { paddingRight: space.sm },
+  body: { flex: 1 },
+  actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingBottom: space.md },
+}));

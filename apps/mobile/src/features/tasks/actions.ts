@@ -1,0 +1,49 @@
+import type { Day } from '@focus/core/calendar/day';
+import { deleteTask, setArchived, undoDelete } from '@focus/core/tasks/commands';
+import type { TaskEntry } from '@focus/core/tasks/progress';
+import type { Task } from '@focus/core/tasks/schema';
+import { standingOf } from '@focus/core/tasks/standing';
+import { addTick, reopen } from '@focus/core/tasks/ticks';
+import { commonText } from '../../i18n/common';
+import { currentText } from '../../state/language';
+import { haptic, perform } from '../../state/perform';
+import { store } from '../../state/store';
+import { toast } from '../../ui/toast';
+import { confirmLeavingChallenge, performTick } from '../challenges/habit-guards';
+import { tasksText } from './text';
+
+export const offerUndo = (text: string, undo: () => Promise<unknown>): void =>
+  toast(text, { label: currentText(commonText).undo, onPress: () => void undo() });
+
+/** What a tap on a row's checkbox does. */
+export async function toggleTask(entry: TaskEntry, today: Day): Promise<void> {
+  const { id, title, type } = entry.task;
+  haptic('tick');
+  if (standingOf(entry, today).group === 'done') return void (await performTick(id, reopen(id)));
+  if (!(await performTick(id, addTick(id, today))) || type !== 'goal') return;
+  // A goal's checkbox only counts up, so a slip needs another way back.
+  const { group, ticks, target } = standingOf(store.getState().tasks.get(id) ?? entry, today);
+  if (group === 'done') return haptic('reward');
+  offerUndo(currentText(tasksText).counted(title, ticks, target), () =>
+    perform(addTick(id, today, -1)),
+  );
+}
+
+/** False if the task is still there. */
+export async function removeTask({ id, title }: Task): Promise<boolean> {
+  if (!(await confirmLeavingChallenge(id))) return false;
+  const outcome = await perform(deleteTask(id));
+  if (outcome.refused) return outcome.refused === 'task-gone';
+  offerUndo(currentText(tasksText).deleted(title), () => perform(undoDelete(outcome.deleted)));
+  return true;
+}
+
+/** False if nothing changed. */
+export async function archiveTask({ id, title }: Task, archived: boolean): Promise<boolean> {
+  if (archived && !(await confirmLeavingChallenge(id))) return false;
+  if ((await perform(setArchived(id, archived))).refused) return false;
+  const t = currentText(tasksText);
+  if (archived) offerUndo(t.archived(title), () => perform(setArchived(id, false)));
+  else toast(t.unarchived(title));
+  return true;
+}

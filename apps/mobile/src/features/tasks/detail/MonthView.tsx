@@ -1,0 +1,162 @@
+import { addMonths, type Day, dayOfMonth, type Month, weekdayOf } from '@focus/core/calendar/day';
+import type { DayState } from '@focus/core/tasks/day-states';
+import { EARLIEST_DAY } from '@focus/core/tasks/form';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { dateText } from '../../../i18n/dates';
+import { useText } from '../../../i18n/text';
+import { IconButton } from '../../../ui/Button';
+import { Column, Row } from '../../../ui/layout';
+import { Text, type Tone } from '../../../ui/Text';
+import { makeStyles } from '../../../ui/theme';
+import { radius, space } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { useWeekdays } from '../weekdays';
+import { detailText } from './text';
+
+export interface CalendarDay {
+  day: Day;
+  state: DayState;
+  /** Read out in place of the state, such as a count. */
+  amount?: string;
+}
+
+interface Props {
+  month: Month;
+  days: readonly CalendarDay[];
+  today: Day;
+  /** Ringed in place of today. */
+  selected?: Day;
+  onMonth(month: Month): void;
+  onDay(day: Day): void;
+}
+
+const TONES: Record<DayState, Tone> = {
+  done: 'onAccent',
+  rest: 'gold',
+  missed: 'muted',
+  due: 'ink',
+  free: 'muted',
+};
+
+export function MonthView({
+  month,
+  days,
+  today,
+  selected = today,
+  onMonth,
+  onDay,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const t = useText(detailText);
+  const dates = useText(dateText);
+  const weekdays = useWeekdays();
+  const blanks = weekdays.indexOf(weekdayOf(days[0]!.day));
+  return (
+    <Column>
+      <Row gap="xs">
+        <Text
+          variant="heading"
+          level={2}
+          aria-live="polite"
+          style={styles.month}
+          testID="calendar-month"
+        >
+          {dates.month(month)}
+        </Text>
+        <IconButton
+          glyph={ChevronLeft}
+          label={t.earlier}
+          disabled={days[0]!.day <= EARLIEST_DAY}
+          onPress={() => onMonth(addMonths(month, -1))}
+          testID="calendar-earlier"
+        />
+        <IconButton
+          glyph={ChevronRight}
+          label={t.later}
+          onPress={() => onMonth(addMonths(month, 1))}
+          testID="calendar-later"
+        />
+      </Row>
+      <View aria-hidden style={styles.grid}>
+        {weekdays.map((weekday) => (
+          <Text key={weekday} variant="caption" tone="muted" center style={styles.column}>
+            {dates.weekdayLetter(weekday)}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.grid}>
+        <View style={{ width: `${blanks * COLUMN}%` }} />
+        {days.map(({ day, state, amount }) => (
+          <Touchable
+            key={day}
+            aria-label={t.dayLabel(dates.dayWithWeekday(day), amount ?? t.states[state])}
+            onPress={() => onDay(day)}
+            style={[styles.column, styles.cell, day === selected && styles.selected]}
+            testID={`calendar-${day}`}
+          >
+            <View style={[styles.day, styles[state]]}>
+              <Text variant="caption" tone={TONES[state]} maxFontSizeMultiplier={1.2}>
+                {dayOfMonth(day)}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+export function Legend(): ReactNode {
+  const styles = useStyles();
+  const { legend } = useText(detailText);
+  return (
+    <Row wrap center gap="md" aria-hidden>
+      {(['done', 'rest', 'missed', 'due'] as const).map((state) => (
+        <Row key={state} gap="xs">
+          <View style={[styles.swatch, styles[state]]} />
+          <Text variant="caption" tone="muted">
+            {legend[state]}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** A seventh, rounded down so that seven always fit. */
+const COLUMN = 14.28;
+
+const useStyles = makeStyles(({ colors }) => ({
+  month: { flex: 1 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -space.sm,
+    marginTop: space.xs,
+  },
+  column: { width: `${COLUMN}%` },
+  cell: {
+    minWidth: 0,
+    minHeight: 46,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.md + 1,
+  },
+  selected: { borderColor: colors.ink },
+  day: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm + 3 },
+  swatch: { width: 14, height: 14, borderRadius: 5 },
+  done: { backgroundColor: colors.accent },
+  rest: {
+    backgroundColor: colors.goldSoft,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.gold,
+  },
+  missed: { backgroundColor: colors.sunken },
+  due: { borderWidth: 1.5, borderColor: colors.line },
+  free: {},
+}));

@@ -1,0 +1,111 @@
+import type { Day } from '@focus/core/calendar/day';
+import { createTask, editTask } from '@focus/core/tasks/commands';
+import {
+  amend,
+  blankForm,
+  formOf,
+  type FormProblems,
+  problemsIn,
+  type TaskForm,
+} from '@focus/core/tasks/form';
+import { currentRepeat } from '@focus/core/tasks/schedule';
+import type { Task } from '@focus/core/tasks/schema';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useText } from '../../../i18n/text';
+import { perform } from '../../../state/perform';
+import { useToday } from '../../../state/time';
+import { confirm } from '../../../ui/confirm';
+import { toast } from '../../../ui/toast';
+import { confirmLeavingChallenge } from '../../challenges/habit-guards';
+import { editorText } from './text';
+
+/** What each part of the editor is given. */
+export interface Editing {
+  form: TaskForm;
+  saved?: Task;
+  today: Day;
+  change(answer: Partial<TaskForm>): void;
+  errorOf(field: keyof FormProblems): string | undefined;
+}
+
+interface TaskDraft extends Editing {
+  problems: FormProblems;
+  saving: boolean;
+  save(): Promise<void>;
+  /** Goes back, after a question if there are unsaved changes. */
+  close(): void;
+  /** Goes back without asking about unsaved changes. */
+  leave(): void;
+}
+
+/** A challenge needs a daily habit that is under way. */
+const endsDailyHabit = (saved: Task, form: TaskForm, today: Day): boolean =>
+  saved.type === 'habit' &&
+  currentRepeat(saved).rule === 'daily' &&
+  (form.type !== 'habit' || form.repeat.rule !== 'daily' || form.startDate > today);
+
+export function useTaskDraft(saved?: Task): TaskDraft {
+  const t = useText(editorText);
+  const navigation = useNavigation();
+  const today = useToday();
+  const [opened] = useState(() => (saved ? formOf(saved) : blankForm(today)));
+  const [form, setForm] = useState(opened);
+  const [tried, setTried] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [gone, setGone] = useState(false);
+  const leaving = useRef(false);
+  const target = gone ? undefined : saved;
+  const problems = tried ? problemsIn(form, today, target) : {};
+
+  usePreventRemove(JSON.stringify(form) !== JSON.stringify(opened), async ({ data }) => {
+    const question = { title: t.discard, action: t.discardAction, cancel: t.keepEditing };
+    if (leaving.current || (await confirm({ ...question, danger: true }))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function leave(): void {
+    leaving.current = true;
+    navigation.goBack();
+  }
+
+  async function store(): Promise<boolean> {
+    if (!target) return !(await perform(createTask(form))).refused;
+    // Only what was changed here is saved, so an edit that sync brought meanwhile stays.
+    const changes = Object.entries(form).filter(
+      ([key, value]) => value !== opened[key as keyof TaskForm],
+    );
+    const merged = { ...formOf(target), ...Object.fromEntries(changes) };
+    const valid = Object.keys(problemsIn(merged, today, target)).length === 0;
+    if (!valid) setForm(merged);
+    if (valid && endsDailyHabit(target, merged, today)) {
+      if (!(await confirmLeavingChallenge(target.id))) return false;
+    }
+    const { refused } = await perform(editTask(target.id, merged));
+    if (refused === 'task-gone') {
+      setGone(true);
+      toast(t.gone);
+    }
+    return !refused;
+  }
+
+  return {
+    form,
+    saved: target,
+    today,
+    problems,
+    saving,
+    leave,
+    close: () => navigation.goBack(),
+    change: (answer) => setForm((held) => amend(held, answer, opened, today)),
+    errorOf: (field) => problems[field] && t.problems[problems[field]],
+    async save() {
+      if (saving) return;
+      setSaving(true);
+      if (await store()) return leave();
+      setTried(true);
+      setSaving(false);
+    },
+  };
+}

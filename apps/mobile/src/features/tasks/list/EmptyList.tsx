@@ -1,0 +1,34 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useText } from '../../../i18n/text';
+import { openPage } from '../../../navigation/routes';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/layout';
+import { EmptyState } from '../../../ui/states';
+import { space } from '../../../ui/tokens';
+import { openArchive } from '../archive-search';
+import { tasksText } from '../text';
+
+export function EmptyList({ search }: { search: string }): ReactNode {
+  const t = useText(tasksText);
+  return (
+    <Card flush style={{ marginTop: space.lg }}>
+      {search.trim() ? (
+        <EmptyState glyph={Search} title={t.noMatch} body={t.noMatchBody}>
+          <Button kind="soft" label={t.searchArchive} onPress={() => openArchive(search)} />
+        </EmptyState>
+      ) : (
+        <EmptyState glyph={ListChecks} title={t.empty} body={t.emptyBody}>
+          <Button
+            kind="quiet"
+            small
+            label={t.import}
+            onPress={() => openPage('Data')}
+            testID="tasks-import"
+          />
+        </EmptyState>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Day } from '@focus/core/calendar/day';
+import { isReadOnly } from '@focus/core/tasks/limit';
+import { goalPace, minutesOn } from '@focus/core/tasks/pace';
+import { isRest, type TaskEntry } from '@focus/core/tasks/progress';
+import { currentRepeat, repeats } from '@focus/core/tasks/schedule';
+import { standingOf } from '@focus/core/tasks/standing';
+import { weekProgress } from '@focus/core/tasks/weekly-quota';
+import Bell from 'lucide-react-native/icons/bell';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { clockTime, dateText } from '../../../i18n/dates';
+import { useText } from '../../../i18n/text';
+import { useStore } from '../../../state/store';
+import { useTimed } from '../../../state/time';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { makeStyles } from '../../../ui/theme';
+import { radius, space } from '../../../ui/tokens';
+import { dayName } from '../day-name';
+import { tasksText } from '../text';
+import { LastWeek } from './LastWeek';
+
+/** What a row says under its title: a goal's bar, a habit's week, the date and the reminder. */
+export function RowFacts({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
+  const styles = useStyles();
+  const t = useText(tasksText);
+  const dates = useText(dateText);
+  const { task } = entry;
+  const readOnly = useTimed(
+    (state, now) => task.type !== 'normal' && isReadOnly(state, now, task.id),
+  );
+  const minutesToday = useStore(({ sessions }) =>
+    task.targetMinutes === null ? 0 : minutesOn(sessions, task.id, today),
+  );
+  const { group, day, overdue, ticks, target } = standingOf(entry, today);
+  const pace = goalPace(entry, minutesToday, today);
+  const week = weekProgress(entry, today);
+  const isHabit = task.type === 'habit';
+  const named = (which: Day): string => dayName(which, today, dates);
+
+  const words = [
+    pace && `${dates.duration(pace.spentMinutes)} / ${dates.duration(pace.targetMinutes)}`,
+    !pace && target > 1 && `${ticks} / ${target}`,
+    isRest(entry, today)
+      ? t.restDay
+      : !overdue && !week && day !== today && !task.deadline && named(day),
+    pace && group === 'today' && !overdue
+      ? pace.neededToday > 0
+        ? t.stillToday(dates.duration(pace.neededToday))
+        : t.onTrack
+      : task.deadline && group !== 'done' && !overdue && t.by(dates.day(task.deadline)),
+    week && t.thisWeek(week.done, week.quota),
+    !isHabit && repeats(task) && t.repeat(currentRepeat(task)),
+  ].filter(Boolean);
+  const reminder = group === 'done' || task.reminderTime === null ? null : task.reminderTime;
+  const share = pace ? pace.spentMinutes / pace.targetMinutes : target > 1 ? ticks / target : null;
+
+  if (words.length === 0 && !overdue && !isHabit && !readOnly && reminder === null) return null;
+  return (
+    <>
+      {share !== null && (
+        <View style={styles.track}>
+          <View style={[styles.filled, { width: `${Math.min(1, share) * 100}%` }]} />
+        </View>
+      )}
+      <View style={styles.line}>
+        {isHabit && <LastWeek entry={entry} today={today} />}
+        {overdue && (
+          <Text variant="caption" tone="danger">
+            {t.overdue(named(day))}
+          </Text>
+        )}
+        {words.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {words.join(' · ')}
+          </Text>
+        )}
+        {reminder !== null && (
+          <Row gap="xs" role="img" aria-label={t.reminderAt(clockTime(reminder))}>
+            <Icon glyph={Bell} size={13} tone="muted" />
+            <Text variant="caption" tone="muted">
+              {clockTime(reminder)}
+            </Text>
+          </Row>
+        )}
+        {readOnly && (
+          <Row gap="xs" testID="task-read-only">
+            <Icon glyph={Lock} size={13} tone="gold" />
+            <Text variant="caption" tone="gold">
+              {t.readOnly}
+            </Text>
+          </Row>
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm + 2 },
+  track: { marginVertical: 3, borderRadius: radius.round, backgroundColor: colors.sunken },
+  filled: { height: 6, borderRadius: radius.round, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,115 @@
+import type { Day } from '@focus/core/calendar/day';
+import type { TaskEntry } from '@focus/core/tasks/progress';
+import { standingOf } from '@focus/core/tasks/standing';
+import { currentStreak, streakUnit } from '@focus/core/tasks/streak';
+import Flame from 'lucide-react-native/icons/flame';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { commonText } from '../../../i18n/common';
+import { useText } from '../../../i18n/text';
+import { openPage } from '../../../navigation/routes';
+import { useStore } from '../../../state/store';
+import { Badge } from '../../../ui/Badge';
+import { Card } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { makeStyles } from '../../../ui/theme';
+import { space } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { removeTask } from '../actions';
+import { tasksText } from '../text';
+import { RowFacts } from './RowFacts';
+import { SwipeToDelete } from './SwipeToDelete';
+import { TickButton } from './TickButton';
+
+/** Leads to the detail, and shows a habit's streak. */
+function DetailButton({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
+  const styles = useStyles();
+  const t = useText(tasksText);
+  const { days } = useText(commonText);
+  const { id, title, type } = entry.task;
+  const streak = type === 'habit' ? currentStreak(entry, today) : null;
+  const inWeeks = streakUnit(entry) === 'weeks';
+  const said = streak === null ? '' : `${t.streak((inWeeks ? t.weeks : days)(streak))}. `;
+  return (
+    <Touchable
+      aria-label={said + t.details(title)}
+      onPress={() => openPage('TaskDetail', { taskId: id })}
+      style={styles.detail}
+      testID="task-detail"
+    >
+      {streak !== null && (
+        <Badge
+          tone={streak > 0 ? 'gold' : 'muted'}
+          glyph={Flame}
+          label={inWeeks ? t.weeksShort(streak) : String(streak)}
+          testID="task-streak"
+        />
+      )}
+      <View style={styles.chevron} />
+    </Touchable>
+  );
+}
+
+/** Each row follows its own task, so that a tick renders no other. */
+export const TaskRow = memo(function TaskRow({
+  taskId,
+  today,
+}: {
+  taskId: string;
+  today: Day;
+}): ReactNode {
+  const styles = useStyles();
+  const t = useText(tasksText);
+  const entry = useStore((state) => state.tasks.get(taskId));
+  if (!entry) return null;
+  const { task } = entry;
+  const done = standingOf(entry, today).group === 'done';
+  return (
+    <SwipeToDelete
+      label={t.deleteTask(task.title)}
+      onDelete={() => removeTask(task)}
+      testID="task-row"
+    >
+      <Card gap="xs" style={styles.card}>
+        <TickButton entry={entry} today={today} />
+        <Touchable
+          onPress={() => openPage('TaskEditor', { taskId })}
+          style={styles.body}
+          testID="task-open"
+        >
+          <Text
+            variant="label"
+            tone={done ? 'muted' : 'ink'}
+            style={done && task.type === 'normal' && styles.struck}
+          >
+            {task.title}
+          </Text>
+          <RowFacts entry={entry} today={today} />
+        </Touchable>
+        <DetailButton entry={entry} today={today} />
+      </Card>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { flexDirection: 'row', gap: 0, minHeight: 60, padding: 0 },
+  body: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: space.md },
+  struck: { textDecorationLine: 'line-through' },
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: space.lg + 2,
+  },
+  chevron: {
+    width: 8,
+    height: 8,
+    borderTopWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.outline,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

@@ -1,0 +1,96 @@
+import type { Day } from '@focus/core/calendar/day';
+import type { TaskEntry } from '@focus/core/tasks/progress';
+import { standingOf } from '@focus/core/tasks/standing';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useText } from '../../../i18n/text';
+import { openTab } from '../../../navigation/routes';
+import { Motion } from '../../../platform/Motion';
+import { POP } from '../../../ui/animations';
+import { Icon } from '../../../ui/Icon';
+import { makeStyles } from '../../../ui/theme';
+import { radius, space } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { toggleTask } from '../actions';
+import { tasksText } from '../text';
+
+/** A checkbox. A goal's counts up, and a goal in focus time has a start button instead. */
+export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
+  const styles = useStyles();
+  const t = useText(tasksText);
+  // The entry that was tapped, so that only a fresh tick pops, and not a reused view.
+  const [tapped, setTapped] = useState<TaskEntry['task']>();
+  const { task } = entry;
+  const { group, tickable, target } = standingOf(entry, today);
+  const done = group === 'done';
+  const check = <View style={styles.check} />;
+
+  if (task.targetMinutes !== null) {
+    return (
+      <Touchable
+        aria-label={t.focusOn(task.title)}
+        onPress={() => openTab('Focus', { taskId: task.id })}
+        style={styles.target}
+        testID="task-focus"
+      >
+        <View style={[styles.disc, done ? styles.done : styles.soft]}>
+          {done ? check : <Icon glyph={Play} size={14} tone="accent" />}
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={done}
+      aria-label={task.title}
+      disabled={!tickable}
+      onPress={() => {
+        setTapped(task);
+        void toggleTask(entry, today);
+      }}
+      style={styles.target}
+      testID="task-tick"
+    >
+      {done ? (
+        <Motion animation={tapped === task ? POP : null} style={[styles.disc, styles.done]}>
+          {check}
+        </Motion>
+      ) : target > 1 ? (
+        <View style={[styles.disc, styles.soft]}>
+          <Icon glyph={Plus} size={16} tone="accent" />
+        </View>
+      ) : (
+        <View style={[styles.disc, styles.empty, !tickable && styles.waiting]} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: { width: 56, paddingLeft: space.xs, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 28,
+    height: 28,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  empty: { borderWidth: 2, borderColor: colors.outline },
+  waiting: { borderStyle: 'dashed' },
+  soft: { backgroundColor: colors.accentSoft },
+  done: { backgroundColor: colors.accent },
+  // Two borders of a turned box cost a long list less than a drawing does.
+  check: {
+    width: 7,
+    height: 13,
+    marginTop: -3,
+    borderRightWidth: 2.5,
+    borderBottomWidth: 2.5,
+    borderColor: colors.onAccent,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

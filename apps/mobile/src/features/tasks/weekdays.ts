@@ -1,0 +1,7 @@
+import { useStore } from '../../state/store';
+
+/** The seven weekdays, from the one with which the user's calendars begin. */
+export function useWeekdays(): number[] {
+  const first = useStore((state) => state.settings.firstWeekday);
+  return Array.from({ length: 7 }, (_, i) => ((first - 1 + i) % 7) + 1);
+}

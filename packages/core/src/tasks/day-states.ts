@@ -1,0 +1,28 @@
+import { type Day, type Month, monthOf } from '../calendar/day';
+import { bitOf, type DayMask } from '../calendar/day-mask';
+import { gridOf } from './months';
+import { monthOutcome } from './occurrences';
+import { isDone, isRest, type TaskEntry } from './progress';
+import { repeatMask, repeats } from './schedule';
+
+/** `due` is today or a day ahead on which the task falls. */
+export type DayState = 'done' | 'rest' | 'missed' | 'due' | 'free';
+
+/** How each of these days looks on the task's calendar. */
+export function dayStates(entry: TaskEntry, days: readonly Day[], today: Day): DayState[] {
+  const { task } = entry;
+  const months = new Map<Month, { missed: DayMask; planned: DayMask }>();
+  const oneOffDue = repeats(task) ? null : task.type === 'goal' ? task.deadline : task.startDate;
+  return days.map((day) => {
+    if (day <= today && isDone(entry, day)) return 'done';
+    if (isRest(entry, day)) return 'rest';
+    const grid = gridOf(day);
+    const masks = months.get(monthOf(day)) ?? {
+      missed: monthOutcome(entry, grid, today).missed,
+      planned: repeatMask(task, grid),
+    };
+    months.set(grid.month, masks);
+    if (masks.missed & bitOf(day)) return 'missed';
+    return day >= today && (day === oneOffDue || masks.planned & bitOf(day)) ? 'due' : 'free';
+  });
+}

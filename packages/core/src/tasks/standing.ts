@@ -1,0 +1,77 @@
+import { addDays, type Day, daysIn, mondayOf } from '../calendar/day';
+import { finishedOn, isDone, isRest, oneOffTickDays, type TaskEntry, ticksOn } from './progress';
+import { isScheduled, latestRepeat, nextRepeat, repeats, scheduleOn, termsOf } from './schedule';
+import { weekProgress } from './weekly-quota';
+
+export const GROUPS = ['today', 'upcoming', 'done'] as const;
+export type Group = (typeof GROUPS)[number];
+
+/** Where a task stands on one day. */
+export interface Standing {
+  group: Group;
+  /** The day on which it is next due, or was finished. */
+  day: Day;
+  overdue: boolean;
+  /** False for a repeat whose day has not come. A habit that has begun can be ticked as an extra. */
+  tickable: boolean;
+  /** The days on which the present occurrence was ticked, oldest first. */
+  tickDays: readonly Day[];
+  ticks: number;
+  target: number;
+}
+
+function standing(entry: TaskEntry, group: Group, day: Day, tickDays: Day[]): Standing {
+  const ticks = tickDays.reduce((sum, each) => sum + ticksOn(entry, each), 0);
+  const { target } = termsOf(entry.task);
+  return { group, day, overdue: false, tickable: true, tickDays, ticks, target };
+}
+
+const waiting = (entry: TaskEntry, after: Day): Standing => ({
+  ...standing(entry, 'upcoming', nextRepeat(entry.task, after) ?? after, []),
+  tickable: false,
+});
+
+function oneOffStanding(entry: TaskEntry, today: Day): Standing {
+  const { type, startDate, deadline } = entry.task;
+  const finished = finishedOn(entry);
+  const tickDays = oneOffTickDays(entry);
+  if (finished) return standing(entry, 'done', finished, tickDays);
+  if (startDate > today) return standing(entry, 'upcoming', startDate, tickDays);
+  const due = type === 'goal' ? (deadline ?? today) : startDate;
+  return { ...standing(entry, 'today', due, tickDays), overdue: due < today };
+}
+
+function habitStanding(entry: TaskEntry, today: Day): Standing {
+  if (isDone(entry, today)) return standing(entry, 'done', today, [today]);
+  if (!isScheduled(entry.task, today) || isRest(entry, today)) {
+    return { ...waiting(entry, today), tickable: today >= entry.task.startDate };
+  }
+  const week = weekProgress(entry, today);
+  return week && week.done >= week.quota
+    ? standing(entry, 'upcoming', addDays(mondayOf(today), 7), [])
+    : standing(entry, 'today', today, []);
+}
+
+/** Only the latest occurrence shows, however many were missed. */
+function repeatStanding(entry: TaskEntry, today: Day): Standing {
+  const { task } = entry;
+  const began = latestRepeat(task, today);
+  const terms = began && termsOf(task, scheduleOn(task, began));
+  if (!began || terms?.type !== task.type || isRest(entry, began)) return waiting(entry, today);
+  const tickDays = daysIn({ from: began, to: today }).filter((day) => isDone(entry, day));
+  const open = { ...standing(entry, 'today', began, tickDays), target: terms.target };
+  if (open.ticks < open.target) return { ...open, overdue: task.type !== 'goal' && began < today };
+  return tickDays.at(-1) === today ? { ...open, group: 'done', day: today } : waiting(entry, today);
+}
+
+// An entry keeps its identity until it changes, so a tick works out one standing, not thousands.
+const known = new WeakMap<TaskEntry, { today: Day; found: Standing }>();
+
+export function standingOf(entry: TaskEntry, today: Day): Standing {
+  const held = known.get(entry);
+  if (held?.today === today) return held.found;
+  const repeating = entry.task.type === 'habit' ? habitStanding : repeatStanding;
+  const found = (repeats(entry.task) ? repeating : oneOffStanding)(entry, today);
+  known.set(entry, { today, found });
+  return found;
+}
