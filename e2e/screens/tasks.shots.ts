@@ -5,7 +5,7 @@ tour('the task list and its editor', async ({ app, page, language, open, shot })
   await open('/tasks', { member: true, prepare: everyKindOfTask(language) });
   await app.id('task-row').first().waitFor();
   await shot('tasks-list');
-  await app.id('task-list').evaluate((list) => list.scrollTo({ top: 700 }));
+  await app.id('task-list').evaluate((list) => (list.scrollTop = 700));
   await page.waitForTimeout(500);
   await shot('tasks-list-end');
   await app.tap('tasks-search');

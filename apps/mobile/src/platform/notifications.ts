@@ -116,11 +116,13 @@ async function declareButtons(buttons: readonly NoticeAction[]): Promise<string>
   const category = { id: actions.map(({ id }) => id).join('+'), actions };
   if (JSON.stringify(categories.get(category.id)) !== JSON.stringify(category)) {
     // Setting replaces them all, and waiting notifications still use those of earlier launches.
-    const held = await system().getNotificationCategories();
-    await notifee.setNotificationCategories([
-      ...held.filter(({ id }) => id !== category.id),
-      category,
-    ]);
+    const others = (await system().getNotificationCategories())
+      .filter(({ id }) => id !== category.id)
+      .map((held) => ({
+        id: held.id,
+        actions: held.actions?.map(({ id, title }) => ({ id, title })) ?? [],
+      }));
+    await notifee.setNotificationCategories([...others, category]);
     categories.set(category.id, category);
   }
   return category.id;

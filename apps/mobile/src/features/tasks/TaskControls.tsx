@@ -21,7 +21,7 @@ const controlsText = defineText(
     unarchive: 'Bring back to the list',
     delete: 'Delete',
     deleteDetail: 'Removes its ticks. Focus sessions stay',
-    readOnly: `Without membership, ${FREE_ACTIVE_TASKS} goals and habits stay active, and this one is read-only. Its history is safe. Archive another to use it again.`,
+    readOnly: `Without membership, ${FREE_ACTIVE_TASKS} goals and habits stay active, and this one is read-only. Its history is safe. Archive older ones to use it again.`,
     membership: 'See membership',
   },
   {
@@ -30,7 +30,7 @@ const controlsText = defineText(
     unarchive: '放回任务列表',
     delete: '删除',
     deleteDetail: '打卡记录一并删除，专注记录保留',
-    readOnly: `非会员最多同时进行 ${FREE_ACTIVE_TASKS} 个目标或习惯，这一个暂时只能查看，记录都还在。归档其他的，就能继续用它。`,
+    readOnly: `非会员最多同时进行 ${FREE_ACTIVE_TASKS} 个目标或习惯，这一个暂时只能查看，记录都还在。归档更早的，就能继续用它。`,
     membership: '了解会员',
   },
 );

@@ -81,15 +81,17 @@ function Editor({ task }: { task?: Task }): ReactNode {
         )
       }
       footer={
-        <>
-          <ProblemSummary problems={problems} />
-          <Button
-            label={common.save}
-            busy={saving}
-            onPress={() => void save()}
-            testID="task-save"
-          />
-        </>
+        !readOnly && (
+          <>
+            <ProblemSummary problems={problems} />
+            <Button
+              label={common.save}
+              busy={saving}
+              onPress={() => void save()}
+              testID="task-save"
+            />
+          </>
+        )
       }
     >
       {readOnly && <ReadOnlyBanner />}

@@ -9,7 +9,11 @@ export const editorText = defineText(
     edit: 'Edit task',
     details: 'Calendar and streak',
     title: 'Title',
-    examples: { normal: 'Revise chapter 4', goal: 'Finish 10 past papers', habit: 'Read 20 pages' },
+    examples: {
+      normal: 'e.g. Revise chapter 4',
+      goal: 'e.g. Finish 10 past papers',
+      habit: 'e.g. Read 20 pages',
+    },
     type: 'Type',
     typeHints: {
       normal: 'Something to get done.',
@@ -29,7 +33,7 @@ export const editorText = defineText(
     rules: {
       none: 'Once',
       daily: 'Daily',
-      weekly: 'Weekdays',
+      weekly: 'Weekly',
       monthly: 'Monthly',
       timesPerWeek: 'Times a week',
     },
@@ -73,7 +77,11 @@ export const editorText = defineText(
     edit: '编辑任务',
     details: '日历与连续记录',
     title: '标题',
-    examples: { normal: '复习第四章', goal: '刷完 10 套真题', habit: '阅读 20 页' },
+    examples: {
+      normal: '例如：复习第四章',
+      goal: '例如：刷完 10 套真题',
+      habit: '例如：阅读 20 页',
+    },
     type: '类型',
     typeHints: {
       normal: '一件要做完的事。',

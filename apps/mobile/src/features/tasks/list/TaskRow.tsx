@@ -41,7 +41,7 @@ function DetailButton({ entry, today }: { entry: TaskEntry; today: Day }): React
         <Badge
           tone={streak > 0 ? 'gold' : 'muted'}
           glyph={Flame}
-          label={inWeeks ? t.weeksShort(streak) : String(streak)}
+          label={inWeeks ? t.weeks(streak) : String(streak)}
           testID="task-streak"
         />
       )}
