@@ -63,16 +63,21 @@ export const newTask = (
   createdAt: now,
 });
 
-/** The task after an edit made today. */
-export function edited(task: Task, fields: TaskFields, today: Day): Task {
-  const { repeat, ...others } = fields;
+/** The day from which an edit made today holds. */
+function effectiveDay(task: Task, { type, repeat }: TaskFields, today: Day): Day {
+  const { from } = task.schedules.at(-1)!;
+  if (task.archived && from > today) return from;
   // A new target also applies to the goal's occurrence that is under way.
   const sameGoal =
-    task.type === 'goal' && fields.type === 'goal' && isSameRepeat(currentRepeat(task), repeat);
+    task.type === 'goal' && type === 'goal' && isSameRepeat(currentRepeat(task), repeat);
   const began = sameGoal && repeats(task) ? latestRepeat(task, today) : null;
-  const { schedules } = task;
-  const from = began && (schedules.length === 1 || began >= schedules.at(-1)!.from) ? began : today;
-  return { ...task, ...others, ...timelineWith(task, fields, task.archived, from) };
+  return began && (task.schedules.length === 1 || began >= from) ? began : today;
+}
+
+export function edited(task: Task, fields: TaskFields, today: Day): Task {
+  const { repeat, ...others } = fields;
+  const timeline = timelineWith(task, fields, task.archived, effectiveDay(task, fields, today));
+  return { ...task, ...others, ...timeline };
 }
 
 const withPause = (task: Task, paused: boolean, from: Day): Task => ({

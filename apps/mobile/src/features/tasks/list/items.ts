@@ -3,9 +3,7 @@ import type { State } from '@focus/core/store/state';
 import { agendaOf } from '@focus/core/tasks/agenda';
 import { useEffect, useState } from 'react';
 import { store } from '../../../state/store';
-
-/** A ticked row stays where it is for this long after the last tick, so that a slip is easy to untick. */
-export const SETTLE_MS = 3000;
+import { SETTLE_MS } from './settling';
 
 const differOnlyInProgress = (a: State['tasks'], b: State['tasks']): boolean =>
   a.size === b.size && [...a].every(([id, { task }]) => b.get(id)?.task === task);
