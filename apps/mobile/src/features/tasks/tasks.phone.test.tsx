@@ -27,18 +27,26 @@ async function ring(minutes) {
   return [...centre.shown.keys()][0];
 }
 
+async function pickTime(testID, date) {
+  global.pickedDate = date;
+  if (Platform.OS === 'android') return tap(testID);
+  await fireEvent(await find(testID), 'change', { nativeEvent: { timestamp: date.getTime() } });
+}
+
 beforeAll(registerReminderBackground);
 beforeEach(() => centre.reset());
 afterEach(() => jest.restoreAllMocks());
 
 test('8. a daily habit’s reminder arrives a minute later, and a tap opens the habit', async () => {
-  await launchApp({ at: '2027-03-01T09:59' });
+  await launchApp({ at: '2027-03-01T09:14' });
   await tap('task-add');
   await type('task-title', 'Q&A <1>');
   expect(centre.timesAsked).toBe(0);
-  await tap('task-type-habit', 'task-reminder', 'task-save');
+  await tap('task-type-habit', 'task-reminder');
+  await pickTime('task-reminder-time', new Date('2027-03-01T09:15'));
+  await tap('task-save');
   await waitFor(() => expect(centre.pending.size).toBe(60));
-  expect([centre.timesAsked, firstAt()]).toEqual([1, at('2027-03-01T10:00')]);
+  expect([centre.timesAsked, firstAt()]).toEqual([1, at('2027-03-01T09:15')]);
 
   const id = await ring(1);
   const { title, android, ios } = centre.shown.get(id);
@@ -54,7 +62,7 @@ test('8. a daily habit’s reminder arrives a minute later, and a tap opens the 
   await tap('task-archive');
   await waitFor(() => expect(centre.pending.size).toBe(0));
   await tap('back', 'tasks-archive', 'archive-restore');
-  await waitFor(() => expect(firstAt()).toBe(at('2027-03-02T10:00')));
+  await waitFor(() => expect(firstAt()).toBe(at('2027-03-02T09:15')));
 });
 
 test('with no screen up, Snooze rings again, Done ticks the reminder’s day, and the plan is topped up', async () => {
