@@ -1,6 +1,7 @@
 import { PET_NAME_MAX, textProblem, type TextProblem } from '../records/text';
 import type { Language } from '../settings/settings';
 import type { Command, Refusal } from '../store/command';
+import { announcedLevel, stagedLevel } from './milestones';
 import type { Species } from './species';
 
 export interface Adoption {
@@ -21,5 +22,14 @@ export const adoptPet =
         { ...state.settings, language },
         { kind: 'pet', id: 'pet', species, name: name.trim(), bornAt: now, wearing: [] },
       ],
+      slots: [announcedLevel, stagedLevel].map((slot) => slot.set({ bornAt: now, level: 1 })),
     };
+  };
+
+export const renamePet =
+  (name: string): Command<Refusal<TextProblem>> =>
+  ({ pet }) => {
+    const problem = textProblem(name, PET_NAME_MAX);
+    if (problem) return { refused: problem };
+    return pet && pet.name !== name.trim() ? { put: [{ ...pet, name: name.trim() }] } : {};
   };

@@ -1,5 +1,5 @@
-import type { Command, Refusal } from '../store/command';
-import { coinsOf } from '../wallet/wallet';
+import type { Command } from '../store/command';
+import { type Shortage, shortageFor } from '../wallet/wallet';
 import type { Effect } from './attributes';
 
 export const INTERACTIONS = {
@@ -18,13 +18,9 @@ export const INTERACTIONS = {
 export type Action = keyof typeof INTERACTIONS;
 export const ACTIONS = Object.keys(INTERACTIONS) as Action[];
 
-export type Shortage = Refusal<'not-enough-coins'> & { missing: number };
-
 export const interact =
   (action: Action): Command<Shortage> =>
   (state, { now, newId }) => {
     const { cost, effect } = INTERACTIONS[action];
-    const missing = cost - coinsOf(state);
-    if (missing > 0) return { refused: 'not-enough-coins', missing };
-    return { put: [{ kind: 'interaction', id: newId(), action, at: now, cost, effect }] };
+    return shortageFor(state, cost) ?? { put: [{ kind: 'interaction', id: newId(), action, at: now, cost, effect }] };
   };

@@ -1,8 +1,10 @@
-import { type Month, monthOf } from '../calendar/day';
+import { type Month, monthOf, utcMonth } from '../calendar/day';
 import { bitOf, type DayMask } from '../calendar/day-mask';
 import type { Session } from '../focus/schema';
+import type { Action } from '../pet/interactions';
 import { type LifeSpan, lifeSpanOf } from '../pet/life';
 import type { Interaction } from '../pet/schema';
+import type { State } from '../store/state';
 
 /** All that start-up needs of one UTC month's sessions and interactions. */
 export interface MonthSummary {
@@ -10,13 +12,24 @@ export interface MonthSummary {
   coins: number;
   /** Days with a paid session. Near its ends, a UTC month holds days of its neighbours. */
   focusDays: Readonly<Record<Month, DayMask>>;
-  /** Completed on the timer. */
+  /** Completed on the timer. The next four describe these sessions. */
   sessions: number;
+  longestMin: number;
+  locked: number;
+  early: number;
+  evening: number;
   interactions: number;
+  /** The kinds of interaction, each once. */
+  actions: readonly Action[];
   life: LifeSpan | null;
 }
 
 export type Summaries = Readonly<Record<Month, MonthSummary>>;
+
+const startsBetween =
+  (fromHour: number, toHour: number) =>
+  ({ startMinute }: Session): boolean =>
+    startMinute >= fromHour * 60 && startMinute < toHour * 60;
 
 export function summarise(
   bornAt: number,
@@ -24,19 +37,41 @@ export function summarise(
   interactions: readonly Interaction[],
 ): MonthSummary {
   const focusDays: Record<Month, DayMask> = {};
-  let [coins, completed] = [0, 0];
+  let coins = 0;
   for (const session of sessions) {
     const month = monthOf(session.day);
     coins += session.coins;
     if (session.xp > 0) focusDays[month] = (focusDays[month] ?? 0) | bitOf(session.day);
-    if (session.source === 'timer' && session.state === 'completed') completed++;
   }
   for (const interaction of interactions) coins -= interaction.cost;
+  const completed = sessions.filter((each) => each.source === 'timer' && each.state === 'completed');
   return {
     coins,
     focusDays,
-    sessions: completed,
+    sessions: completed.length,
+    longestMin: completed.reduce((longest, each) => Math.max(longest, each.xp), 0),
+    locked: completed.filter((each) => each.locked).length,
+    early: completed.filter(startsBetween(5, 8)).length,
+    evening: completed.filter(startsBetween(20, 24)).length,
     interactions: interactions.length,
+    actions: [...new Set(interactions.map((each) => each.action))].sort(),
     life: lifeSpanOf(bornAt, sessions, interactions),
   };
+}
+
+export type SummaryFacts = Pick<State, 'pet' | 'summaries' | 'sessions' | 'interactions'>;
+
+/** The summaries without the facts dated after `now`. A month that `now` cuts through is always in memory. */
+export function summariesAt(facts: SummaryFacts, now: number): Summaries {
+  const summaries = { ...facts.summaries };
+  for (const month of Object.keys(summaries) as Month[]) {
+    if ((summaries[month]!.life?.to ?? now) <= now) continue;
+    const hasCome = (at: number): boolean => at <= now && utcMonth(at) === month;
+    summaries[month] = summarise(
+      facts.pet?.bornAt ?? now,
+      facts.sessions.filter((session) => hasCome(session.startedAt)),
+      facts.interactions.filter((interaction) => hasCome(interaction.at)),
+    );
+  }
+  return summaries;
 }

@@ -48,6 +48,6 @@ export const feet = (color: string, toes: string, x = 22): Drawing =>
   pair(oval(x, -5, 14, 8, color), line(`M${x - 3} 1.5v-4M${x + 4} 1.5v-4`, toes, 1.6));
 
 export const paw = (fur: string, tip: string): Drawing => [
-  line('M0 0V15', fur, 14),
-  oval(0, 17, 7.2, 6.5, tip),
+  line('M0 0V16', fur, 14),
+  oval(0, 16.5, 5.4, 5, tip),
 ];

@@ -25,7 +25,7 @@ export const blinks = (expression: Expression): boolean =>
   !['smiling', 'shut'].includes(FACES[expression][0]);
 
 function eyeOf(kind: Eyes, rim: string | undefined): Drawing {
-  const ball = [rim !== undefined && oval(0, 0, 9.6, 11, rim), oval(0, 0, 8, 9.6, INK)];
+  const ball = [rim !== undefined && oval(0, 0, 9.2, 10.6, rim), oval(0, 0, 8, 9.6, INK)];
   const glow = fill('M-5 4.5Q0 7 5 4.5Q3.5 8.2 0 8.2T-5 4.5Z', '#9a6b5c');
   switch (kind) {
     case 'open':
@@ -85,7 +85,7 @@ function mouthOf(kind: Anatomy['mouth']['kind'], shape: Mouth): Drawing {
 export function faceOf({ eye, cheek, mouth, nose }: Anatomy, expression: Expression): Drawing {
   const at = { x: mouth.x, y: mouth.y };
   return [
-    pair(oval(...cheek, 9.5, 5.8, BLUSH, expression === 'low' ? 0.3 : 0.62)),
+    pair(oval(...cheek, 9.5, 5.8, BLUSH, expression === 'low' ? 0.55 : 0.88)),
     put(at, mouthOf(mouth.kind, FACES[expression][1])),
     nose,
     expression === 'low' && pair(line(`M${eye.x - 6} ${eye.y - 19}q6 5 13 5`, eye.rim ?? INK, 2.2)),

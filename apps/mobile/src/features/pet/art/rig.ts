@@ -10,8 +10,8 @@ export const FIGURE_FRAME: Frame = [-112, -212, 224, 224];
 /** Growing up lengthens the body and shrinks the head and eyes against it. `chin` is in the body's units. */
 const BUILDS = {
   baby: { head: 1, body: 0.82, chin: -47, eyes: 1.14 },
-  youth: { head: 0.9, body: 1.06, chin: -54, eyes: 1.04 },
-  adult: { head: 0.81, body: 1.3, chin: -57, eyes: 0.98 },
+  youth: { head: 0.92, body: 1.02, chin: -54, eyes: 1.07 },
+  adult: { head: 0.87, body: 1.22, chin: -57, eyes: 1.02 },
 };
 const CHIN = 46;
 

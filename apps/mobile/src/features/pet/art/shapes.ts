@@ -20,7 +20,7 @@ export type Frame = readonly [x: number, y: number, width: number, height: numbe
 
 export const INK = '#3d2c2e';
 export const WHITE = '#ffffff';
-export const BLUSH = '#f88f93';
+export const BLUSH = '#fd9ea0';
 export const GOLD = '#fbc94f';
 export const GOLD_SHADE = '#e9a325';
 

@@ -1,7 +1,7 @@
 import { feet, HEAD_LIGHT, paw, pearBody, type SpeciesArt } from '../anatomy';
 import { fill, line, oval, pair, put, shaded, soft } from '../shapes';
 
-const [FUR, SHADE, STRIPE, CREAM, PINK] = ['#f9b86e', '#ee9d4f', '#dd8138', '#fff4e2', '#f89c98'];
+const [FUR, SHADE, STRIPE, CREAM, PINK] = ['#f9b86e', '#ec9748', '#dd8138', '#fff4e2', '#f89c98'];
 
 export const cat: SpeciesArt = (age) => ({
   head: [

@@ -6,7 +6,7 @@ const [SKIN, SHADE, DEEP, BELLY, WEB] = ['#a995ee', '#8c76da', '#705bbd', '#ffec
 const HORNS = [
   'M20-46Q24-64 36-68Q42-56 38-40Z',
   'M18-46Q22-72 46-82Q40-62 40-38Z',
-  'M16-46Q16-72 34-84Q46-92 46-106Q60-88 47-72L60-72Q54-60 42-58L40-38Z',
+  'M16-46Q16-72 34-84Q46-90 47-100Q59-86 47-72L60-72Q54-60 42-58L40-38Z',
 ];
 
 const wing = (x: number, y: number, scale: number, turn: number) =>
@@ -32,7 +32,7 @@ export const dragon: SpeciesArt = (age) => ({
   mouth: { y: 26, kind: 'plain' },
   crown: -52,
   body: [
-    pair([wing(34, -26, 0.72, 24), wing(26, -36, 0.86, 10), wing(22, -42, 1.04, -4)][age]),
+    pair([wing(34, -26, 0.72, 24), wing(26, -36, 0.86, 10), wing(22, -42, 1.1, -4)][age]),
     pearBody(SKIN, SHADE, BELLY),
     line('M-16-32h32M-19-23h38M-15-14h30', '#f3d398', 2),
     feet(SHADE, BELLY, 23),

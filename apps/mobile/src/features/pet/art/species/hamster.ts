@@ -11,11 +11,11 @@ const seed = (scale: number) =>
   );
 
 export const hamster: SpeciesArt = (age) => {
-  const pouch = 70 + age * 9;
+  const pouch = 76 + age * 6;
   return {
     head: [
-      pair(dot(38, -45, 14, STRIPE), dot(38, -44, 8.5, PINK)),
-      age === 2 && soft('M-10-46-9-58-2-53 3-62 6-53 13-56 10-46Z', STRIPE, 3),
+      pair(dot(34, -47, 12, STRIPE), dot(34, -47, 7, PINK)),
+      age === 2 && soft('M-9-46Q-10-58-2-61Q-2-55 2-54Q6-60 12-58L9-46Z', SHADE, 3),
       shaded(
         `M0-49C30-49 49-34 54-10C${pouch} -4 ${pouch + 4} 36 48 44Q24 49 0 47Q-24 49-48 44C${-pouch - 4} 36 ${-pouch} -4-54-10C-49-34-30-49 0-49Z`,
         FUR,

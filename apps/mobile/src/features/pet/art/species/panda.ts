@@ -7,29 +7,28 @@ const [BAMBOO, LEAF] = ['#8cc968', '#5fae5b'];
 
 const bamboo = (height: number) =>
   put(
-    { x: -50, turn: -12 },
+    { x: -54, turn: -12 },
     line(`M0 0V${-height}`, BAMBOO, 7),
-    line(`M-4-16h8M-4-36h8${height > 60 ? 'M-4-56h8M-4-76h8' : ''}`, LEAF, 2.2),
+    line([16, 36, 56, 76].map((y) => (y < height ? `M-4 ${-y}h8` : '')).join(''), LEAF, 2.2),
     leaf(-2, 4 - height, 0.75, -40, LEAF),
     leaf(0, 2 - height, 0.65, 10, BAMBOO),
-    leaf(-2, -36, 0.7, -60, LEAF),
+    height > 60 && leaf(-2, -36, 0.7, -60, LEAF),
   );
 
 export const panda: SpeciesArt = (age) => ({
   head: [
     pair(dot(47, -41, 17 + age * 2, DARK), dot(47, -41, 9 + age, DARKER)),
-    age === 0 && soft('M-7-50Q-6-61 2-62Q1-57 3-55Q8-59 11-56L8-50Z', SHADE, 3),
     age === 2 && pair(soft('M62 2 76 14 68 18 73 27 52 34Z', SHADE)),
     shaded('M0-53C42-53 68-26 69 6C70 34 40 46 0 46S-70 34-69 6C-68-26-42-53 0-53Z', FUR, SHADE, [-12, -30]),
-    pair(put({ x: 29, y: 4, turn: -32 }, oval(0, 1, 15, 19, DARK))),
+    pair(put({ x: 29, y: 4, turn: -32 }, oval(1, 2, 15, 20, DARK))),
   ],
   nose: soft('M-5 14Q0 12 5 14Q4 18 0 19Q-4 18-5 14Z', INK, 3),
-  eye: { x: 27, y: 2, rim: FUR },
+  eye: { x: 27, y: 2, rim: '#d9d2dc' },
   cheek: [49, 25],
   mouth: { y: 22, kind: 'split' },
   crown: -53,
   body: [
-    age > 0 && bamboo(age === 1 ? 42 : 88),
+    bamboo([22, 46, 92][age]!),
     shaded('M-26-68H26C42-52 48-28 43-13C39 0 18 0 0 0S-39 0-43-13C-48-28-42-52-26-68Z', FUR, SHADE, [-10, -34]),
     fill('M-26-68H26C33-61 38-52 41-43C20-36-20-36-41-43C-38-52-33-61-26-68Z', DARKER),
     pair(

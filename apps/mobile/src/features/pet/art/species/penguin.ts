@@ -32,7 +32,7 @@ export const penguin: SpeciesArt = (age) => {
     arm: fill('M-7-5C8-8 14 14 4 36C-6 30-12 10-7-5Z', shade),
     shoulder: [girth - 10, age === 0 ? -42 : -50],
     armRest: -36,
-    tail: soft('M30-18 56-5 28-5Z', shade),
+    tail: soft('M30-16 46-5 28-5Z', shade),
     tailRoot: [30, -10],
   };
 };

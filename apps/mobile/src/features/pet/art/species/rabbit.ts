@@ -27,8 +27,8 @@ const carrot = put(
 
 export const rabbit: SpeciesArt = (age) => ({
   head: [
-    [pair(ear(20, 0.78)), [flip(ear(10, 1)), foldedEar], pair(ear(9, 1.05))][age],
-    age === 2 && pair(soft('M58 4 73 16 65 20 70 29 50 34Z', SHADE)),
+    [pair(ear(22, 0.88)), [flip(ear(10, 1)), foldedEar], pair(ear(9, 1))][age],
+    age === 2 && pair(soft('M58 4 72 15 65 19 69 27 50 34Z', SHADE)),
     shaded('M0-50C34-50 54-30 60-4C72 28 44 46 0 46S-72 28-60-4C-54-30-34-50 0-50Z', FUR, SHADE, [-16, -36]),
     oval(0, 26, 22, 15, CREAM),
     age > 0 && pair(oval(25, -16, 4.5, 3, CREAM)),

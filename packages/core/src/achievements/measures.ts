@@ -1,0 +1,64 @@
+import { addDays, type Day, dayOfMonth, monthOf } from '../calendar/day';
+import { countDays, maskUpTo } from '../calendar/day-mask';
+import type { Challenge } from '../challenges/schema';
+import { petStatus } from '../pet/status';
+import type { State } from '../store/state';
+import { finishedOn, type TaskEntry } from '../tasks/progress';
+import type { TaskType } from '../tasks/schema';
+import { currentStreak } from '../tasks/streak';
+import { type MonthSummary, summariesAt } from '../wallet/month-summary';
+import { longestFocusStreak } from '../wallet/wallet';
+
+export interface Moment {
+  state: State;
+  now: number;
+  today: Day;
+}
+
+const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
+const most = (values: number[]): number => values.reduce((a, b) => Math.max(a, b), 0);
+
+const monthly = <T>({ state, now }: Moment, read: (month: MonthSummary) => T): T[] =>
+  Object.values(summariesAt(state, now)).map(read);
+
+const tasksOf = ({ state }: Moment, type: TaskType): TaskEntry[] =>
+  [...state.tasks.values()].filter((entry) => entry.task.type === type);
+
+function ticksUpTo({ marks }: TaskEntry, today: Day): number {
+  const counts = Object.entries(marks).map(([month, [done]]) => {
+    if (month > monthOf(today)) return 0;
+    return countDays(month === monthOf(today) ? done & maskUpTo(dayOfMonth(today)) : done);
+  });
+  return sum(counts);
+}
+
+// Network time may complete a run while this device's day is still the one before.
+const completedRuns = ({ state, today }: Moment): Challenge[] =>
+  state.challenges.filter(
+    (run) => run.state === 'completed' && addDays(run.startDate, run.days - 2) <= today,
+  );
+
+/** Each reads only what is in memory, and nothing that is dated in the future. */
+export const MEASURES = {
+  sessions: (at) => sum(monthly(at, (month) => month.sessions)),
+  hours: (at) => Math.floor(sum(monthly(at, (month) => month.life?.xp ?? 0)) / 60),
+  longestSession: (at) => most(monthly(at, (month) => month.longestMin)),
+  lockedSessions: (at) => sum(monthly(at, (month) => month.locked)),
+  earlySessions: (at) => sum(monthly(at, (month) => month.early)),
+  eveningSessions: (at) => sum(monthly(at, (month) => month.evening)),
+  focusStreak: ({ state, now, today }) => longestFocusStreak(summariesAt(state, now), today),
+  habitTicks: (at) => sum(tasksOf(at, 'habit').map((entry) => ticksUpTo(entry, at.today))),
+  habitStreak: (at) => most(tasksOf(at, 'habit').map((entry) => currentStreak(entry, at.today))),
+  goals: (at) => tasksOf(at, 'goal').map(finishedOn).filter((day) => day !== null && day <= at.today).length,
+  interactions: (at) => sum(monthly(at, (month) => month.interactions)),
+  actions: (at) => new Set(monthly(at, (month) => month.actions).flat()).size,
+  level: ({ state, now }) => petStatus(state, now).level,
+  intelligence: ({ state, now }) => petStatus(state, now).attributes.intelligence,
+  loyalty: ({ state, now }) => petStatus(state, now).attributes.loyalty,
+  purchases: ({ state, now }) => state.purchases.filter((each) => each.at <= now).length,
+  challengesJoined: ({ state, today }) => state.challenges.filter((run) => run.startDate <= today).length,
+  longestChallenge: (at) => most(completedRuns(at).map((run) => run.days)),
+  challengesCompleted: (at) => completedRuns(at).length,
+} satisfies Record<string, (moment: Moment) => number>;
+
+export type Measure = keyof typeof MEASURES;
