@@ -1,11 +1,11 @@
-import { addDays, type Day, dayOfMonth, monthOf } from '../calendar/day';
+import { type Day, dayOfMonth, monthOf } from '../calendar/day';
 import { countDays, maskUpTo } from '../calendar/day-mask';
 import type { Challenge } from '../challenges/schema';
 import { petStatus } from '../pet/status';
 import type { State } from '../store/state';
 import { finishedOn, type TaskEntry } from '../tasks/progress';
 import type { TaskType } from '../tasks/schema';
-import { currentStreak } from '../tasks/streak';
+import { bestStreak } from '../tasks/streak';
 import { type MonthSummary, summariesAt } from '../wallet/month-summary';
 import { longestFocusStreak } from '../wallet/wallet';
 
@@ -32,11 +32,11 @@ function ticksUpTo({ marks }: TaskEntry, today: Day): number {
   return sum(counts);
 }
 
-// Network time may complete a run while this device's day is still the one before.
-const completedRuns = ({ state, today }: Moment): Challenge[] =>
-  state.challenges.filter(
-    (run) => run.state === 'completed' && addDays(run.startDate, run.days - 2) <= today,
-  );
+// A run's instants are network time, and a check-in allows this device's clock to be a little behind it.
+const hasCome = (networkTime: number, now: number): boolean => networkTime <= now + CLOCK_SLACK;
+
+const completedRuns = ({ state, now }: Moment): Challenge[] =>
+  state.challenges.filter((run) => run.state === 'completed' && hasCome(run.endedAt ?? run.joinedAt, now));
 
 /** Each reads only what is in memory, and nothing that is dated in the future. */
 export const MEASURES = {
@@ -48,15 +48,18 @@ export const MEASURES = {
   eveningSessions: (at) => sum(monthly(at, (month) => month.evening)),
   focusStreak: ({ state, now, today }) => longestFocusStreak(summariesAt(state, now), today),
   habitTicks: (at) => sum(tasksOf(at, 'habit').map((entry) => ticksUpTo(entry, at.today))),
-  habitStreak: (at) => most(tasksOf(at, 'habit').map((entry) => currentStreak(entry, at.today))),
-  goals: (at) => tasksOf(at, 'goal').map(finishedOn).filter((day) => day !== null && day <= at.today).length,
+  habitStreak: (at) => most(tasksOf(at, 'habit').map((entry) => bestStreak(entry, at.today))),
+  goals: (at) =>
+    tasksOf(at, 'goal')
+      .map(finishedOn)
+      .filter((day) => day !== null && day <= at.today).length,
   interactions: (at) => sum(monthly(at, (month) => month.interactions)),
   actions: (at) => new Set(monthly(at, (month) => month.actions).flat()).size,
   level: ({ state, now }) => petStatus(state, now).level,
   intelligence: ({ state, now }) => petStatus(state, now).attributes.intelligence,
   loyalty: ({ state, now }) => petStatus(state, now).attributes.loyalty,
   purchases: ({ state, now }) => state.purchases.filter((each) => each.at <= now).length,
-  challengesJoined: ({ state, today }) => state.challenges.filter((run) => run.startDate <= today).length,
+  challengesJoined: ({ state, now }) => state.challenges.filter((run) => hasCome(run.joinedAt, now)).length,
   longestChallenge: (at) => most(completedRuns(at).map((run) => run.days)),
   challengesCompleted: (at) => completedRuns(at).length,
 } satisfies Record<string, (moment: Moment) => number>;

@@ -22,5 +22,9 @@ export const interact =
   (action: Action): Command<Shortage> =>
   (state, { now, newId }) => {
     const { cost, effect } = INTERACTIONS[action];
-    return shortageFor(state, cost) ?? { put: [{ kind: 'interaction', id: newId(), action, at: now, cost, effect }] };
+    return (
+      shortageFor(state, cost) ?? {
+        put: [{ kind: 'interaction', id: newId(), action, at: now, cost, effect }],
+      }
+    );
   };

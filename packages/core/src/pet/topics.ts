@@ -32,7 +32,9 @@ function timeOfDay(minute: number): TimeOfDay {
 /** What just happened, if it outranks small talk. */
 function newsOf(state: State, now: number, lastDay: Day | null, today: Day): Topic | null {
   const [latest] = state.sessions
-    .filter(({ source, endedAt }) => source === 'timer' && endedAt <= now && now - endedAt < JUST_NOW)
+    .filter(
+      ({ source, endedAt }) => source === 'timer' && endedAt <= now && now - endedAt < JUST_NOW,
+    )
     .sort((a, b) => b.endedAt - a.endedAt);
   if (latest) return latest.state === 'completed' ? 'finished' : 'stopped';
   if (lastDay) return daysBetween(lastDay, today) >= AWAY_DAYS ? 'welcomeBack' : null;
@@ -58,5 +60,9 @@ export function topicsAt(state: State, mood: Mood, now: number, zone: Zone): Top
     isWell && mood,
   ].filter(Boolean) as Topic[];
   const first = Math.floor(now / HOUR) % smallTalk.length;
-  return [...(urgent.filter(Boolean) as Topic[]), ...smallTalk.slice(first), ...smallTalk.slice(0, first)];
+  return [
+    ...(urgent.filter(Boolean) as Topic[]),
+    ...smallTalk.slice(first),
+    ...smallTalk.slice(0, first),
+  ];
 }

@@ -44,7 +44,9 @@ export function summarise(
     if (session.xp > 0) focusDays[month] = (focusDays[month] ?? 0) | bitOf(session.day);
   }
   for (const interaction of interactions) coins -= interaction.cost;
-  const completed = sessions.filter((each) => each.source === 'timer' && each.state === 'completed');
+  const completed = sessions.filter(
+    (each) => each.source === 'timer' && each.state === 'completed',
+  );
   return {
     coins,
     focusDays,

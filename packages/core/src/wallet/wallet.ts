@@ -1,4 +1,13 @@
-import { addDays, addMonths, type Day, dayIn, dayOfMonth, daysInMonth, type Month, monthOf } from '../calendar/day';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  dayIn,
+  dayOfMonth,
+  daysInMonth,
+  type Month,
+  monthOf,
+} from '../calendar/day';
 import { bitOf, type DayMask, latestIn, maskUpTo } from '../calendar/day-mask';
 import type { Refusal } from '../store/command';
 import type { State } from '../store/state';

@@ -27,7 +27,9 @@ export const ITEMS = {
 } as const satisfies Record<string, { place: Place; cost: number }>;
 
 export type ItemId = keyof typeof ITEMS;
-export type RoomId = { [Id in ItemId]: (typeof ITEMS)[Id]['place'] extends 'room' ? Id : never }[ItemId];
+export type RoomId = {
+  [Id in ItemId]: (typeof ITEMS)[Id]['place'] extends 'room' ? Id : never;
+}[ItemId];
 export type AccessoryId = Exclude<ItemId, RoomId>;
 
 export const itemsFor = (place: Place): ItemId[] =>

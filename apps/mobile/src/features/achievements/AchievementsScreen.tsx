@@ -1,5 +1,104 @@
+import { GROUPS } from '@focus/core/achievements/achievements';
+import { type Standing, standingsAt } from '@focus/core/achievements/unlocks';
+import { dayAt } from '@focus/core/calendar/zone';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dateText } from '../../i18n/dates';
+import { useText } from '../../i18n/text';
+import { clock } from '../../platform/clock';
+import { useStore } from '../../state/store';
+import { useNow, useToday } from '../../state/time';
+import { Card, Column, Section } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/tokens';
+import { Tiles, useTileWidth } from '../pet/Tile';
+import { BadgePicture } from './BadgePicture';
+import { achievementsText } from './text';
+
+function BadgeCard({ id, group, measure, goal, progress, unlockedAt }: Standing): ReactNode {
+  const t = useText(achievementsText);
+  const dates = useText(dateText);
+  const width = useTileWidth(108);
+  const [name, ask] = [t.names[id], t.asks[measure](goal)];
+  const day = unlockedAt === null ? null : dates.dayWithYear(dayAt(unlockedAt, clock.zone));
+  const standing = day ?? `${progress} / ${goal}`;
+  return (
+    <Card
+      center
+      gap="xs"
+      accessible
+      role="group"
+      aria-label={[name, ask, day ? t.unlockedOn(day) : `${t.locked}, ${standing}`].join(', ')}
+      // With no button among the badges, this is what lets a keyboard scroll them.
+      tabIndex={0}
+      style={[styles.card, { width }]}
+      testID={`badge-${id}`}
+    >
+      <BadgePicture id={id} group={group} measure={measure} size={76} locked={!day} />
+      <Text variant="caption" center style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="caption" tone="muted" center style={styles.ask}>
+        {ask}
+      </Text>
+      {!day && (
+        <View style={styles.bar}>
+          <ProgressBar label={name} value={progress} max={goal} />
+        </View>
+      )}
+      <Text variant="caption" tone={day ? 'gold' : 'muted'} center>
+        {standing}
+      </Text>
+    </Card>
+  );
+}
 
 export function AchievementsScreen(): ReactNode {
-  return null;
+  const t = useText(achievementsText);
+  const standings = standingsAt({
+    state: useStore((all) => all),
+    now: useNow(),
+    today: useToday(),
+  });
+  const unlocked = standings.filter((each) => each.unlockedAt !== null).length;
+  const tally = t.tally(unlocked, standings.length);
+  return (
+    <Screen title={t.title}>
+      <Card gap="sm">
+        <Column>
+          <Text variant="heading" testID="achievements-tally">
+            {tally}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t.kept}
+          </Text>
+        </Column>
+        <ProgressBar label={tally} value={unlocked} max={standings.length} />
+      </Card>
+      {GROUPS.map((group) => (
+        <Section key={group} title={t.groups[group]}>
+          <Tiles>
+            {standings
+              .filter((each) => each.group === group)
+              .map((each) => (
+                <BadgeCard key={each.id} {...each} />
+              ))}
+          </Tiles>
+        </Section>
+      ))}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.md + space.xs,
+  },
+  name: { fontWeight: '800' },
+  ask: { flexGrow: 1, fontWeight: '500' },
+  bar: { alignSelf: 'stretch', paddingHorizontal: space.xs },
+});

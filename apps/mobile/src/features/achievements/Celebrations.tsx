@@ -1,5 +1,61 @@
-import type { ReactNode } from 'react';
+import { newlyEarned, unlockEarned } from '@focus/core/achievements/unlocks';
+import { dayAt } from '@focus/core/calendar/zone';
+import { runningSession } from '@focus/core/focus/timer';
+import { announcedLevel, claimLevel, levelIn } from '@focus/core/pet/milestones';
+import { petStatus } from '@focus/core/pet/status';
+import { type ReactNode, useEffect, useState } from 'react';
+import { clock } from '../../platform/clock';
+import { store, useStore } from '../../state/store';
+import { onStateOrTime } from '../../state/time';
+import { onDemand } from '../pet/on-demand';
+import type { News } from './NewsBanner';
 
+/** Lets the tap that earned something be drawn first, and gathers a burst of commits into one moment. */
+const SETTLE_MS = 500;
+
+/** Stores what has been earned. A failed write is tried again after the next change. */
+async function claimNews(): Promise<News | null> {
+  const [state, now] = [store.getState(), clock.now()];
+  if (runningSession.get(state)) return null;
+  const today = dayAt(now, clock.zone, state.settings.dayStart);
+  const unlocking = newlyEarned({ state, now, today }).length > 0 && store.run(unlockEarned);
+  const levelling =
+    levelIn(announcedLevel, state) !== petStatus(state, now).level &&
+    store.run(claimLevel(announcedLevel));
+  const [unlocked, levelled] = await Promise.all([unlocking, levelling]);
+  const badges = unlocked && !unlocked.refused ? unlocked.earned : [];
+  const levelUp = levelled && !levelled.refused ? levelled.levelUp : null;
+  return levelUp || badges.length > 0 ? { badges, levelUp } : null;
+}
+
+const useBanner = onDemand({ banner: () => import('./NewsBanner') });
+
+function Announcement(props: { news: News; onDone(news: null): void }): ReactNode {
+  const banner = useBanner('banner');
+  return banner && <banner.NewsBanner {...props} />;
+}
+
+/** Watches for levels and badges. A moment that a new session interrupts waits until that session ends. */
 export function Celebrations(): ReactNode {
-  return null;
+  const [news, setNews] = useState<News | null>(null);
+  const focusing = useStore((state) => runningSession.get(state) !== null);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function checkSoon(): void {
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => void claimNews().then((found) => found && setNews(found)),
+        SETTLE_MS,
+      );
+    }
+    checkSoon();
+    const stop = onStateOrTime(checkSoon);
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, []);
+
+  return news && !focusing && <Announcement news={news} onDone={setNews} />;
 }

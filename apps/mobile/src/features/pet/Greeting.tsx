@@ -1,22 +1,57 @@
-import type { ReactNode } from 'react';
-import { defineText, useText } from '../../i18n/text';
-import { Card, Row } from '../../ui/layout';
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { makeStyles, useTheme } from '../../ui/theme';
+import { CONTENT_WIDTH, radius, space } from '../../ui/tokens';
 import { PetFigure } from './PetFigure';
+import { LINE_WIDTH } from './voice/lines';
+import { useSpeech } from './voice/speech';
 
-const greetingText = defineText(
-  { hello: 'I saved you a warm spot. What shall we start with?' },
-  { hello: '位置给你暖好啦，今天先做哪一件？' },
-);
+/** An average letter's width in ems, with the room that wrapping wastes. */
+const LETTER = 0.56;
 
-/** The pet and its line, at the top of Tasks. */
-export function Greeting(): ReactNode {
+/** The pet and its line, at the top of Tasks. It keeps room for the longest line, so the list never shifts. */
+export const Greeting = memo(function Greeting() {
+  const styles = useStyles();
+  const { type, scale } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const line = useSpeech();
+
+  const [size, variant] = scale > 1.15 ? ([68, 'caption'] as const) : ([104, 'body'] as const);
+  const { fontSize, lineHeight } = type[variant];
+  const room = Math.min(width, CONTENT_WIDTH) - 2 * space.lg - size - space.sm - 2 * space.md;
+  const rows = Math.ceil((LINE_WIDTH * LETTER * fontSize * fontScale) / room);
   return (
-    <Row>
-      <PetFigure size={96} />
-      <Card grow>
-        <Text testID="pet-line">{useText(greetingText).hello}</Text>
-      </Card>
+    <Row style={{ minHeight: rows * lineHeight * fontScale + 2 * space.md }}>
+      <PetFigure size={size} />
+      {line !== '' && (
+        <View style={styles.bubble}>
+          <View style={styles.tail} />
+          <Text variant={variant} testID="pet-line">
+            {line}
+          </Text>
+        </View>
+      )}
     </Row>
   );
-}
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  bubble: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    padding: space.md,
+    borderRadius: radius.md + space.xs,
+    backgroundColor: colors.card,
+  },
+  tail: {
+    position: 'absolute',
+    left: -5,
+    width: 14,
+    height: 14,
+    borderRadius: 3,
+    backgroundColor: colors.card,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

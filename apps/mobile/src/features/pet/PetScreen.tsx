@@ -1,95 +1,133 @@
-import { ATTRIBUTES } from '@focus/core/pet/attributes';
-import { xpForLevel } from '@focus/core/pet/growth';
-import { type Action, ACTIONS, interact, INTERACTIONS } from '@focus/core/pet/interactions';
-import { petStatus } from '@focus/core/pet/status';
-import { coinsOf } from '@focus/core/wallet/wallet';
-import type { ReactNode } from 'react';
-import { commonText } from '../../i18n/common';
+import { type Action, interact } from '@focus/core/pet/interactions';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
 import { useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
 import { haptic, perform } from '../../state/perform';
 import { useStore } from '../../state/store';
-import { useNow } from '../../state/time';
-import { Badge, Coin } from '../../ui/Badge';
-import { Column, Card, Row, Section } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress';
+import { Button } from '../../ui/Button';
+import { Card, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { makeStyles, useTheme } from '../../ui/theme';
 import { toast } from '../../ui/toast';
+import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { PetFigure } from './PetFigure';
+import { CareGrid } from './CareGrid';
+import { useAppearance } from './own-pet';
+import { PetStage, useStageWidth } from './PetStage';
+import { Purse } from './Purse';
+import { RenameButton } from './RenameButton';
+import { useShows } from './show';
+import { StatusCard } from './StatusCard';
 import { petText } from './text';
-
-const HALF = { flexBasis: '45%', flexGrow: 1 } as const;
+import { UnderStage } from './UnderStage';
+import { useSpeech } from './voice/speech';
 
 export function PetScreen(): ReactNode {
   const t = useText(petText);
-  const common = useText(commonText);
-  const state = useStore((all) => all);
-  const { attributes, level, stage, xp } = petStatus(state, useNow());
+  const styles = useStyles();
+  const name = useStore((state) => state.pet?.name ?? '');
+  const { species, mood } = useAppearance();
+  const { playing, latest, play } = useShows();
+  const line = useSpeech(latest?.turn, latest?.kind === 'poke' ? undefined : latest?.kind);
+  const width = useStageWidth();
+  const { type } = useTheme();
+  // A bubble of more than two short rows would cover the pet's face.
+  const bubbleFits = width >= 22 * type.caption.fontSize && type.caption.lineHeight <= 20;
 
-  async function care(action: Action): Promise<void> {
-    const outcome = await perform(interact(action));
-    if (outcome.refused === 'not-enough-coins') toast(t.shortage(outcome.missing));
-    if (!outcome.refused) haptic('reward');
-  }
+  const care = useCallback(
+    async (action: Action) => {
+      const outcome = await perform(interact(action));
+      if (outcome.refused === 'not-enough-coins') toast(t.shortage(outcome.missing));
+      if (outcome.refused) return;
+      haptic('reward');
+      play({ kind: action });
+    },
+    [t, play],
+  );
+
+  const speech = (
+    <Text variant="caption" center aria-live="polite" testID="pet-speech">
+      {line}
+    </Text>
+  );
+  const stage = (
+    <>
+      <Touchable
+        aria-label={t.poke(name, t.species[species], t.moods[mood])}
+        onPress={() => play({ kind: 'poke' })}
+        testID="pet-poke"
+      >
+        <PetStage width={width} show={playing} />
+      </Touchable>
+      {bubbleFits && line !== '' && (
+        <View style={styles.overStage}>
+          <View style={styles.bubble}>{speech}</View>
+        </View>
+      )}
+    </>
+  );
 
   return (
     <Screen
       kind="tab"
-      title={state.pet?.name}
+      scroll={false}
+      title={name}
       actions={
-        <Row gap="xs" accessible role="group" aria-label={common.coins(coinsOf(state))}>
-          <Coin />
-          <Text variant="label" testID="wallet-coins">
-            {coinsOf(state)}
-          </Text>
-        </Row>
+        <>
+          <RenameButton name={name} />
+          <Purse testID="wallet-coins" />
+        </>
       }
     >
-      <Column center gap="sm">
-        <PetFigure size={180} />
-        <Badge label={`${t.stages[stage]} · ${t.level(level)}`} />
-        <Text variant="caption" tone="muted">
-          {t.toNextLevel(xpForLevel(level + 1) - xp)}
-        </Text>
-      </Column>
-      <Card>
-        <Row wrap gap="md">
-          {ATTRIBUTES.map((attribute) => (
-            <Column key={attribute} gap="xs" style={HALF}>
-              <Text variant="caption">{t.attributes[attribute]}</Text>
-              <ProgressBar
-                label={t.attributes[attribute]}
-                value={attributes[attribute]}
-                testID={`pet-${attribute}`}
-              />
-            </Column>
-          ))}
-        </Row>
-      </Card>
-      <Section title={t.care}>
+      <UnderStage stage={stage}>
+        {!bubbleFits && <Card>{speech}</Card>}
         <Row wrap>
-          {ACTIONS.map((action) => (
-            <Touchable
-              key={action}
-              style={HALF}
-              testID={`pet-action-${action}`}
-              aria-label={`${t.actions[action]}, ${common.coins(INTERACTIONS[action].cost)}`}
-              onPress={() => void care(action)}
-            >
-              <Card>
-                <Row gap="xs">
-                  <Column grow>
-                    <Text variant="label">{t.actions[action]}</Text>
-                  </Column>
-                  <Coin size={16} />
-                  <Text variant="caption">{INTERACTIONS[action].cost}</Text>
-                </Row>
-              </Card>
-            </Touchable>
-          ))}
+          <Button
+            small
+            glyph={MessageCircle}
+            label={t.chat}
+            style={styles.link}
+            onPress={() => openPage('PetChat')}
+            testID="pet-chat"
+          />
+          <Button
+            small
+            kind="soft"
+            glyph={Shirt}
+            label={t.wardrobe}
+            style={styles.link}
+            onPress={() => openPage('Wardrobe')}
+            testID="pet-wardrobe"
+          />
         </Row>
-      </Section>
+        <StatusCard />
+        <CareGrid onCare={care} />
+        <Text variant="caption" tone="muted" center>
+          {t.careNote}
+        </Text>
+      </UnderStage>
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  overStage: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  bubble: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  link: { flexGrow: 1, minWidth: '45%' },
+}));

@@ -1,5 +1,141 @@
-import type { ReactNode } from 'react';
+import { buyItem, owns, setWorn } from '@focus/core/wardrobe/commands';
+import {
+  type ItemId,
+  ITEMS,
+  itemsFor,
+  type Place,
+  PLACES,
+  roomIn,
+  withItem,
+} from '@focus/core/wardrobe/items';
+import { type ReactNode, useMemo, useState } from 'react';
+import { commonText } from '../../i18n/common';
+import { useText } from '../../i18n/text';
+import { haptic, perform } from '../../state/perform';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { Segmented } from '../../ui/choices';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+import { Confetti } from '../pet/effects';
+import { useAppearance } from '../pet/own-pet';
+import { useStageWidth } from '../pet/PetStage';
+import { Puppet } from '../pet/Puppet';
+import { Purse } from '../pet/Purse';
+import { roomOf, SceneView } from '../pet/SceneView';
+import { petText } from '../pet/text';
+import { Tiles } from '../pet/Tile';
+import { UnderStage } from '../pet/UnderStage';
+import { ItemTile } from './ItemTile';
+import { wardrobeText } from './text';
 
 export function WardrobeScreen(): ReactNode {
-  return null;
+  const t = useText(wardrobeText);
+  const common = useText(commonText);
+  const { shortage } = useText(petText);
+  const { species, stage, wearing } = useAppearance();
+  const purchases = useStore((state) => state.purchases);
+  const width = useStageWidth();
+  const [place, setPlace] = useState<Place>('head');
+  const [trying, setTrying] = useState<ItemId | null>(null);
+  const [bought, setBought] = useState<ItemId | null>(null);
+  const shown = useMemo(() => (trying ? withItem(wearing, trying) : wearing), [wearing, trying]);
+  const room = roomIn(wearing);
+
+  function choose(id: ItemId | undefined): void {
+    const owned = id !== undefined && owns({ purchases }, id);
+    setTrying(id && !owned && id !== trying ? id : null);
+    setBought(null);
+    if (owned) void perform(setWorn(id, !shown.includes(id)));
+  }
+
+  async function buy(id: ItemId): Promise<void> {
+    const outcome = await perform(buyItem(id));
+    if (outcome.refused === 'not-enough-coins') toast(shortage(outcome.missing));
+    if (outcome.refused) return;
+    haptic('reward');
+    setTrying(null);
+    setBought(id);
+  }
+
+  function goHome(): void {
+    choose(undefined);
+    if (room) void perform(setWorn(room, false));
+  }
+
+  const standingOf = (id: ItemId): 'forSale' | 'owned' | 'inUse' => {
+    if (wearing.includes(id)) return 'inUse';
+    return owns({ purchases }, id) ? 'owned' : 'forSale';
+  };
+
+  const preview = (
+    <SceneView
+      scene={roomOf(shown)}
+      width={width}
+      pet={(size) => (
+        <Puppet
+          species={species}
+          stage={stage}
+          wearing={shown}
+          expression={bought ? 'happy' : 'content'}
+          size={size}
+        />
+      )}
+    >
+      {bought && <Confetti width={width} />}
+    </SceneView>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t.title}
+      actions={<Purse testID="wardrobe-coins" />}
+      footer={
+        trying && (
+          <Button
+            label={t.buy(t.items[trying], common.coins(ITEMS[trying].cost))}
+            onPress={() => void buy(trying)}
+            testID="wardrobe-buy"
+          />
+        )
+      }
+    >
+      <UnderStage stage={preview}>
+        <Segmented
+          label={t.title}
+          value={place}
+          onChange={setPlace}
+          options={PLACES.map((value) => ({
+            value,
+            label: t.places[value],
+            testID: `wardrobe-${value}`,
+          }))}
+        />
+        <Tiles role="group" aria-label={t.places[place]}>
+          {place === 'room' && (
+            <ItemTile
+              id="home"
+              standing={room ? 'owned' : 'inUse'}
+              shown={!roomIn(shown)}
+              onPress={goHome}
+            />
+          )}
+          {itemsFor(place).map((id) => (
+            <ItemTile
+              key={id}
+              id={id}
+              standing={standingOf(id)}
+              shown={shown.includes(id)}
+              onPress={() => choose(id)}
+            />
+          ))}
+        </Tiles>
+        <Text variant="caption" tone="muted" center>
+          {t.hint}
+        </Text>
+      </UnderStage>
+    </Screen>
+  );
 }

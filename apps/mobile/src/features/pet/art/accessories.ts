@@ -1,7 +1,22 @@
 import type { AccessoryId } from '@focus/core/wardrobe/items';
 import type { Anatomy } from './anatomy';
 import { flower, leaf, sparkle, star } from './motifs';
-import { box, dot, dots, type Drawing, fill, GOLD, GOLD_SHADE, line, oval, ovalPath, pair, put, soft, WHITE } from './shapes';
+import {
+  box,
+  dot,
+  dots,
+  type Drawing,
+  fill,
+  GOLD,
+  GOLD_SHADE,
+  line,
+  oval,
+  ovalPath,
+  pair,
+  put,
+  soft,
+  WHITE,
+} from './shapes';
 
 export type Fit = 'head' | 'face' | 'neck';
 
@@ -35,7 +50,12 @@ const bow = (color: string, shade: string): Drawing => [
 const [RED, RED_SHADE] = ['#e9605c', '#c9464a'];
 
 const ART: Record<AccessoryId, Accessory> = {
-  sprout: hat(0, line('M0 3Q-2-8 1-15', '#5aa653', 3.5), leaf(1, -13, 0.85, -62, '#5fb75c'), leaf(1, -13, 1.05, 52, '#84cf6d')),
+  sprout: hat(
+    0,
+    line('M0 3Q-2-8 1-15', '#5aa653', 3.5),
+    leaf(1, -13, 0.85, -62, '#5fb75c'),
+    leaf(1, -13, 1.05, 52, '#84cf6d'),
+  ),
   ribbon: hat(0, put({ x: -27, y: 9, turn: -24, scale: 1.05 }, bow('#f67fa2', '#dc5c85'))),
   beanie: hat(
     -4,
@@ -88,14 +108,31 @@ const ART: Record<AccessoryId, Accessory> = {
     dots('#63c3e0', [-17, -1, 2.6, 17, -1, 2.6]),
   ),
   glasses: eyewear('#a3653a', [dot(0, 0, 17, WHITE, 0.2), line(ovalPath(0, 0, 17), '#a3653a', 3)]),
-  'star-shades': eyewear('#f4699b', [star(0, 1, 2.1, '#f4699b'), star(0, 1, 1.5, '#563c78'), line('M-6 0l5-5', WHITE, 2, 0.7)]),
-  bell: neckwear(line('M-27-4Q0 8 27-4', RED, 7), dot(0, 10, 7.5, GOLD), line('M-6 8H6M0 12v4', GOLD_SHADE, 1.8)),
+  'star-shades': eyewear('#f4699b', [
+    star(0, 1, 2.1, '#f4699b'),
+    star(0, 1, 1.5, '#563c78'),
+    line('M-6 0l5-5', WHITE, 2, 0.7),
+  ]),
+  bell: neckwear(
+    line('M-27-4Q0 8 27-4', RED, 7),
+    dot(0, 10, 7.5, GOLD),
+    line('M-6 8H6M0 12v4', GOLD_SHADE, 1.8),
+  ),
   'bow-tie': neckwear(put({ y: 7, scale: 0.85 }, bow('#4f86d6', '#3a68b0'))),
   scarf: neckwear(
-    put({ x: 15, y: 3, turn: -12 }, box(-7, 0, 15, 29, RED_SHADE, 3), line('M-5 16H6M-5 22H6', '#fbe7c6', 2.4)),
+    put(
+      { x: 15, y: 3, turn: -12 },
+      box(-7, 0, 15, 29, RED_SHADE, 3),
+      line('M-5 16H6M-5 22H6', '#fbe7c6', 2.4),
+    ),
     line('M-28-4Q0 10 28-4', RED, 14),
   ),
-  medal: neckwear(line('M-20-4 0 14 20-4', '#4f86d6', 6), dot(0, 19, 10.5, GOLD_SHADE), dot(0, 19, 8, GOLD), star(0, 19, 0.48, GOLD_SHADE)),
+  medal: neckwear(
+    line('M-20-4 0 14 20-4', '#4f86d6', 6),
+    dot(0, 19, 10.5, GOLD_SHADE),
+    dot(0, 19, 8, GOLD),
+    star(0, 19, 0.48, GOLD_SHADE),
+  ),
 };
 
 /** A map, because what a pet wears may name a room, or an item from a newer app. */

@@ -39,7 +39,12 @@ export const BODY_LIGHT: Point = [-22, -50];
 export const chinShadow = (shade: string, width = 27): Drawing => oval(0, -58, width, 12, shade);
 
 export const pearBody = (fur: string, shade: string, belly: string): Drawing => [
-  shaded('M-22-70H22C34-54 43-30 39-13C36 0 18 0 0 0S-36 0-39-13C-43-30-34-54-22-70Z', fur, shade, BODY_LIGHT),
+  shaded(
+    'M-22-70H22C34-54 43-30 39-13C36 0 18 0 0 0S-36 0-39-13C-43-30-34-54-22-70Z',
+    fur,
+    shade,
+    BODY_LIGHT,
+  ),
   oval(0, -24, 21, 21, belly),
   chinShadow(shade),
 ];

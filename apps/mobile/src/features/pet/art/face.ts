@@ -1,6 +1,19 @@
 import type { Mood } from '@focus/core/pet/mood';
 import type { Anatomy } from './anatomy';
-import { BLUSH, dot, dots, type Drawing, fill, flip, INK, line, oval, pair, put, soft, WHITE } from './shapes';
+import {
+  BLUSH,
+  dots,
+  type Drawing,
+  fill,
+  flip,
+  INK,
+  line,
+  oval,
+  pair,
+  put,
+  soft,
+  WHITE,
+} from './shapes';
 
 export type Expression = Mood | 'joyful' | 'asleep' | 'absorbed';
 
@@ -19,7 +32,13 @@ const FACES: Record<Expression, readonly [Eyes, Mouth]> = {
   absorbed: ['lowered', 'smile'],
 };
 
-const [THROAT, TONGUE, BEAK, BEAK_SHADE, MUD] = ['#8c3f46', '#f98f95', '#f9ac43', '#e68a2a', '#8d6a4a'];
+const [THROAT, TONGUE, BEAK, BEAK_SHADE, MUD] = [
+  '#8c3f46',
+  '#f98f95',
+  '#f9ac43',
+  '#e68a2a',
+  '#8d6a4a',
+];
 
 export const blinks = (expression: Expression): boolean =>
   !['smiling', 'shut'].includes(FACES[expression][0]);
@@ -31,11 +50,19 @@ function eyeOf(kind: Eyes, rim: string | undefined): Drawing {
     case 'open':
       return [ball, glow, dots(WHITE, [-2.4, -3.8, 3.3, 3.4, 2, 1.4])];
     case 'pleading':
-      return put({ scale: 1.08 }, ball, glow, dots(WHITE, [-2.2, -3.4, 3.9, 3.4, 3, 2.1, -3.4, 4, 1.1]));
+      return put(
+        { scale: 1.08 },
+        ball,
+        glow,
+        dots(WHITE, [-2.2, -3.4, 3.9, 3.4, 3, 2.1, -3.4, 4, 1.1]),
+      );
     case 'lowered':
-      return put({ y: 3, scale: 0.88 }, ball, dot(-1.5, 1.5, 2.8, WHITE));
+      return put({ y: 4, scale: 0.9 }, ball, glow, dots(WHITE, [-2.6, -2, 2.8, 3.2, 3, 1.2]));
     case 'heavy':
-      return [fill('M-8 1a8 8 0 0 0 16 0Z', INK), line('M-9.5 1h19', rim ?? INK, 2.8), dot(-2.5, 4.4, 1.6, WHITE)];
+      return [
+        fill('M-8.5 2Q0 4 8.5 2Q6 9.5 0 9.5T-8.5 2Z', INK),
+        line('M-9 2Q0 4 9 2', rim ?? INK, 2.6),
+      ];
     case 'smiling':
       return line('M-8 3Q0-9 8 3', rim ?? INK, 3.6);
     case 'shut':
@@ -45,8 +72,11 @@ function eyeOf(kind: Eyes, rim: string | undefined): Drawing {
 
 /** The eyes alone, because they blink on a layer of their own. Both catch the light from the same side. */
 export function eyesOf({ eye }: Anatomy, expression: Expression, scale: number): Drawing {
-  const one = eyeOf(FACES[expression][0], eye.rim);
-  return [-eye.x, eye.x].map((x) => put({ x, y: eye.y, scale }, one));
+  const [kind] = FACES[expression];
+  const droop = kind === 'heavy' ? 14 : 0;
+  return [-1, 1].map((side) =>
+    put({ x: side * eye.x, y: eye.y, scale, turn: side * droop }, eyeOf(kind, eye.rim)),
+  );
 }
 
 function mouthOf(kind: Anatomy['mouth']['kind'], shape: Mouth): Drawing {

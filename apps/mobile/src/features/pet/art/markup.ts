@@ -15,7 +15,20 @@ import { penguin } from './species/penguin';
 import { rabbit } from './species/rabbit';
 import { turtle } from './species/turtle';
 
-const EVERY_SPECIES: Record<Species, SpeciesArt> = { cat, dog, rabbit, dinosaur, panda, fox, penguin, hamster, owl, turtle, dragon, axolotl };
+const EVERY_SPECIES: Record<Species, SpeciesArt> = {
+  cat,
+  dog,
+  rabbit,
+  dinosaur,
+  panda,
+  fox,
+  penguin,
+  hamster,
+  owl,
+  turtle,
+  dragon,
+  axolotl,
+};
 
 function markupOf(drawing: Drawing): string {
   const tags = partsOf(drawing).map((part) => {

@@ -1,6 +1,23 @@
 import type { Action } from '@focus/core/pet/interactions';
 import { flower, heart, leaf, sparkle, star } from './motifs';
-import { box, dot, dots, type Drawing, fill, type Frame, GOLD, GOLD_SHADE, INK, line, oval, ovalPath, pair, put, soft, WHITE } from './shapes';
+import {
+  box,
+  dot,
+  dots,
+  type Drawing,
+  fill,
+  type Frame,
+  GOLD,
+  GOLD_SHADE,
+  INK,
+  line,
+  oval,
+  ovalPath,
+  pair,
+  put,
+  soft,
+  WHITE,
+} from './shapes';
 
 /** A prop is drawn around 0,0, and is also the picture on its button. */
 export const PROP_FRAME: Frame = [-32, -32, 64, 64];
@@ -22,7 +39,12 @@ export const PROPS: Record<Action, Drawing> = {
     line('M-28 0H28', '#9ad6f2', 6),
   ],
   pet: [
-    put({ x: -3, y: 5, turn: -24 }, line('M-9-2V-17M-1-2V-22M7-2V-20M14 0V-13M-9 10-19 0', '#f7c39b', 8), box(-13, -6, 31, 26, '#f7c39b', 11), box(-9, 18, 24, 8, '#7fb2e5', 3)),
+    put(
+      { x: -3, y: 5, turn: -24 },
+      line('M-9-2V-17M-1-2V-22M7-2V-20M14 0V-13M-9 10-19 0', '#f7c39b', 8),
+      box(-13, -6, 31, 26, '#f7c39b', 11),
+      box(-9, 18, 24, 8, '#7fb2e5', 3),
+    ),
     heart(21, -20, 0.8),
   ],
   sleep: [
@@ -44,10 +66,24 @@ export const PROPS: Record<Action, Drawing> = {
     [leaf(-10, 27, 0.7, -50, '#6fbf73'), leaf(-5, 27, 0.8, 40, '#57a76a')],
     flower(18, 18, 0.8, '#f9a3bd'),
   ],
-  praise: [pair(soft('M3 8 16 27 9 25 6 30-3 12Z', '#ee6f68', 2)), dot(0, -6, 21, GOLD_SHADE), dot(0, -6, 17, GOLD), star(0, -6, 1.05, '#fff8e1')],
-  train: put({ turn: -14 }, line('M-27 0H27', '#aab2c0', 6), pair(box(10, -16, 9, 32, '#6f7fd0', 4), box(19, -11, 7, 22, '#93a0e6', 3))),
+  praise: [
+    pair(soft('M3 8 16 27 9 25 6 30-3 12Z', '#ee6f68', 2)),
+    dot(0, -6, 21, GOLD_SHADE),
+    dot(0, -6, 17, GOLD),
+    star(0, -6, 1.05, '#fff8e1'),
+  ],
+  train: put(
+    { turn: -14 },
+    line('M-27 0H27', '#aab2c0', 6),
+    pair(box(10, -16, 9, 32, '#6f7fd0', 4), box(19, -11, 7, 22, '#93a0e6', 3)),
+  ),
   massage: [
-    put({ turn: 38 }, line('M0 4V27', '#c4905f', 8), line('M-12-20h-7M-12-13h-7M-12-6h-7M-12 1h-7', '#e3c9a2', 4), box(-12, -27, 20, 34, '#6fc2b0', 9)),
+    put(
+      { turn: 38 },
+      line('M0 4V27', '#c4905f', 8),
+      line('M-12-20h-7M-12-13h-7M-12-6h-7M-12 1h-7', '#e3c9a2', 4),
+      box(-12, -27, 20, 34, '#6fc2b0', 9),
+    ),
     sparkle(21, 14, 0.7),
   ],
   treat: [
@@ -59,12 +95,25 @@ export const PROPS: Record<Action, Drawing> = {
   ],
 };
 
-export const BUBBLE: Drawing = [dot(0, 0, 9, FOAM, 0.7), line(ovalPath(0, 0, 9), '#8fd0ee', 1.5), dot(-3, -3, 2, WHITE)];
-export const SNORE: Drawing = [line('M-6-7H6L-6 7H6', WHITE, 7), line('M-6-7H6L-6 7H6', '#7b78d6', 3.5)];
-export const NOTE: Drawing = [line('M2 6V-9q6 1 7 6', '#5b6bc0', 2.6), oval(-2, 6, 5, 4, '#5b6bc0')];
+export const BUBBLE: Drawing = [
+  dot(0, 0, 9, FOAM, 0.7),
+  line(ovalPath(0, 0, 9), '#8fd0ee', 1.5),
+  dot(-3, -3, 2, WHITE),
+];
+export const SNORE: Drawing = [
+  line('M-6-7H6L-6 7H6', WHITE, 7),
+  line('M-6-7H6L-6 7H6', '#7b78d6', 3.5),
+];
+export const NOTE: Drawing = [
+  line('M2 6V-9q6 1 7 6', '#5b6bc0', 2.6),
+  oval(-2, 6, 5, 4, '#5b6bc0'),
+];
 
 export const BOOK: Drawing = [
-  pair(soft('M0-9Q13-19 28-15V12H0Z', '#fffaf0', 2), soft('M0-4Q14-13 31-10V18Q14 15 0 22Z', '#5b8fd0', 3)),
+  pair(
+    soft('M0-9Q13-19 28-15V12H0Z', '#fffaf0', 2),
+    soft('M0-4Q14-13 31-10V18Q14 15 0 22Z', '#5b8fd0', 3),
+  ),
   line('M0-4V22', '#4373b0', 3),
   line('M9 1q7-4 15-3M9 7q5-3 10-3', '#c9def7', 2),
 ];
@@ -78,7 +127,7 @@ export const NOTEBOOK: Drawing = [
 
 /** Its point is at 0,0. */
 export const PENCIL: Drawing = put(
-  { turn: 28 },
+  { turn: 52 },
   box(-3.5, -34, 7, 8, '#f58f9b', 2),
   box(-3.5, -28, 7, 20, GOLD),
   fill('M-3.5-8h7L0 1Z', '#f3d9b3'),

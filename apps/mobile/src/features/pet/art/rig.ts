@@ -16,7 +16,7 @@ const BUILDS = {
 const CHIN = 46;
 
 export type Pose = 'sitting' | 'holding' | 'cheering';
-const ARM_TURN = { holding: 48, cheering: -118 };
+const ARM_TURN = { holding: 48, cheering: -128 };
 
 export interface Portrait {
   stage: Stage;
@@ -39,6 +39,8 @@ export interface Figure {
   hands: Drawing;
   tailRoot: Point;
   neck: Point;
+  /** The middle of what is held. */
+  lap: Point;
   eyeLine: Point;
   crown: Point;
 }
@@ -54,12 +56,19 @@ export function assemble(art: SpeciesArt, portrait: Portrait): Figure {
   const onBody = (...parts: Drawing[]): Drawing => put({ scale: build.body }, parts);
   const onHead = (...parts: Drawing[]): Drawing => put(centre, parts);
   const wornOn = (fit: Fit): Drawing =>
-    wearing.map((id) => ACCESSORY_ART.get(id)).map((item) => item?.fit === fit && item.draw(anatomy));
+    wearing
+      .map((id) => ACCESSORY_ART.get(id))
+      .map((item) => item?.fit === fit && item.draw(anatomy));
 
   const [x, y] = anatomy.shoulder;
   const turn = pose === 'sitting' ? anatomy.armRest : ARM_TURN[pose];
-  const arms = onBody(pair(put({ x, y: pose === 'cheering' ? y + 4 : y, turn }, anatomy.arm)));
-  const neckwear = put({ x: neck[0], y: neck[1], scale: (build.body + build.head) / 2 }, wornOn('neck'));
+  const arms = onBody(pair(put({ x, y: pose === 'cheering' ? y + 8 : y, turn }, anatomy.arm)));
+  const neckwear = put(
+    { x: neck[0], y: neck[1], scale: (build.body + build.head) / 2 },
+    wornOn('neck'),
+  );
+
+  const heldY = Math.min(-20, neck[1] + 26);
 
   return {
     shadow: oval(0, 1, 30 + 30 * build.body, 8, '#2b1d12', 0.14),
@@ -70,10 +79,11 @@ export function assemble(art: SpeciesArt, portrait: Portrait): Figure {
     worn: onHead(wornOn('face'), wornOn('head')),
     hands: [
       pose === 'cheering' && arms,
-      held && put({ x: neck[0], y: Math.min(-22, neck[1] + 26), scale: (1 + build.body) / 2 }, held),
+      held && put({ x: neck[0], y: heldY, scale: (1 + build.body) / 2 }, held),
     ],
     tailRoot: [anatomy.tailRoot[0] * build.body, anatomy.tailRoot[1] * build.body],
     neck,
+    lap: [neck[0], heldY],
     eyeLine: [centre.x, centre.y + anatomy.eye.y * build.head],
     crown: [centre.x, centre.y + anatomy.crown * build.head],
   };

@@ -1,6 +1,17 @@
 import type { Animation } from '../../../platform/keyframes';
 import { sparkle } from './motifs';
-import { box, dots, type Drawing, fill, type Frame, line, oval, type Point, put, soft } from './shapes';
+import {
+  box,
+  dots,
+  type Drawing,
+  fill,
+  type Frame,
+  line,
+  oval,
+  type Point,
+  put,
+  soft,
+} from './shapes';
 
 export const SCENE_FRAME: Frame = [0, 0, 400, 300];
 /** Where the pet stands. */
@@ -20,7 +31,12 @@ export const hills = (y: number, color: string): Drawing =>
 export const floor = (color: string, seam: string): Drawing => [
   box(0, 222, 400, 78, color),
   box(0, 216, 400, 8, seam),
-  line('M0 246H400M0 274H400M70 224v22M310 224v22M30 246v28M366 246v28M96 274v26M320 274v26', seam, 1.5, 0.6),
+  line(
+    'M0 246H400M0 274H400M70 224v22M310 224v22M30 246v28M366 246v28M96 274v26M320 274v26',
+    seam,
+    1.5,
+    0.6,
+  ),
 ];
 
 export const rug = (color: string, inner: string): Drawing => [
@@ -47,13 +63,20 @@ export const tree = (x: number, y: number, scale: number, leaves: string, light:
   );
 
 export const grass = (color: string, ...spots: Point[]): Drawing =>
-  line(spots.map(([x, y]) => `M${x} ${y}l-4-7M${x + 3} ${y}v-10M${x + 6} ${y}l4-7`).join(''), color, 2.2);
+  line(
+    spots.map(([x, y]) => `M${x} ${y}l-4-7M${x + 3} ${y}v-10M${x + 6} ${y}l4-7`).join(''),
+    color,
+    2.2,
+  );
 
 export const plant = (x: number, y: number): Drawing =>
   put(
     { x, y },
     [-48, -16, 18, 50].map((turn, i) =>
-      put({ y: -24, turn }, fill('M0 0C-14-16-12-42 0-54C12-42 14-16 0 0Z', i % 2 ? '#7cc47c' : '#57a76a')),
+      put(
+        { y: -24, turn },
+        fill('M0 0C-14-16-12-42 0-54C12-42 14-16 0 0Z', i % 2 ? '#7cc47c' : '#57a76a'),
+      ),
     ),
     soft('M-16-24H16L12 0H-12Z', '#dd8a63'),
     box(-20, -29, 40, 9, '#e9a07a', 3),
@@ -76,10 +99,15 @@ export const scatter = (count: number, height: number, seed = 0): Point[] =>
   ]);
 
 export const specks = (color: string, points: Point[], radius: number): Drawing =>
-  dots(color, points.flatMap(([x, y], i) => [x, y, radius * (0.6 + (i % 3) * 0.2)]));
+  dots(
+    color,
+    points.flatMap(([x, y], i) => [x, y, radius * (0.6 + (i % 3) * 0.2)]),
+  );
 
 export const twinkles = (height: number): Scene[number] => ({
-  drawing: scatter(9, height, 40).map(([x, y], i) => sparkle(x, y + 10, 0.35 + (i % 3) * 0.12, '#ffeab0')),
+  drawing: scatter(9, height, 40).map(([x, y], i) =>
+    sparkle(x, y + 10, 0.35 + (i % 3) * 0.12, '#ffeab0'),
+  ),
   animation: { duration: 4200, loop: true, frames: [{}, { opacity: 0.25 }, {}] },
 });
 

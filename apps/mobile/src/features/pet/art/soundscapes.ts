@@ -1,9 +1,32 @@
 import { flower, leaf, star } from './motifs';
-import { books, cloud, drifting, falling, floor, grass, ground, hills, pine, plant, rug, scatter, type Scene, sky, specks, tree, twinkles } from './scenery';
+import {
+  books,
+  cloud,
+  drifting,
+  falling,
+  floor,
+  grass,
+  ground,
+  hills,
+  pine,
+  plant,
+  rug,
+  scatter,
+  type Scene,
+  sky,
+  specks,
+  tree,
+  twinkles,
+} from './scenery';
 import { box, dot, dots, type Drawing, fill, line, oval, put, soft, WHITE } from './shapes';
 
 const mushroom = (x: number, y: number, scale: number): Drawing =>
-  put({ x, y, scale }, box(-4, -12, 8, 13, '#fff3df', 3), soft('M-13-11C-12-28 12-28 13-11Z', '#e9605c', 3), dots(WHITE, [-5, -17, 2.2, 5, -15, 1.8]));
+  put(
+    { x, y, scale },
+    box(-4, -12, 8, 13, '#fff3df', 3),
+    soft('M-13-11C-12-28 12-28 13-11Z', '#e9605c', 3),
+    dots(WHITE, [-5, -17, 2.2, 5, -15, 1.8]),
+  );
 
 const forest: Scene = [
   {
@@ -19,7 +42,11 @@ const forest: Scene = [
       grass('#5fa468', [22, 284], [364, 288], [300, 246]),
     ],
   },
-  ...falling((seed) => scatter(4, 200, seed).map(([x, y], i) => leaf(x, y, 0.5, i * 80, '#6fb267')), [-14, 24], 8000),
+  ...falling(
+    (seed) => scatter(4, 200, seed).map(([x, y], i) => leaf(x, y, 0.5, i * 80, '#6fb267')),
+    [-14, 24],
+    8000,
+  ),
 ];
 
 const waves = (y: number, color: string): Drawing =>
@@ -35,13 +62,20 @@ const ocean: Scene = [
       [soft('M52 146V116L72 146Z', WHITE, 2), soft('M42 150H78L72 157H48Z', '#e9605c', 2)],
     ],
   },
-  drifting([waves(186, '#7dcbe6'), line('M30 170h26M110 176h18M300 168h30', '#c9eefa', 2.5)], 0, 7000, 5),
+  drifting(
+    [waves(186, '#7dcbe6'), line('M30 170h26M110 176h18M300 168h30', '#c9eefa', 2.5)],
+    0,
+    7000,
+    5,
+  ),
   drifting([waves(208, '#e9f9fc'), waves(215, '#9fdfe9')], 0, 5600, -7),
   {
     drawing: [
       ground(246, '#f7e1b0', 16),
       line('M366 250Q378 170 350 100', '#b3845a', 11),
-      [-110, -64, -14, 40, 92].map((turn, i) => leaf(350, 100, 2.5, turn, i % 2 ? '#6fbf73' : '#54a765')),
+      [-110, -64, -14, 40, 92].map((turn, i) =>
+        leaf(350, 100, 2.5, turn, i % 2 ? '#6fbf73' : '#54a765'),
+      ),
       dots('#8a6244', [344, 106, 6, 356, 108, 6]),
       oval(200, 268, 108, 20, '#efd197'),
       put({ x: 52, y: 272, turn: 16 }, star(0, 0, 1.2, '#f58f7c')),
@@ -51,10 +85,24 @@ const ocean: Scene = [
 ];
 
 const raindrops = (seed: number): Drawing =>
-  line(scatter(34, 190, seed).map(([x, y]) => `M${x} ${y}l-3 13`).join(''), '#e3eefa', 2, 0.8);
+  line(
+    scatter(34, 190, seed)
+      .map(([x, y]) => `M${x} ${y}l-3 13`)
+      .join(''),
+    '#e3eefa',
+    2,
+    0.8,
+  );
 
 const rain: Scene = [
-  { drawing: [sky('#8ea6c4'), cloud(110, 52, 1.4, '#aabdd5'), cloud(290, 66, 1.2, '#aabdd5'), hills(176, '#7a94b3')] },
+  {
+    drawing: [
+      sky('#8ea6c4'),
+      cloud(110, 52, 1.4, '#aabdd5'),
+      cloud(290, 66, 1.2, '#aabdd5'),
+      hills(176, '#7a94b3'),
+    ],
+  },
   ...falling(raindrops, [-5, 22], 1300),
   {
     drawing: [
@@ -62,7 +110,10 @@ const rain: Scene = [
       line('M56 24H344V176H56ZM152 24V176M248 24V176', '#fffaf0', 7),
       box(42, 176, 316, 10, '#c9a27a', 4),
       floor('#d6b083', '#bd9568'),
-      [fill('M0 0H72Q66 90 26 130Q40 170 36 204H0Z', '#dd9283'), fill('M400 0H328Q334 90 374 130Q360 170 364 204H400Z', '#dd9283')],
+      [
+        fill('M0 0H72Q66 90 26 130Q40 170 36 204H0Z', '#dd9283'),
+        fill('M400 0H328Q334 90 374 130Q360 170 364 204H400Z', '#dd9283'),
+      ],
       rug('#7f9cc0', '#9bb5d3'),
       plant(40, 262),
       books(290, 176, 3, 1),
@@ -77,16 +128,31 @@ const stream: Scene = [
       cloud(250, 46, 0.8),
       hills(140, '#b5dcb4'),
       ground(176, '#9dd08e'),
-      fill('M290 160Q250 172 300 184Q360 196 250 200Q100 196 0 212V246Q140 226 300 232Q410 226 384 196Q370 180 316 174Q296 168 312 160Z', '#7ccbe6'),
+      fill(
+        'M290 160Q250 172 300 184Q360 196 250 200Q100 196 0 212V246Q140 226 300 232Q410 226 384 196Q370 180 316 174Q296 168 312 160Z',
+        '#7ccbe6',
+      ),
       tree(46, 190, 0.95, '#62b070', '#85c983'),
-      [oval(92, 212, 15, 8, '#aeb6bd'), oval(352, 230, 19, 10, '#aeb6bd'), oval(374, 238, 11, 6, '#c6ccd1')],
+      [
+        oval(92, 212, 15, 8, '#aeb6bd'),
+        oval(352, 230, 19, 10, '#aeb6bd'),
+        oval(374, 238, 11, 6, '#c6ccd1'),
+      ],
       line('M28 262V226M38 264V234', '#5fa468', 2.5),
       line('M28 228V216M38 236V226', '#94684a', 6),
       oval(200, 270, 106, 19, '#b4de9c'),
       [flower(340, 276, 0.9, WHITE), flower(66, 282, 0.8, '#f9b3c6')],
     ],
   },
-  ...falling((seed) => put({ x: seed / 3 }, line('M20 226h22M84 222h16M286 214h26M330 204h18M316 188h14', WHITE, 2.4)), [-12, 1], 3200),
+  ...falling(
+    (seed) =>
+      put(
+        { x: seed / 3 },
+        line('M20 226h22M84 222h16M270 216h26M326 208h18M336 190h10', WHITE, 2.4),
+      ),
+    [-12, 1],
+    3200,
+  ),
 ];
 
 const campfire: Scene = [
@@ -103,9 +169,23 @@ const campfire: Scene = [
     ],
   },
   {
-    drawing: put({ x: 336, y: 260 }, fill('M0 0C-32 0-26-30-14-42Q-12-32-7-30Q-10-50 4-64C4-46 24-40 24-20Q24 0 0 0Z', '#f5823f'), fill('M0 0C-18 0-14-18 1-34C4-22 14-20 13-10Q12 0 0 0Z', '#fdd566')),
+    drawing: put(
+      { x: 336, y: 260 },
+      fill('M0 0C-32 0-26-30-14-42Q-12-32-7-30Q-10-50 4-64C4-46 24-40 24-20Q24 0 0 0Z', '#f5823f'),
+      fill('M0 0C-18 0-14-18 1-34C4-22 14-20 13-10Q12 0 0 0Z', '#fdd566'),
+    ),
     pivot: [336, 260],
-    animation: { duration: 1700, loop: true, frames: [{}, { scaleY: 1.1, scaleX: 0.95, rotate: 2 }, { scaleY: 0.95 }, { scaleY: 1.06, rotate: -2 }, {}] },
+    animation: {
+      duration: 1700,
+      loop: true,
+      frames: [
+        {},
+        { scaleY: 1.1, scaleX: 0.95, rotate: 2 },
+        { scaleY: 0.95 },
+        { scaleY: 1.06, rotate: -2 },
+        {},
+      ],
+    },
   },
 ];
 
@@ -124,21 +204,48 @@ const night: Scene = [
     ],
   },
   twinkles(150),
-  drifting([dots('#f5f59a', [78, 206, 7, 330, 196, 7, 362, 228, 7], 0.25), dots('#f8f8b4', [78, 206, 2.5, 330, 196, 2.5, 362, 228, 2.5])], 8, 6000, -14),
+  drifting(
+    [
+      dots('#f5f59a', [78, 206, 7, 330, 196, 7, 362, 228, 7], 0.25),
+      dots('#f8f8b4', [78, 206, 2.5, 330, 196, 2.5, 362, 228, 2.5]),
+    ],
+    8,
+    6000,
+    -14,
+  ),
 ];
 
 /** The rumble of a train. */
 const brown: Scene = [
   { drawing: [sky('#f9cfa4'), dot(290, 112, 26, '#fff0c2'), hills(156, '#dba391')] },
-  drifting([cloud(130, 62, 0.8, '#fde8cf'), cloud(310, 54, 0.55, '#fde8cf'), [96, 124, 300].map((x) => pine(x, 184, 0.55, '#a97f83'))], -26, 14_000),
+  drifting(
+    [
+      cloud(130, 62, 0.8, '#fde8cf'),
+      cloud(310, 54, 0.55, '#fde8cf'),
+      [96, 124, 300].map((x) => pine(x, 184, 0.55, '#a97f83')),
+    ],
+    -26,
+    14_000,
+  ),
   {
     drawing: [
-      fill('M0 0H400V300H0ZM72 26Q46 26 46 52V146Q46 172 72 172H328Q354 172 354 146V52Q354 26 328 26Z', '#9c7259'),
-      line('M72 26Q46 26 46 52V146Q46 172 72 172H328Q354 172 354 146V52Q354 26 328 26Z', '#ecd6b4', 7),
+      fill(
+        'M0 0H400V300H0ZM72 26Q46 26 46 52V146Q46 172 72 172H328Q354 172 354 146V52Q354 26 328 26Z',
+        '#9c7259',
+      ),
+      line(
+        'M72 26Q46 26 46 52V146Q46 172 72 172H328Q354 172 354 146V52Q354 26 328 26Z',
+        '#ecd6b4',
+        7,
+      ),
       box(10, 184, 380, 76, '#4f8078', 22),
       dots('#3d6963', [52, 210, 3, 100, 210, 3, 300, 210, 3, 348, 210, 3]),
       box(-10, 240, 420, 70, '#65998e', 16),
-      [line('M40 232v-10h22v10', '#8a5d42', 4), box(22, 230, 58, 40, '#d9a05f', 6), line('M35 232v36M67 232v36', '#8a5d42', 4)],
+      [
+        line('M40 232v-10h22v10', '#8a5d42', 4),
+        box(22, 230, 58, 40, '#d9a05f', 6),
+        line('M35 232v36M67 232v36', '#8a5d42', 4),
+      ],
     ],
   },
 ];

@@ -9,13 +9,21 @@ export const axolotl: SpeciesArt = (age) => {
       { x, y, turn, scale: 0.78 + age * 0.2 },
       age === 0
         ? oval(0, -17, 10, 20, FRILL)
-        : dots(FRILL, [-5, -12, 5, 5, -12, 5, -6, -21, 5.5, 6, -21, 5.5, -4, -30, 5, 4, -30, 5, 0, -36, 5]),
+        : dots(
+            FRILL,
+            [-5, -12, 5, 5, -12, 5, -6, -21, 5.5, 6, -21, 5.5, -4, -30, 5, 4, -30, 5, 0, -36, 5],
+          ),
       line('M0 4V-28', GILL, 6),
     );
   return {
     head: [
       pair(gill(44, -32, 32), gill(60, -12, 66), gill(63, 12, 100)),
-      shaded('M0-45C44-45 69-24 70 6C71 34 42 46 0 46S-71 34-70 6C-69-24-44-45 0-45Z', SKIN, SHADE, [-26, -38]),
+      shaded(
+        'M0-45C44-45 69-24 70 6C71 34 42 46 0 46S-71 34-70 6C-69-24-44-45 0-45Z',
+        SKIN,
+        SHADE,
+        [-26, -38],
+      ),
       age > 0 && dots(SHADE, [0, -31, 3.6, -11, -28, 2.4, 11, -28, 2.4]),
       age === 2 && pair(dots('#ffffff', [50, -14, 2.2, 56, -6, 1.6, 44, -21, 1.5], 0.85)),
     ],
@@ -24,7 +32,12 @@ export const axolotl: SpeciesArt = (age) => {
     mouth: { y: 18, kind: 'wide' },
     crown: -45,
     body: [
-      shaded('M-20-70H20C30-54 36-30 33-15C30-1 16-1 0-1S-30-1-33-15C-36-30-30-54-20-70Z', SKIN, SHADE, BODY_LIGHT),
+      shaded(
+        'M-20-70H20C30-54 36-30 33-15C30-1 16-1 0-1S-30-1-33-15C-36-30-30-54-20-70Z',
+        SKIN,
+        SHADE,
+        BODY_LIGHT,
+      ),
       oval(0, -24, 18, 19, BELLY),
       chinShadow(SHADE, 24),
       pair(oval(21, -4, 11, 6, SHADE), dots(SHADE, [31, -7, 3, 33, -2, 3, 28, 1, 3])),

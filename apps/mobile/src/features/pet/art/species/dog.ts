@@ -12,9 +12,18 @@ const EARS = [
 export const dog: SpeciesArt = (age) => ({
   head: [
     age === 0 && soft('M-8-50Q-9-62-1-64Q0-58 3-56Q7-62 12-60L9-50Z', FUR, 3),
-    shaded('M0-54C40-54 62-30 64 4C65 32 38 46 0 46S-65 32-64 4C-62-30-40-54 0-54Z', FUR, SHADE, HEAD_LIGHT),
-    fill('M0-53C12-53 8-30 9-14C10 6 35 10 35 29C35 44 16 48 0 48S-35 44-35 29C-35 10-10 6-9-14C-8-30-12-53 0-53Z', CREAM),
-    age > 0 && pair(oval(26, -18, 6, 4, CREAM), dots(SHADE, [19, 24, 1.2, 24, 28, 1.2, 19, 31, 1.2])),
+    shaded(
+      'M0-54C40-54 62-30 64 4C65 32 38 46 0 46S-65 32-64 4C-62-30-40-54 0-54Z',
+      FUR,
+      SHADE,
+      HEAD_LIGHT,
+    ),
+    fill(
+      'M0-53C12-53 8-30 9-14C10 6 35 10 35 29C35 44 16 48 0 48S-35 44-35 29C-35 10-10 6-9-14C-8-30-12-53 0-53Z',
+      CREAM,
+    ),
+    age > 0 &&
+      pair(oval(26, -18, 6, 4, CREAM), dots(SHADE, [19, 24, 1.2, 24, 28, 1.2, 19, 31, 1.2])),
     pair(shaded(EARS[age]!, EAR, EAR_SHADE, [50, -50])),
   ],
   nose: [soft('M-7 12Q0 9 7 12Q6 18 0 19Q-6 18-7 12Z', INK, 4), oval(-2.5, 12, 3, 1.4, WHITE, 0.6)],

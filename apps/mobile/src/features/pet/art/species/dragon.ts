@@ -20,12 +20,24 @@ const wing = (x: number, y: number, scale: number, turn: number) =>
 export const dragon: SpeciesArt = (age) => ({
   head: [
     pair(soft(HORNS[age]!, GOLD, 4), line('M24-54l12 3', GOLD_SHADE, 2.2)),
-    pair(put({ x: 56, y: -6, scale: 0.75 + age * 0.13 }, soft('M0-14 26-22 19-8 28-2 17 4 20 14 0 14Z', DEEP, 3))),
+    pair(
+      put(
+        { x: 56, y: -6, scale: 0.75 + age * 0.13 },
+        soft('M0-14 26-22 19-8 28-2 17 4 20 14 0 14Z', DEEP, 3),
+      ),
+    ),
     soft('M-8-48 0-63 8-48Z', WEB),
-    shaded('M0-52C38-52 60-28 62 2C64 32 38 46 0 46S-64 32-62 2C-60-28-38-52 0-52Z', SKIN, SHADE, HEAD_LIGHT),
+    shaded(
+      'M0-52C38-52 60-28 62 2C64 32 38 46 0 46S-64 32-62 2C-60-28-38-52 0-52Z',
+      SKIN,
+      SHADE,
+      HEAD_LIGHT,
+    ),
     oval(0, 27, 27, 17, '#cfc2fa'),
     dots(DEEP, [-7, 17, 1.9, 7, 17, 1.9]),
-    age === 2 ? soft('M0-38 6-29 0-20-6-29Z', '#7fe0dc', 2) : dots(SHADE, [0, -36, 4, -10, -31, 2.6, 10, -31, 2.6]),
+    age === 2
+      ? soft('M0-38 6-29 0-20-6-29Z', '#7fe0dc', 2)
+      : dots(SHADE, [0, -36, 4, -10, -31, 2.6, 10, -31, 2.6]),
   ],
   eye: { x: 28, y: 1 },
   cheek: [44, 19],
@@ -42,7 +54,10 @@ export const dragon: SpeciesArt = (age) => ({
   armRest: 26,
   tail: [
     soft('M28-4C50 2 64-2 68-16C58-8 46-10 30-22Z', SHADE, 3),
-    put({ x: 68, y: -17, turn: 28, scale: 0.7 + age * 0.15 }, soft('M0-13Q10-2 8 4L0 2-8 4Q-10-2 0-13Z', GOLD, 2)),
+    put(
+      { x: 68, y: -17, turn: 28, scale: 0.7 + age * 0.15 },
+      soft('M0-13Q10-2 8 4L0 2-8 4Q-10-2 0-13Z', GOLD, 2),
+    ),
   ],
   tailRoot: [30, -10],
 });

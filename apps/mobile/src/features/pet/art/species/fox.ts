@@ -6,7 +6,12 @@ const [FUR, SHADE, CREAM, DARK] = ['#f4844a', '#df6636', '#fff3e3', '#6b4238'];
 const brush = (turn: number, scale: number) =>
   put(
     { x: 24, y: -10, turn, scale },
-    shaded('M0 4C34 14 62-8 56-42C54-56 52-66 58-78C30-74 14-56 16-34C17-22 10-14 0-12Z', FUR, SHADE, [26, -50]),
+    shaded(
+      'M0 4C34 14 62-8 56-42C54-56 52-66 58-78C30-74 14-56 16-34C17-22 10-14 0-12Z',
+      FUR,
+      SHADE,
+      [26, -50],
+    ),
     fill('M58-78C52-66 54-56 56-42L47-48 41-40 36-51 23-55C30-68 42-76 58-78Z', CREAM),
   );
 
@@ -38,7 +43,12 @@ export const fox: SpeciesArt = (age) => {
     mouth: { y: 25, kind: 'split' },
     crown: -50,
     body: [
-      shaded('M-20-70H20C30-54 38-30 35-13C32 0 16 0 0 0S-32 0-35-13C-38-30-30-54-20-70Z', FUR, SHADE, BODY_LIGHT),
+      shaded(
+        'M-20-70H20C30-54 38-30 35-13C32 0 16 0 0 0S-32 0-35-13C-38-30-30-54-20-70Z',
+        FUR,
+        SHADE,
+        BODY_LIGHT,
+      ),
       chinShadow(SHADE, 24),
       soft('M-16-58H16Q20-40 12-28L9-31Q6-18 0-11Q-6-18-9-31L-12-28Q-20-40-16-58Z', CREAM, 3),
       feet(DARK, '#8d5d4f', 20),

@@ -22,7 +22,12 @@ export const hamster: SpeciesArt = (age) => {
         SHADE,
         [-20, -40],
       ),
-      pair(fill(`M-1-10C8-8 8 12 26 12C40 12 50 2 ${pouch - 9} 10C${pouch - 4} 28 60 41 46 43Q22 48-1 46Z`, CREAM)),
+      pair(
+        fill(
+          `M-1-10C8-8 8 12 26 12C40 12 50 2 ${pouch - 9} 10C${pouch - 4} 28 60 41 46 43Q22 48-1 46Z`,
+          CREAM,
+        ),
+      ),
       line(age > 0 ? 'M0-45v19M-11-43v8M11-43v8' : 'M0-45v13', STRIPE, 4.5),
       pair(line(`M${pouch - 14} 19l17-3M${pouch - 15} 26l16 4`, STRIPE, 1.6)),
     ],
@@ -33,7 +38,12 @@ export const hamster: SpeciesArt = (age) => {
     crown: -49,
     lean: [0, 3 + age * 2],
     body: [
-      shaded('M-30-66H30C50-52 56-30 49-15C42-1 20-1 0-1S-42-1-49-15C-56-30-50-52-30-66Z', FUR, SHADE, [-24, -44]),
+      shaded(
+        'M-30-66H30C50-52 56-30 49-15C42-1 20-1 0-1S-42-1-49-15C-56-30-50-52-30-66Z',
+        FUR,
+        SHADE,
+        [-24, -44],
+      ),
       oval(0, -28, 32, 26, CREAM),
       oval(0, -52, 30, 9, '#f3dfbd'),
       age > 0 && seed(0.6 + age * 0.25),

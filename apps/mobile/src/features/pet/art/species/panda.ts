@@ -19,7 +19,12 @@ export const panda: SpeciesArt = (age) => ({
   head: [
     pair(dot(47, -41, 17 + age * 2, DARK), dot(47, -41, 9 + age, DARKER)),
     age === 2 && pair(soft('M62 2 76 14 68 18 73 27 52 34Z', SHADE)),
-    shaded('M0-53C42-53 68-26 69 6C70 34 40 46 0 46S-70 34-69 6C-68-26-42-53 0-53Z', FUR, SHADE, [-12, -30]),
+    shaded(
+      'M0-53C42-53 68-26 69 6C70 34 40 46 0 46S-70 34-69 6C-68-26-42-53 0-53Z',
+      FUR,
+      SHADE,
+      [-12, -30],
+    ),
     pair(put({ x: 29, y: 4, turn: -32 }, oval(1, 2, 15, 20, DARK))),
   ],
   nose: soft('M-5 14Q0 12 5 14Q4 18 0 19Q-4 18-5 14Z', INK, 3),
@@ -29,7 +34,12 @@ export const panda: SpeciesArt = (age) => ({
   crown: -53,
   body: [
     bamboo([22, 46, 92][age]!),
-    shaded('M-26-68H26C42-52 48-28 43-13C39 0 18 0 0 0S-39 0-43-13C-48-28-42-52-26-68Z', FUR, SHADE, [-10, -34]),
+    shaded(
+      'M-26-68H26C42-52 48-28 43-13C39 0 18 0 0 0S-39 0-43-13C-48-28-42-52-26-68Z',
+      FUR,
+      SHADE,
+      [-10, -34],
+    ),
     fill('M-26-68H26C33-61 38-52 41-43C20-36-20-36-41-43C-38-52-33-61-26-68Z', DARKER),
     pair(
       put(

@@ -29,7 +29,12 @@ export const rabbit: SpeciesArt = (age) => ({
   head: [
     [pair(ear(22, 0.88)), [flip(ear(10, 1)), foldedEar], pair(ear(9, 1))][age],
     age === 2 && pair(soft('M58 4 72 15 65 19 69 27 50 34Z', SHADE)),
-    shaded('M0-50C34-50 54-30 60-4C72 28 44 46 0 46S-72 28-60-4C-54-30-34-50 0-50Z', FUR, SHADE, [-16, -36]),
+    shaded(
+      'M0-50C34-50 54-30 60-4C72 28 44 46 0 46S-72 28-60-4C-54-30-34-50 0-50Z',
+      FUR,
+      SHADE,
+      [-16, -36],
+    ),
     oval(0, 26, 22, 15, CREAM),
     age > 0 && pair(oval(25, -16, 4.5, 3, CREAM)),
   ],
@@ -55,6 +60,9 @@ export const rabbit: SpeciesArt = (age) => ({
   arm: put({ scale: 0.85 }, paw(SHADE, FUR)),
   shoulder: [22, -43],
   armRest: 38,
-  tail: [dots(SHADE, [47, -20, 10, 53, -26, 7, 55, -16, 7, 45, -29, 7]), dots(CREAM, [47, -22, 8, 52, -25, 6, 53, -18, 5.5])],
+  tail: [
+    dots(SHADE, [47, -20, 10, 53, -26, 7, 55, -16, 7, 45, -29, 7]),
+    dots(CREAM, [47, -22, 8, 52, -25, 6, 53, -18, 5.5]),
+  ],
   tailRoot: [36, -18],
 });

@@ -2,10 +2,20 @@ import { type SpeciesArt } from '../anatomy';
 import { flower, leaf } from '../motifs';
 import { dots, fill, line, oval, put, shaded, soft } from '../shapes';
 
-const [SKIN, SHADE, SHELL, SHELL_SHADE, SCUTE, RIM] = ['#b3dc7f', '#93c463', '#4f9d6b', '#3d8459', '#76bb80', '#f5dd9a'];
+const [SKIN, SHADE, SHELL, SHELL_SHADE, SCUTE, RIM] = [
+  '#b3dc7f',
+  '#93c463',
+  '#4f9d6b',
+  '#3d8459',
+  '#76bb80',
+  '#f5dd9a',
+];
 
 const leg = (x: number, color: string) => [
-  fill(`M${x - 9} -16C${x - 7} -26 ${x + 9} -26 ${x + 10} -16C${x + 14} -2 ${x + 10} 2 ${x} 2S${x - 15} -2 ${x - 9} -16Z`, color),
+  fill(
+    `M${x - 9} -16C${x - 7} -26 ${x + 9} -26 ${x + 10} -16C${x + 14} -2 ${x + 10} 2 ${x} 2S${x - 15} -2 ${x - 9} -16Z`,
+    color,
+  ),
   dots('#fdf5d8', [x - 6, -1.5, 1.9, x - 0.5, -0.5, 1.9, x + 5, -1, 1.9]),
 ];
 
@@ -14,7 +24,12 @@ export const turtle: SpeciesArt = (age) => {
   const shell = 1.3 - age * 0.14;
   return {
     head: [
-      shaded('M0-46C34-46 55-24 55 4C55 32 32 46 0 46S-55 32-55 4C-55-24-34-46 0-46Z', SKIN, SHADE, [-22, -40]),
+      shaded(
+        'M0-46C34-46 55-24 55 4C55 32 32 46 0 46S-55 32-55 4C-55-24-34-46 0-46Z',
+        SKIN,
+        SHADE,
+        [-22, -40],
+      ),
       dots(SHADE, [16, -33, 4.5, 28, -26, 3, 5, -37, 2.4]),
       dots('#6c9c4a', [-3, 13, 1.2, 3, 13, 1.2]),
       age === 2 && line('M-31-15q6-5 13-3M31-15q-6-5-13-3', '#fdf5d8', 4.5),
@@ -36,7 +51,11 @@ export const turtle: SpeciesArt = (age) => {
           flower(43, -57, 0.6, '#ffffff'),
         ],
         shaded('M-44-18C-44-52-22-72 8-72S58-50 58-18Z', SHELL, SHELL_SHADE, [0, -66]),
-        soft('M8-50 22-54 31-42 24-29 9-29 3-40ZM31-58Q40-53 45-45L38-45ZM39-38 49-38 51-28 33-28ZM4-64Q12-66 20-62L7-58Z', SCUTE, 3),
+        soft(
+          'M8-50 22-54 31-42 24-29 9-29 3-40ZM31-58Q40-53 45-45L38-45ZM39-38 49-38 51-28 33-28ZM4-64Q12-66 20-62L7-58Z',
+          SCUTE,
+          3,
+        ),
         line('M-44-22Q8-12 58-21', RIM, 8),
         leg(-12, SKIN),
         line('M-44-36Q-42-24-34-22', SHADE, 22),

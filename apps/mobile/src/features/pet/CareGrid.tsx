@@ -1,0 +1,84 @@
+import type { Attribute } from '@focus/core/pet/attributes';
+import { type Action, ACTIONS, INTERACTIONS } from '@focus/core/pet/interactions';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { commonText } from '../../i18n/common';
+import { useText } from '../../i18n/text';
+import { Coin } from '../../ui/Badge';
+import { Card, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { PROP_FRAME, PROPS } from './art/props';
+import { AttributeMark } from './attribute-marks';
+import { Picture } from './Picture';
+import { petText } from './text';
+
+const signed = (change: number): string => (change > 0 ? `+${change}` : `−${-change}`);
+
+function CareButton({ action, onPress }: { action: Action; onPress(): void }): ReactNode {
+  const t = useText(petText);
+  const common = useText(commonText);
+  const { scale } = useTheme();
+  const { cost, effect } = INTERACTIONS[action];
+  const changes = Object.entries(effect) as [Attribute, number][];
+  const spoken = changes.map(
+    ([attribute, change]) => `${t.attributes[attribute]} ${signed(change)}`,
+  );
+  return (
+    <Touchable
+      style={[styles.cell, { flexBasis: 156 * scale }]}
+      testID={`pet-action-${action}`}
+      aria-label={[t.actions[action], common.coins(cost), ...spoken].join(', ')}
+      onPress={onPress}
+    >
+      <Card grow gap="xs" style={styles.card}>
+        <Row gap="xs">
+          <Picture drawing={PROPS[action]} frame={PROP_FRAME} width={36} />
+          <Text variant="label" style={styles.name}>
+            {t.actions[action]}
+          </Text>
+          <Coin size={15} />
+          <Text variant="caption" tone="gold">
+            {cost}
+          </Text>
+        </Row>
+        <Row wrap style={styles.changes}>
+          {changes.map(([attribute, change]) => (
+            <Row key={attribute} style={styles.change}>
+              <AttributeMark attribute={attribute} size={11 * scale} />
+              <Text variant="caption" tone="muted">
+                {signed(change)}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+/** A button stays live when coins are short, so that a press can say why and how to earn more. */
+export const CareGrid = memo(function CareGrid({ onCare }: { onCare(action: Action): void }) {
+  return (
+    <Row wrap style={styles.grid}>
+      {ACTIONS.map((action) => (
+        <CareButton key={action} action={action} onPress={() => onCare(action)} />
+      ))}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  cell: { flexGrow: 1, minWidth: '34%' },
+  card: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.sm + 2,
+    borderRadius: radius.md + space.xs,
+  },
+  name: { flexGrow: 1 },
+  changes: { columnGap: space.xs, rowGap: 0 },
+  change: { gap: 1 },
+});

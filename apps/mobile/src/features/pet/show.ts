@@ -1,0 +1,59 @@
+import type { Stage } from '@focus/core/pet/growth';
+import type { Action } from '@focus/core/pet/interactions';
+import { claimLevel, levelIn, stagedLevel } from '@focus/core/pet/milestones';
+import { useCallback, useEffect, useState } from 'react';
+import { store, useStore } from '../../state/store';
+import { EVOLUTION_MS } from './Evolution';
+import { useOnScreen } from './on-screen';
+import { usePetStatus } from './own-pet';
+import { REACTION_MS } from './reactions';
+
+type Act = { kind: Action | 'poke' | 'levelUp' } | { kind: 'evolved'; from: Stage };
+
+/** What the pet is doing on its stage. `turn` counts the shows, so that the same act can play twice running. */
+export type Show = Act & { turn: number };
+
+const LENGTHS: Partial<Record<Act['kind'], number>> = {
+  poke: 1500,
+  levelUp: 3600,
+  evolved: EVOLUTION_MS,
+};
+
+export interface Programme {
+  /** Null while the pet is idle. */
+  playing: Show | null;
+  /** The pet goes on talking about it until the user leaves. */
+  latest: Show | null;
+  play(act: Act): void;
+}
+
+/** A new show cuts the last one short. A level gained elsewhere plays once the stage is in view. */
+export function useShows(): Programme {
+  const [latest, setLatest] = useState<Show | null>(null);
+  const [ended, setEnded] = useState<Show | null>(null);
+  const play = useCallback(
+    (act: Act) => setLatest((last) => ({ ...act, turn: (last?.turn ?? 0) + 1 })),
+    [],
+  );
+  const onScreen = useOnScreen();
+  const { level } = usePetStatus();
+  const staged = useStore((state) => levelIn(stagedLevel, state));
+
+  useEffect(() => {
+    if (!latest) return;
+    const timer = setTimeout(() => setEnded(latest), LENGTHS[latest.kind] ?? REACTION_MS);
+    return () => clearTimeout(timer);
+  }, [latest]);
+
+  useEffect(() => {
+    if (!onScreen) return setLatest(null);
+    if (staged === level) return;
+    void store.run(claimLevel(stagedLevel)).then((outcome) => {
+      if (outcome.refused || !outcome.levelUp) return;
+      const from = outcome.levelUp.evolvedFrom;
+      play(from ? { kind: 'evolved', from } : { kind: 'levelUp' });
+    });
+  }, [onScreen, staged, level, play]);
+
+  return { playing: latest === ended ? null : latest, latest, play };
+}

@@ -1,0 +1,36 @@
+import { DAY, HOUR } from '@focus/core/calendar/day';
+import { dayAt } from '@focus/core/calendar/zone';
+import { topicsAt } from '@focus/core/pet/topics';
+import { focusStreak } from '@focus/core/wallet/wallet';
+import { useLanguage } from '../../../i18n/text';
+import { clock } from '../../../platform/clock';
+import { useTimed } from '../../../state/time';
+import { onDemand } from '../on-demand';
+import { appearanceAt, perMinute } from '../own-pet';
+import { type Cue, say } from './lines';
+
+const useVoice = onDemand({
+  en: async () => (await import('./english')).english,
+  zh: async () => (await import('./chinese')).chinese,
+});
+
+const situationAt = perMinute((state, now) => {
+  const { species, mood } = appearanceAt(state, now);
+  return {
+    species,
+    topics: topicsAt(state, mood, now, clock.zone),
+    streak: focusStreak(state.summaries, dayAt(now, clock.zone, state.settings.dayStart)),
+    // The days are added so that the same hour brings another line tomorrow.
+    seed: Math.floor(now / HOUR) + Math.floor(now / DAY),
+  };
+});
+
+/** The pet's answer to a cue, or else its small talk. Each `turn` moves it on. Empty until the language loads. */
+export function useSpeech(turn = 0, cue?: Cue): string {
+  const voice = useVoice(useLanguage());
+  const { species, topics, streak, seed } = useTimed(situationAt);
+  const key = cue
+    ? { cue, pick: seed + turn }
+    : { cue: topics[turn % topics.length]!, pick: seed + Math.floor(turn / topics.length) };
+  return voice ? say(voice, key, species, streak) : '';
+}

@@ -1,0 +1,73 @@
+import { type ItemId, ITEMS, type RoomId } from '@focus/core/wardrobe/items';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { commonText } from '../../i18n/common';
+import { useText } from '../../i18n/text';
+import { Coin } from '../../ui/Badge';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { radius } from '../../ui/tokens';
+import { ROOMS } from '../pet/art/rooms';
+import { SCENE_FRAME } from '../pet/art/scenery';
+import { useAppearance } from '../pet/own-pet';
+import { Picture } from '../pet/Picture';
+import { Likeness } from '../pet/Puppet';
+import { Tile, TILE_INSET, useTileWidth } from '../pet/Tile';
+import { wardrobeText } from './text';
+
+function RoomPicture({ id, width }: { id: RoomId | 'home'; width: number }): ReactNode {
+  const drawing = useMemo(() => ROOMS[id].map((layer) => layer.drawing), [id]);
+  return (
+    <View style={{ borderRadius: radius.md - 2, overflow: 'hidden' }}>
+      <Picture drawing={drawing} frame={SCENE_FRAME} width={width} />
+    </View>
+  );
+}
+
+function AccessoryPicture({ id, width }: { id: ItemId; width: number }): ReactNode {
+  const { species, stage } = useAppearance();
+  const wearing = useMemo(() => [id], [id]);
+  return <Likeness species={species} stage={stage} wearing={wearing} size={width} />;
+}
+
+interface Props {
+  id: ItemId | 'home';
+  standing: 'forSale' | 'owned' | 'inUse';
+  /** On the pet in the picture, bought or not. */
+  shown: boolean;
+  onPress(): void;
+}
+
+export function ItemTile({ id, standing, shown, onPress }: Props): ReactNode {
+  const t = useText(wardrobeText);
+  const common = useText(commonText);
+  const { place, cost } = id === 'home' ? { place: 'room', cost: 0 } : ITEMS[id];
+  const width = useTileWidth(place === 'room' ? 140 : 100);
+  const inner = width - 2 * TILE_INSET;
+  const label = id === 'home' ? t.home : t.items[id];
+  return (
+    <Tile
+      role="checkbox"
+      width={width}
+      label={label}
+      aria-label={`${label}, ${standing === 'forSale' ? common.coins(cost) : t[standing]}`}
+      chosen={shown}
+      onPress={onPress}
+      testID={`item-${id}`}
+      picture={
+        place === 'room' ? (
+          <RoomPicture id={id as RoomId} width={inner} />
+        ) : (
+          <AccessoryPicture id={id as ItemId} width={inner} />
+        )
+      }
+    >
+      <Row gap="xs">
+        {standing === 'forSale' && <Coin size={14} />}
+        <Text variant="caption" tone={standing === 'forSale' ? 'gold' : 'muted'}>
+          {standing === 'forSale' ? cost : t[standing]}
+        </Text>
+      </Row>
+    </Tile>
+  );
+}
