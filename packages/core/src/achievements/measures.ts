@@ -1,5 +1,6 @@
 import { type Day, dayOfMonth, monthOf } from '../calendar/day';
 import { countDays, maskUpTo } from '../calendar/day-mask';
+import { CLOCK_TOLERANCE } from '../challenges/fair-time';
 import type { Challenge } from '../challenges/schema';
 import { petStatus } from '../pet/status';
 import type { State } from '../store/state';
@@ -33,10 +34,12 @@ function ticksUpTo({ marks }: TaskEntry, today: Day): number {
 }
 
 // A run's instants are network time, and a check-in allows this device's clock to be a little behind it.
-const hasCome = (networkTime: number, now: number): boolean => networkTime <= now + CLOCK_SLACK;
+const hasCome = (networkTime: number, now: number): boolean => networkTime <= now + CLOCK_TOLERANCE;
 
 const completedRuns = ({ state, now }: Moment): Challenge[] =>
-  state.challenges.filter((run) => run.state === 'completed' && hasCome(run.endedAt ?? run.joinedAt, now));
+  state.challenges.filter(
+    (run) => run.state === 'completed' && hasCome(run.endedAt ?? run.joinedAt, now),
+  );
 
 /** Each reads only what is in memory, and nothing that is dated in the future. */
 export const MEASURES = {
@@ -59,7 +62,8 @@ export const MEASURES = {
   intelligence: ({ state, now }) => petStatus(state, now).attributes.intelligence,
   loyalty: ({ state, now }) => petStatus(state, now).attributes.loyalty,
   purchases: ({ state, now }) => state.purchases.filter((each) => each.at <= now).length,
-  challengesJoined: ({ state, now }) => state.challenges.filter((run) => hasCome(run.joinedAt, now)).length,
+  challengesJoined: ({ state, now }) =>
+    state.challenges.filter((run) => hasCome(run.joinedAt, now)).length,
   longestChallenge: (at) => most(completedRuns(at).map((run) => run.days)),
   challengesCompleted: (at) => completedRuns(at).length,
 } satisfies Record<string, (moment: Moment) => number>;

@@ -66,7 +66,11 @@ export function Layer({
     }));
     return { ...animation, frames };
   }, [animation, unit]);
-  const transformOrigin: ViewStyle['transformOrigin'] = pivot && [(pivot[0] - frame[0]) * unit, (pivot[1] - frame[1]) * unit, 0];
+  const transformOrigin: ViewStyle['transformOrigin'] = pivot && [
+    (pivot[0] - frame[0]) * unit,
+    (pivot[1] - frame[1]) * unit,
+    0,
+  ];
   return (
     <Motion
       animation={inPoints}
