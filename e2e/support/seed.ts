@@ -1,3 +1,4 @@
+import { unlockEarned } from '@focus/core/achievements/unlocks';
 import { createLocalMembershipService } from '@focus/core/membership/membership-service';
 import { changeSettings } from '@focus/core/settings/settings';
 import { createDevice } from '@focus/core/testing/device';
@@ -21,6 +22,7 @@ export async function buildData({
   }
   await device.store.run(changeSettings({ language, ...settings }));
   if (member) await createLocalMembershipService(device.store).grantReward(30);
+  if (history) await device.store.run(unlockEarned);
   await prepare?.(device);
   return device.storage.data;
 }
