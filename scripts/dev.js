@@ -15,7 +15,8 @@ const web = await createServer({
     host: '127.0.0.1',
     port,
     strictPort: true,
-    proxy: { '/api/': `http://127.0.0.1:${port + 1}` },
+    // Written out, the rule keeps the Host header, so that a checkout leads back to Vite's port.
+    proxy: { '/api/': { target: `http://127.0.0.1:${port + 1}` } },
   },
 });
 await web.listen().catch((error) => {
@@ -30,7 +31,7 @@ const api = spawn(
   {
     cwd: ROOT,
     stdio: 'inherit',
-    env: { ...process.env, HOST: '127.0.0.1', PORT: String(port + 1) },
+    env: { PAYMENT_SANDBOX: 'on', ...process.env, HOST: '127.0.0.1', PORT: String(port + 1) },
   },
 );
 process.on('exit', () => api.kill());

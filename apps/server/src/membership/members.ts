@@ -1,38 +1,40 @@
-import { DAY } from '@focus/core/calendar/day';
+import { randomUUID } from 'node:crypto';
+import { isRunning, termOf } from '@focus/core/membership/grants';
+import type { Membership } from '@focus/core/membership/schema';
 import type { Context } from '../context';
 
 type Books = Pick<Context, 'db' | 'now'>;
 
-export async function isMember({ db, now }: Books, accountId: string): Promise<boolean> {
-  const row = await db
-    .selectFrom('memberships')
-    .select('member_until')
+/** Adds up the account's grants, leaving out those whose payment was refunded or is disputed. */
+export async function membershipOf({ db, now }: Books, accountId: string): Promise<Membership> {
+  const grants = await db
+    .selectFrom('grants')
+    .leftJoin('payment_reversals', (join) =>
+      join.onRef('payment_reversals.payment_id', '=', 'grants.payment_id').on('lifted', '=', 0),
+    )
+    .select(['grants.id', 'source', 'days', 'granted_at as at'])
     .where('account_id', '=', accountId)
-    .executeTakeFirst();
-  return row !== undefined && row.member_until > now();
+    .where('payment_reversals.id', 'is', null)
+    .execute();
+  const term = termOf(grants);
+  const rewardedRuns = grants.filter(({ source }) => source === 'challenge').map(({ id }) => id);
+  return { isMember: isRunning(term, now()), ...term, rewardedRuns };
 }
 
+export const isMember = async (books: Books, accountId: string): Promise<boolean> =>
+  (await membershipOf(books, accountId)).isMember;
+
 /** An operator's gift. Adds days to the later of now and the current end, and returns the new end. */
-export async function grantDays(
-  { db, now }: Books,
-  accountId: string,
-  days: number,
-): Promise<number> {
-  const [at, length] = [now(), days * DAY];
-  const row = await db
-    .insertInto('memberships')
-    .values({ account_id: accountId, member_until: at + length, source: 'purchase' })
-    .onConflict((conflict) =>
-      conflict.column('account_id').doUpdateSet((eb) => ({
-        member_until: eb
-          .case()
-          .when('memberships.member_until', '>', at)
-          .then(eb('memberships.member_until', '+', length))
-          .else(eb.ref('excluded.member_until'))
-          .end(),
-      })),
-    )
-    .returning('member_until')
-    .executeTakeFirstOrThrow();
-  return row.member_until;
+export async function grantDays(books: Books, accountId: string, days: number): Promise<number> {
+  await books.db
+    .insertInto('grants')
+    .values({
+      id: randomUUID(),
+      account_id: accountId,
+      source: 'purchase',
+      days,
+      granted_at: books.now(),
+    })
+    .execute();
+  return (await membershipOf(books, accountId)).memberUntil!;
 }

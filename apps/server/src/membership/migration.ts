@@ -1,16 +1,34 @@
+import type { MemberSource } from '@focus/core/membership/grants';
 import type { Migration } from 'kysely';
 import { ownedByAccount, required } from '../accounts/migration';
+import { type ChallengeTables, createChallengeTables } from '../challenges/migration';
+import { createPaymentTables, type PaymentTables } from '../payments/migration';
 
-export interface MembershipTables {
-  memberships: { account_id: string; member_until: number; source: 'purchase' | 'challenge' };
+export interface MembershipTables extends PaymentTables, ChallengeTables {
+  /** Membership is worked out from these. The id is the order's or the run's, so each grants once. */
+  grants: {
+    id: string;
+    account_id: string;
+    source: MemberSource;
+    days: number;
+    granted_at: number;
+    payment_id: string | null;
+  };
 }
 
 export const membershipMigration: Migration = {
-  up: (db) =>
-    db.schema
-      .createTable('memberships')
-      .addColumn('account_id', 'text', (column) => ownedByAccount(column).primaryKey())
-      .addColumn('member_until', 'bigint', required)
+  async up(db) {
+    await db.schema
+      .createTable('grants')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('account_id', 'text', ownedByAccount)
       .addColumn('source', 'text', required)
-      .execute(),
+      .addColumn('days', 'integer', required)
+      .addColumn('granted_at', 'bigint', required)
+      .addColumn('payment_id', 'text')
+      .execute();
+    await db.schema.createIndex('grants_by_account').on('grants').column('account_id').execute();
+    await createPaymentTables(db);
+    await createChallengeTables(db);
+  },
 };

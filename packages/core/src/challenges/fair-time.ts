@@ -1,12 +1,13 @@
 import { HOUR, MINUTE } from '../calendar/day';
+import type { SteadyReading } from '../focus/moment';
 import type { Refusal } from '../store/command';
 import { defineSlot } from '../store/slot';
 import type { State } from '../store/state';
 
 export const CLOCK_TOLERANCE = 5 * MINUTE;
 
-/** A clock that counts sleep and ignores changes to the date. Browsers have none. */
-export type Steady = { elapsed: number; bootId: string } | null;
+/** Null in a browser, which has no steady clock. */
+export type Steady = SteadyReading | null;
 
 /** The backend's `Date` header, and what the device's clocks showed when it came. */
 export interface TimeReading {

@@ -17,7 +17,7 @@ import {
   startRun,
   undoFutureProgress,
 } from './runs';
-import { isVouchedFor, type Ticket, ticketOf, vouchFor } from './ticket';
+import { isVerified, isVouchedFor, type Ticket, ticketOf, vouchFor } from './ticket';
 
 export interface RefereeOptions {
   store: Store;
@@ -38,8 +38,8 @@ export interface Referee {
   ): Promise<Outcome<JoinRefusal | Refusal<'no-network-time'>> | WriteFailed>;
   /** Reads network time if it comes quickly, and returns `tick` as a check-in, ready to run. */
   checkIn<No extends Refusal>(taskId: string, tick: Command<No>): Promise<Command<No | ClockOff>>;
-  /** Reads network time, and asks the backend about runs that came by sync or restore. */
-  review(): Promise<void>;
+  /** Reads network time, and asks the backend about runs that came by sync or restore. False without an answer. */
+  review(): Promise<boolean>;
   /** Completes a run that has all its days, and grants its reward on the device. */
   finish(): Promise<void>;
 }
@@ -99,11 +99,11 @@ export function createReferee(options: RefereeOptions): Referee {
     },
 
     async review() {
-      if (!(await readTime())) return;
+      if (!(await readTime())) return false;
       for (const run of activeRuns(store.getState())) {
-        const ticket = ticketOf(run);
-        if (!ticket || !isVouchedFor(store.getState(), ticket)) await verify(run.id, ticket);
+        if (!isVerified(store.getState(), run)) await verify(run.id, ticketOf(run));
       }
+      return activeRuns(store.getState()).every((run) => isVerified(store.getState(), run));
     },
 
     async finish() {

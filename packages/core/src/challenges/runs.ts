@@ -6,6 +6,7 @@ import type { Command, Context, Refusal } from '../store/command';
 import type { State } from '../store/state';
 import { completionOf } from '../tasks/commands';
 import { isCheckedIn, isDone } from '../tasks/progress';
+import type { Task } from '../tasks/schema';
 import { activeRuns, isDailyHabit } from './active';
 import { CLOCK_TOLERANCE, type ClockOff, clockProblem } from './fair-time';
 import type { ChallengeLength } from './lengths';
@@ -16,11 +17,11 @@ import { type Ticket, vouchFor } from './ticket';
 export type JoinRefusal = Refusal<'not-a-daily-habit' | 'already-active'> | ClockOff;
 
 /** The habits that a run starting today can follow. */
-export const eligibleHabits = (state: State, today: Day): string[] =>
-  [...state.tasks.values()]
+export const eligibleHabits = (tasks: State['tasks'], today: Day): Task[] =>
+  [...tasks.values()]
     .filter((entry) => isDailyHabit(entry) && entry.task.startDate <= today)
     .sort((a, b) => a.task.createdAt - b.task.createdAt)
-    .map(({ task }) => task.id);
+    .map(({ task }) => task);
 
 export function joinRequest(days: ChallengeLength, state: State, { now, zone }: Context): Join {
   const change = zone(now + (days - 1) * DAY) - zone(now);
@@ -41,7 +42,8 @@ export const startRun =
   (state, { now, zone, today }) => {
     const problem = clockProblem(now, networkAt);
     if (problem) return problem;
-    if (!eligibleHabits(state, today).includes(taskId)) return { refused: 'not-a-daily-habit' };
+    if (!eligibleHabits(state.tasks, today).some(({ id }) => id === taskId))
+      return { refused: 'not-a-daily-habit' };
     const earlier = activeRuns(state).map((run) => progressOf(state, run, networkAt, zone));
     if (!earlier.every(isBroken)) return { refused: 'already-active' };
 

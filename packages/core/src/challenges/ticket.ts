@@ -4,6 +4,7 @@ import { dayAt, instantAt } from '../calendar/zone';
 import type { Draft } from '../records/record';
 import { defineSlot, type SlotWrite } from '../store/slot';
 import type { State } from '../store/state';
+import { CLOCK_TOLERANCE } from './fair-time';
 import type { Challenge, claimSchema, Join, ticketSchema } from './schema';
 
 export type Ticket = z.infer<typeof ticketSchema>;
@@ -39,8 +40,9 @@ export function ticketOf(run: Draft<Challenge>): Ticket | null {
 
 type Span = Pick<Terms, 'joinedAt' | 'lastDayAt'>;
 
+/** A finish can be early by the clock's tolerance, and the next run must not suffer for it. */
 export const runsOverlap = (a: Span, b: Span): boolean =>
-  a.joinedAt < b.lastDayAt && b.joinedAt < a.lastDayAt;
+  Math.max(a.joinedAt, b.joinedAt) + CLOCK_TOLERANCE < Math.min(a.lastDayAt, b.lastDayAt);
 
 /** By then the last day has ended in every zone, whatever the user's day start. */
 const LAST_DAY_OVER = (24 + 26 + 6) * HOUR;
@@ -57,3 +59,8 @@ export const isVouchedFor = (state: State, terms: Terms): boolean =>
 
 export const vouchFor = (state: State, terms: Terms): SlotWrite =>
   vouchedTerms.set([...new Set([...vouchedTerms.get(state), wordingOf(terms)])]);
+
+export function isVerified(state: State, run: Challenge): boolean {
+  const ticket = ticketOf(run);
+  return ticket !== null && isVouchedFor(state, ticket);
+}

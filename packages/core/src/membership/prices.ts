@@ -1,16 +1,34 @@
 import type { Language } from '../settings/settings';
 import type { Price } from './schema';
 
-export function formatPrice(
+/** The currencies that a server may price in, with how many of the smallest unit make one. */
+export const MINOR_UNITS = {
+  aud: 100,
+  cad: 100,
+  chf: 100,
+  cny: 100,
+  eur: 100,
+  gbp: 100,
+  hkd: 100,
+  jpy: 1,
+  krw: 1,
+  nzd: 100,
+  sgd: 100,
+  twd: 100,
+  usd: 100,
+} as const;
+
+export type Currency = keyof typeof MINOR_UNITS;
+
+export const CURRENCIES = Object.keys(MINOR_UNITS) as [Currency, ...Currency[]];
+
+export const formatPrice = (
   { amount, currency }: Pick<Price, 'amount' | 'currency'>,
   language: Language,
-): string {
-  const format = new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency: currency.toUpperCase(),
-  });
-  return format.format(amount / 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2));
-}
+): string =>
+  new Intl.NumberFormat(language, { style: 'currency', currency: currency.toUpperCase() }).format(
+    amount / MINOR_UNITS[currency],
+  );
 
 /** How much cheaper a day is than on the dearest plan, in whole percent, rounded down. */
 export function savingOf(price: Price, all: readonly Price[]): number {

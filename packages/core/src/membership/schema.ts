@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../records/fields';
 import { LANGUAGES } from '../settings/settings';
 import { PLAN_IDS } from './plans';
+import { CURRENCIES } from './prices';
 
 export const membershipSchema = z.object({
   isMember: z.boolean(),
@@ -16,7 +17,7 @@ const priceFields = {
   days: z.int(),
   /** In the currency's smallest unit. */
   amount: z.int(),
-  currency: z.string(),
+  currency: z.enum(CURRENCIES),
 };
 
 const providerSchema = z.enum(['stripe', 'sandbox']);

@@ -1,12 +1,23 @@
+import type { Day } from '@focus/core/calendar/day';
+import { isChallengeHabit } from '@focus/core/challenges/active';
 import type { Command, Refusal } from '@focus/core/store/command';
 import { perform } from '../../state/perform';
+import { store } from '../../state/store';
+
+// This file is in the first load. Only a challenge's habit pays for the rest.
+const guards = (): Promise<typeof import('./challenge-guards')> => import('./challenge-guards');
+const isGuarded = (taskId: string): boolean => isChallengeHabit(store.getState(), taskId);
 
 /** Runs a tick of today's occurrence. For a challenge's habit it is a check-in, which can be rejected. */
-export async function performTick(_taskId: string, tick: Command<Refusal>): Promise<boolean> {
+export async function performTick(taskId: string, tick: Command<Refusal>): Promise<boolean> {
+  if (isGuarded(taskId)) return (await guards()).checkIn(taskId, tick);
   return !(await perform(tick)).refused;
 }
 
 /** Asked before a task is deleted, archived or stops being a daily habit. False if the user keeps it. */
-export async function confirmLeavingChallenge(_taskId: string): Promise<boolean> {
-  return true;
-}
+export const confirmLeavingChallenge = async (taskId: string): Promise<boolean> =>
+  !isGuarded(taskId) || (await guards()).confirmLeaving(taskId);
+
+/** Asked before a day is unticked or made a rest day. A past check-in cannot be made again. */
+export const confirmUndoingCheckIn = async (taskId: string, day: Day): Promise<boolean> =>
+  !isGuarded(taskId) || (await guards()).confirmUndoing(taskId, day);

@@ -1,28 +1,89 @@
-import type { Benefit } from '@focus/core/membership/benefits';
-import type { ReactNode } from 'react';
-import { defineText, useText } from '../../i18n/text';
+import { type Benefit, BENEFITS } from '@focus/core/membership/benefits';
+import Check from 'lucide-react-native/icons/check';
+import Crown from 'lucide-react-native/icons/crown';
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactNode, useEffect } from 'react';
+import { useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
 import { showPaywall } from '../../state/paywall';
+import { Button } from '../../ui/Button';
+import { Icon, IconTile } from '../../ui/Icon';
+import { Card, Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { benefitText } from './benefit-text';
+import { BENEFIT_GLYPHS } from './Benefits';
+import { useMemberState } from './member-state';
+import { membershipText } from './text';
+import { Verify } from './Verify';
 
-const paywallText = defineText(
-  {
-    title: 'This is for members',
-    sessions: 'You have used today’s 3 free sessions. Members focus as often as they like.',
-    other: 'Free accounts keep 3 goals and habits. Members keep as many as they like.',
-  },
-  {
-    title: '这是会员功能',
-    sessions: '今天的 3 次免费专注已用完，会员不限次数。',
-    other: '免费用户最多保留 3 个目标和习惯，会员不限数量。',
-  },
-);
+const close = (): void => showPaywall(null);
+
+function leaveFor(page: 'Membership' | 'Challenges'): void {
+  close();
+  openPage(page);
+}
+
+function Offer({ tried }: { tried: Benefit }): ReactNode {
+  const t = useText(membershipText);
+  const benefits = useText(benefitText);
+  return (
+    <>
+      <Column gap="xs">
+        <Text variant="caption" tone="muted">
+          {t.paywallRest}
+        </Text>
+        <Row wrap gap="xs" style={{ columnGap: 12 }}>
+          {BENEFITS.filter((each) => each !== tried).map((each) => (
+            <Row key={each} gap="xs" style={{ maxWidth: '100%' }}>
+              <Icon glyph={Check} size={14} tone="gold" />
+              <Text variant="caption">{benefits[each].name}</Text>
+            </Row>
+          ))}
+        </Row>
+      </Column>
+      <Button
+        glyph={Crown}
+        label={t.seePlans}
+        onPress={() => leaveFor('Membership')}
+        testID="paywall-plans"
+      />
+      <Text variant="caption" tone="muted" center>
+        {t.paywallEarn}
+      </Text>
+      <Button
+        kind="soft"
+        glyph={Flag}
+        label={t.seeChallenges}
+        onPress={() => leaveFor('Challenges')}
+        testID="paywall-challenges"
+      />
+    </>
+  );
+}
 
 export function Paywall({ benefit }: { benefit: Benefit }): ReactNode {
-  const t = useText(paywallText);
+  const t = useText(membershipText);
+  const { name, tried } = useText(benefitText)[benefit];
+  const { status } = useMemberState();
+  const unverified = status === 'unverified';
+
+  useEffect(() => {
+    if (status === 'member') close();
+  }, [status]);
+
   return (
-    <Sheet title={t.title} onClose={() => showPaywall(null)} testID="paywall">
-      <Text>{benefit === 'sessions' ? t.sessions : t.other}</Text>
+    <Sheet title={unverified ? t.status.unverified : t.paywall} onClose={close} testID="paywall">
+      <Card>
+        <Row gap="md">
+          <IconTile glyph={BENEFIT_GLYPHS[benefit]} tone="gold" size={48} />
+          <Text variant="heading" testID={`paywall-${benefit}`}>
+            {name}
+          </Text>
+        </Row>
+        <Text tone="muted">{unverified ? t.unverified : tried}</Text>
+      </Card>
+      {unverified ? <Verify /> : <Offer tried={benefit} />}
     </Sheet>
   );
 }

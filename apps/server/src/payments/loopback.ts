@@ -1,0 +1,10 @@
+import type { FastifyRequest } from 'fastify';
+
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|(::ffff:)?127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
+
+const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
+
+/** A server on loopback can still be published through a proxy or a tunnel on the same machine. */
+export const isFromThisMachine = ({ hostname, headers }: FastifyRequest): boolean =>
+  isLoopback(hostname) && !PROXY_HEADERS.some((name) => name in headers);

@@ -1,0 +1,59 @@
+import { PLAN_DAYS, PLAN_IDS, type PlanId } from '@focus/core/membership/plans';
+import { CURRENCIES } from '@focus/core/membership/prices';
+import type { Price } from '@focus/core/membership/schema';
+import type { FastifyBaseLogger } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { parseEnv, StartupError } from '../settings';
+import { isLoopback } from './loopback';
+import type { PaymentProvider } from './provider';
+import { createSandbox } from './sandbox';
+import { createStripeProvider } from './stripe';
+
+const amount = z.coerce.number().int().min(1).max(99_999_999);
+
+const paymentSettingsSchema = z.object({
+  PRICE_CURRENCY: z.string().toLowerCase().pipe(z.enum(CURRENCIES)).default('usd'),
+  PRICE_DAYS_30: amount.default(299),
+  PRICE_DAYS_90: amount.default(699),
+  PRICE_DAYS_365: amount.default(1999),
+  PAYMENT_SANDBOX: z.enum(['on', 'off']).default('off'),
+  /** For a stand-in on this machine. The secret key is sent there, so nothing else is accepted. */
+  STRIPE_API_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => isLoopback(new URL(url).hostname), 'expected a loopback address')
+    .optional(),
+});
+
+export function readPrices({ env }: Context): Record<PlanId, Price> {
+  const settings = parseEnv(paymentSettingsSchema, env);
+  const unpriced = PLAN_IDS.find((plan) => !env[`PRICE_DAYS_${PLAN_DAYS[plan]}`]);
+  if (unpriced && settings.PRICE_CURRENCY !== 'usd') {
+    const name = `PRICE_DAYS_${PLAN_DAYS[unpriced]}`;
+    throw new StartupError(`Set ${name}: the default prices are in US cents.`);
+  }
+  const priceOf = (plan: PlanId): [PlanId, Price] => {
+    const days = PLAN_DAYS[plan];
+    const amount = settings[`PRICE_DAYS_${days}`];
+    return [plan, { plan, days, amount, currency: settings.PRICE_CURRENCY }];
+  };
+  return Object.fromEntries(PLAN_IDS.map(priceOf)) as Record<PlanId, Price>;
+}
+
+/** Stripe if it is set up, else the sandbox where it was asked for and is safe, else none. */
+export async function chooseProvider(
+  context: Context,
+  log: FastifyBaseLogger,
+): Promise<PaymentProvider | null> {
+  const { PAYMENT_SANDBOX, STRIPE_API_URL: apiUrl } = parseEnv(paymentSettingsSchema, context.env);
+  const { STRIPE_SECRET_KEY: key, STRIPE_WEBHOOK_SECRET: secret, ...settings } = context.settings;
+  if (key && secret) return createStripeProvider({ key, secret, apiUrl, now: context.now });
+  if (key || secret) {
+    // With a key alone, buyers would be charged and no payment could ever be confirmed.
+    throw new StartupError('Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither.');
+  }
+  if (PAYMENT_SANDBOX === 'off') return null;
+  if (!settings.PUBLIC_URL && isLoopback(settings.HOST)) return createSandbox(context);
+  log.warn('The sandbox checkout is off: it runs only on loopback, and without PUBLIC_URL.');
+  return null;
+}
