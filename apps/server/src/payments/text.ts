@@ -1,5 +1,5 @@
 const en = {
-  product: (days: number) => `Focus Timer Habit membership, ${days} days`,
+  product: (days: number): string => `Focus Timer Habit membership, ${days} days`,
   sandboxTitle: 'Sandbox checkout',
   sandboxNote: 'This is a test. No money is charged, and no card is asked for.',
   paid: 'Simulate a payment',
