@@ -1,82 +1,47 @@
-import { type Day, MINUTE } from '../calendar/day';
-import { minuteOfDay } from '../calendar/zone';
-import { membersOnly, type MembersOnly } from '../membership/benefits';
+import type { Day } from '../calendar/day';
 import type { Draft } from '../records/record';
-import type { Command, Refusal } from '../store/command';
 import { defineSlot } from '../store/slot';
-import { focusStreak } from '../wallet/wallet';
-import { sessionsLeft } from './daily-limit';
-import { completedEffect, rewardFor } from './rewards';
-import type { Session } from './schema';
+import type { Presence } from './lock';
+import type { FocusMode, Session } from './schema';
+import type { Stopwatch } from './stopwatch';
 
-export const COUNTDOWN_MINUTES = { min: 5, max: 180 };
-
-export interface RunningSession {
-  id: string;
+export interface SessionPlan {
+  mode: FocusMode;
+  /** A countdown's length or a count-up's target. */
+  plannedMin: number | null;
+  locked: boolean;
   taskId: string | null;
-  plannedMin: number;
+}
+
+export interface RunningSession extends SessionPlan {
+  id: string;
   startedAt: number;
   day: Day;
   date: Day;
   startMinute: number;
+  watch: Stopwatch;
+  presence: Presence;
+  /** The elapsed time at which the user last said that they were still focusing. */
+  vouchedMs: number;
 }
+
+export type Ending = 'time-up' | 'stopped' | 'gave-up' | 'left';
 
 export interface SessionResult {
   session: Draft<Session>;
+  ending: Ending;
+  /** The coins that the streak added, and the streak that earned them. */
   bonus: number;
+  streak: number;
 }
 
-export const runningSession = defineSlot<RunningSession | null>('runningSession', null);
+export interface RunningBreak {
+  plannedMin: number;
+  watch: Stopwatch;
+}
+
+// These two belong to the device, so that data arriving from the account cannot end them.
+export const runningSession = defineSlot<RunningSession | null>('runningSession', null, 'device');
+export const runningBreak = defineSlot<RunningBreak | null>('runningBreak', null, 'device');
+
 export const unseenResult = defineSlot<SessionResult | null>('unseenResult', null);
-
-export const remainingMs = (running: RunningSession, now: number): number =>
-  Math.max(0, running.plannedMin * MINUTE - Math.max(0, now - running.startedAt));
-
-export const startSession =
-  (minutes: number): Command<Refusal<'bad-duration' | 'already-running'> | MembersOnly> =>
-  (state, { now, today, date, zone, newId }) => {
-    const { min, max } = COUNTDOWN_MINUTES;
-    if (runningSession.get(state)) return { refused: 'already-running' };
-    if (!Number.isInteger(minutes) || minutes < min || minutes > max) {
-      return { refused: 'bad-duration' };
-    }
-    if (sessionsLeft(state, now, date) === 0) return membersOnly('sessions');
-    const running: RunningSession = {
-      id: newId(),
-      taskId: null,
-      plannedMin: minutes,
-      startedAt: now,
-      day: today,
-      date,
-      startMinute: minuteOfDay(now, zone),
-    };
-    return { slots: [runningSession.set(running)] };
-  };
-
-/** Paying and clearing the running session are one commit, so a session pays exactly once. */
-export const endSession: Command = (state, { now }) => {
-  const running = runningSession.get(state);
-  if (!running) return {};
-  const remaining = remainingMs(running, now);
-  const elapsed = running.plannedMin * MINUTE - remaining;
-  const actualMin = Math.floor(elapsed / MINUTE);
-  const { coins, bonus, xp } = rewardFor(actualMin, focusStreak(state.summaries, running.day));
-  const session: Draft<Session> = {
-    ...running,
-    kind: 'session',
-    source: 'timer',
-    mode: 'countdown',
-    endedAt: running.startedAt + elapsed,
-    actualMin,
-    locked: false,
-    state: remaining === 0 ? 'completed' : 'abandoned',
-    coins,
-    xp,
-    effect: remaining === 0 ? completedEffect(actualMin) : {},
-    soundId: null,
-  };
-  return {
-    put: [session],
-    slots: [runningSession.set(null), unseenResult.set({ session, bonus })],
-  };
-};

@@ -1,28 +1,27 @@
-import { runningSession, unseenResult } from '@focus/core/focus/timer';
+import { runningBreak, runningSession, unseenResult } from '@focus/core/focus/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONCEALED } from '../../platform/shell';
 import { useStore } from '../../state/store';
 import { deferred } from '../../ui/deferred';
 
-const SessionScreen = deferred(async () => (await import('./SessionScreen')).SessionScreen);
-const ResultScreen = deferred(async () => (await import('./ResultScreen')).ResultScreen);
+const FocusCover = deferred(async () => (await import('./FocusCover')).FocusCover);
 
-/** Covers the whole navigator while a session runs or its result is unseen, so no link leads out of it. */
+/** Covers the whole navigator during a session, its unseen result and a break, so no link leads out. */
 export function FocusGate({ children }: { children: ReactNode }): ReactNode {
-  const running = useStore(runningSession.get);
-  const result = useStore(unseenResult.get);
-  const cover = running ? (
-    <SessionScreen running={running} />
-  ) : (
-    result && <ResultScreen result={result} />
+  const covered = useStore((state) =>
+    [runningSession, unseenResult, runningBreak].some((slot) => slot.get(state) !== null),
   );
   return (
     <>
-      <View aria-hidden={cover !== null} style={[{ flex: 1 }, cover && CONCEALED]}>
+      <View aria-hidden={covered} style={[{ flex: 1 }, covered && CONCEALED]}>
         {children}
       </View>
-      {cover && <View style={StyleSheet.absoluteFill}>{cover}</View>}
+      {covered && (
+        <View style={StyleSheet.absoluteFill}>
+          <FocusCover />
+        </View>
+      )}
     </>
   );
 }

@@ -1,50 +1,210 @@
 import { dayAt } from '@focus/core/calendar/zone';
+import { type FocusChoices, focusChoices } from '@focus/core/focus/choices';
+import type { PlanProblem } from '@focus/core/focus/commands';
 import { sessionsLeft } from '@focus/core/focus/daily-limit';
-import { startSession } from '@focus/core/focus/timer';
+import { giveUpsLeft } from '@focus/core/focus/give-ups';
+import { runningSession } from '@focus/core/focus/timer';
+import { finishedOn } from '@focus/core/tasks/progress';
+import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
+import Coffee from 'lucide-react-native/icons/coffee';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import History from 'lucide-react-native/icons/history';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
+import { openPage, type TabParams } from '../../navigation/routes';
 import { clock } from '../../platform/clock';
-import { perform } from '../../state/perform';
+import { KNOWS_SCREEN_LOCK } from '../../platform/device-log';
+import { useStore } from '../../state/store';
 import { useTimed } from '../../state/time';
-import { Button } from '../../ui/Button';
-import { Field } from '../../ui/Field';
-import { Column } from '../../ui/layout';
+import { Button, IconButton } from '../../ui/Button';
+import { Segmented } from '../../ui/choices';
+import { FieldNote } from '../../ui/Field';
+import { Card, Row } from '../../ui/layout';
+import { ListRow, SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
-import { Companion } from '../pet/Companion';
+import { Text } from '../../ui/Text';
+import { BestTimeHint } from '../coach/BestTimeHint';
+import { BreaksSheet } from './BreaksSheet';
+import { LengthCard } from './LengthCard';
+import { beginSession } from './runtime';
+import { soundText } from './sound-text';
+import { SOUND_GLYPHS, SoundSheet } from './SoundSheet';
+import { TaskSheet } from './TaskPicker';
 import { focusText } from './text';
+import { typedMinutes } from './typed-minutes';
+
+const MODES = ['countdown', 'countup', 'free'] as const;
+
+/** What has been changed since the last start, with the lengths as typed. */
+type Draft = Partial<Pick<FocusChoices, 'mode' | 'locked' | 'taskId' | 'hideDigits'>> & {
+  countdown?: string;
+  countup?: string;
+};
+
+function Allowance(): ReactNode {
+  const t = useText(focusText);
+  const sessions = useTimed((state, now) => sessionsLeft(state, now, dayAt(now, clock.zone)));
+  const giveUps = useTimed((state, now) => giveUpsLeft(state, dayAt(now, clock.zone)));
+  return (
+    <Row center wrap gap="md" style={{ rowGap: 0 }}>
+      {sessions !== Infinity && (
+        <Text variant="caption" tone="muted" center testID="focus-sessions-left">
+          {t.sessionsLeft(sessions)}
+        </Text>
+      )}
+      <Text variant="caption" tone="muted" center testID="focus-give-ups-left">
+        {t.giveUpsLeft(giveUps)}
+      </Text>
+    </Row>
+  );
+}
 
 export function FocusScreen(): ReactNode {
   const t = useText(focusText);
-  const [minutes, setMinutes] = useState('25');
-  const [invalid, setInvalid] = useState(false);
-  const left = useTimed((state, now) => sessionsLeft(state, now, dayAt(now, clock.zone)));
+  const sounds = useText(soundText);
+  const { params } = useRoute<RouteProp<TabParams, 'Focus'>>();
+  const stored = useStore(focusChoices.get);
+  const covered = useStore((state) => runningSession.get(state) !== null);
+  const inView = useIsFocused() && !covered;
+  const [draft, setDraft] = useState<Draft>({});
+  const [problem, setProblem] = useState<PlanProblem | null>(null);
+  const [sheet, setSheet] = useState<'task' | 'sound' | 'breaks' | null>(null);
 
-  async function start(): Promise<void> {
-    setInvalid((await perform(startSession(Number(minutes)))).refused === 'bad-duration');
+  // The coach can suggest a length, and a task's page can ask for that task.
+  useEffect(
+    () => setDraft(({ mode, countdown, ...others }) => others),
+    [stored.mode, stored.minutes],
+  );
+  useEffect(() => {
+    if (params?.taskId) setDraft((held) => ({ ...held, taskId: params.taskId }));
+  }, [params]);
+
+  const { mode, locked, taskId, hideDigits, countdown, countup } = {
+    ...stored,
+    countdown: String(stored.minutes),
+    countup: String(stored.targetMin ?? ''),
+    ...draft,
+  };
+  // Last time's task is offered only while there is still something to do for it.
+  const task = useStore((state) => {
+    const entry = state.tasks.get(taskId ?? '');
+    if (!entry || draft.taskId) return entry?.task;
+    return entry.task.archived || finishedOn(entry) ? undefined : entry.task;
+  });
+
+  function change(changes: Draft): void {
+    setDraft((held) => ({ ...held, ...changes }));
+    setProblem(null);
   }
 
+  async function start(): Promise<void> {
+    const length = {
+      countdown: { minutes: typedMinutes(countdown) },
+      countup: { targetMin: countup.trim() ? typedMinutes(countup) : null },
+      free: {},
+    }[mode];
+    setProblem(
+      await beginSession({ mode, locked, hideDigits, taskId: task?.id ?? null, ...length }),
+    );
+  }
+  useEffect(() => void (covered && setDraft({})), [covered]);
+
+  const close = (): void => setSheet(null);
   return (
     <Screen
       kind="tab"
       title={useText(commonText).tabs.Focus}
+      actions={
+        <IconButton
+          kind="soft"
+          glyph={History}
+          label={t.history}
+          onPress={() => openPage('History')}
+          testID="focus-history"
+        />
+      }
       footer={
-        <Button glyph={Play} label={t.start} onPress={() => void start()} testID="focus-start" />
+        <>
+          {problem ? <FieldNote error={t[problem]} /> : <Allowance />}
+          <Button glyph={Play} label={t.start} onPress={() => void start()} testID="focus-start" />
+        </>
       }
     >
-      <Column center>
-        <Companion width={280} soundId={null} activity="resting" />
-      </Column>
-      <Field
-        label={t.minutes}
-        inputMode="numeric"
-        value={minutes}
-        onChangeText={setMinutes}
-        error={invalid ? t.badDuration : null}
-        hint={left === Infinity ? undefined : t.sessionsLeft(left)}
-        testID="focus-minutes"
+      <Segmented
+        label={t.mode}
+        options={MODES.map((value) => ({
+          value,
+          label: t.modes[value],
+          testID: `focus-mode-${value}`,
+        }))}
+        value={mode}
+        onChange={(value) => change({ mode: value })}
       />
+      <LengthCard
+        mode={mode}
+        text={mode === 'countdown' ? countdown : countup}
+        onChange={(text) => change({ [mode]: text })}
+        invalid={problem !== null}
+        soundId={stored.soundId}
+        inView={inView}
+      />
+      <Card flush>
+        <ListRow
+          glyph={ListChecks}
+          title={t.task}
+          detail={task?.title ?? t.noTask}
+          onPress={() => setSheet('task')}
+          testID="focus-task"
+        />
+        <ListRow
+          glyph={SOUND_GLYPHS[stored.soundId ?? 'none']}
+          title={sounds.title}
+          detail={sounds.names[stored.soundId ?? 'none']}
+          onPress={() => setSheet('sound')}
+          testID="focus-sound"
+        />
+        {mode === 'free' ? (
+          <SwitchRow
+            glyph={EyeOff}
+            title={t.hideDigits}
+            value={hideDigits}
+            onChange={(value) => change({ hideDigits: value })}
+            testID="focus-hide-digits"
+          />
+        ) : (
+          <SwitchRow
+            glyph={Lock}
+            title={t.lock}
+            detail={KNOWS_SCREEN_LOCK ? t.lockOnPhone : t.lockInBrowser}
+            value={locked}
+            onChange={(value) => change({ locked: value })}
+            testID="focus-lock"
+          />
+        )}
+        <ListRow
+          glyph={Coffee}
+          title={t.breaks}
+          detail={t.breaksDetail(stored.shortBreakMin, stored.longBreakMin)}
+          onPress={() => setSheet('breaks')}
+          testID="focus-breaks"
+        />
+      </Card>
+      <BestTimeHint />
+      {inView && sheet === 'task' && (
+        <TaskSheet
+          title={t.chooseTask}
+          noneLabel={t.noTask}
+          value={task?.id ?? null}
+          onChange={(id) => change({ taskId: id })}
+          onClose={close}
+        />
+      )}
+      {inView && sheet === 'sound' && <SoundSheet onClose={close} />}
+      {inView && sheet === 'breaks' && <BreaksSheet onClose={close} />}
     </Screen>
   );
 }

@@ -1,43 +1,115 @@
-import { type SessionResult, unseenResult } from '@focus/core/focus/timer';
-import type { ReactNode } from 'react';
+import { breakMinutesOn, startBreak } from '@focus/core/focus/breaks';
+import { dismissResult } from '@focus/core/focus/commands';
+import { correctSession } from '@focus/core/focus/corrections';
+import type { SessionResult } from '@focus/core/focus/timer';
+import { NOTE_MAX } from '@focus/core/records/text';
+import type { Command, Refusal } from '@focus/core/store/command';
+import Coffee from 'lucide-react-native/icons/coffee';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
+import { takeBackButton } from '../../platform/back-button';
+import { readDevice } from '../../platform/device-log';
 import { perform } from '../../state/perform';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
-import { Card, Column, Row } from '../../ui/layout';
+import { Field } from '../../ui/Field';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
 import { Companion } from '../pet/Companion';
-import { focusText } from './text';
+import { Earnings, PetChange } from './ResultCards';
+import { resultText } from './session-text';
+import { useTimerSizes } from './TimerFace';
 
-export function ResultScreen({ result: { session } }: { result: SessionResult }): ReactNode {
-  const t = useText(focusText);
-  const figures = { minutes: session.actualMin, coins: session.coins, xp: session.xp };
-  const dismiss = (): void => void perform(() => ({ slots: [unseenResult.set(null)] }));
+function useVerdict({ session, ending }: SessionResult): [title: string, body?: string] {
+  const t = useText(resultText);
+  const task = useStore((state) => state.tasks.get(session.taskId ?? '')?.task.title);
+  if (ending === 'gave-up' || ending === 'left') return [t.forfeited, t[ending]];
+  if (session.state === 'completed') return [t.completed, task];
+  return session.xp > 0 ? [t.stopped, task] : [t.short, t.shortBody];
+}
+
+export function ResultScreen({ result }: { result: SessionResult }): ReactNode {
+  const { session } = result;
+  const t = useText(resultText);
+  const common = useText(commonText);
+  const [title, body] = useVerdict(result);
+  const { scene } = useTimerSizes();
+  const breakMinutes = useStore((state) => breakMinutesOn(state, session.day));
+  const saved = useStore((state) => state.sessions.find(({ id }) => id === session.id)?.note ?? '');
+  const [typed, setTyped] = useState<string | null>(null);
+  const [tooLong, setTooLong] = useState(false);
+  const completed = session.state === 'completed';
+
+  /** False while the typed note is not safely stored. */
+  async function saveNote(): Promise<boolean> {
+    if (typed === null || typed.trim() === saved) return true;
+    const { refused } = await perform(correctSession(session, { note: typed }));
+    setTooLong(refused === 'note-too-long');
+    return refused === undefined || refused === 'gone';
+  }
+
+  async function leave(command: Command<Refusal>): Promise<void> {
+    if (await saveNote()) await perform(command);
+  }
+
+  const onBack = useEffectEvent(() => void leave(dismissResult));
+  useEffect(() => takeBackButton(() => onBack()), []);
+
   return (
     <Screen
       kind="full"
-      footer={<Button label={useText(commonText).done} onPress={dismiss} testID="result-done" />}
+      footer={
+        <>
+          {completed && (
+            <Button
+              kind="soft"
+              glyph={Coffee}
+              label={t.takeBreak(breakMinutes)}
+              onPress={() => void leave(startBreak(readDevice))}
+              testID="result-break"
+            />
+          )}
+          <Button
+            label={common.done}
+            onPress={() => void leave(dismissResult)}
+            testID="result-done"
+          />
+        </>
+      }
     >
-      <Column grow gap="xl" style={{ justifyContent: 'center' }}>
-        <Column center>
-          <Companion width={280} soundId={null} activity="celebrating" />
-          <Text variant="title" level={1} center>
-            {session.state === 'completed' ? t.finished : t.stopped}
+      <Column gap="md" style={{ flexGrow: 1, justifyContent: 'center', paddingTop: space.md }}>
+        <Column center gap="xs">
+          <Companion
+            width={Math.min(scene, 232)}
+            soundId={session.soundId}
+            activity={session.xp > 0 ? 'celebrating' : 'resting'}
+          />
+          <Text variant="title" level={1} center aria-live="polite">
+            {title}
           </Text>
+          {body ? (
+            <Text tone="muted" center>
+              {body}
+            </Text>
+          ) : null}
         </Column>
-        <Row>
-          {(['minutes', 'coins', 'xp'] as const).map((name) => (
-            <Card key={name} grow center gap="xs">
-              <Text variant="title" testID={`result-${name}`}>
-                {figures[name]}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {t[name]}
-              </Text>
-            </Card>
-          ))}
-        </Row>
+        <Earnings result={result} />
+        <PetChange effect={session.effect} />
+        <Field
+          hideLabel
+          multiline
+          label={t.note}
+          placeholder={t.notePlaceholder}
+          value={typed ?? saved}
+          onChangeText={setTyped}
+          onBlur={() => void saveNote()}
+          error={tooLong ? common.tooLong(NOTE_MAX) : null}
+          style={{ minHeight: 72 }}
+          testID="result-note"
+        />
       </Column>
     </Screen>
   );

@@ -1,1 +1,5 @@
-export function registerFocusBackground(): void {}
+import { registerOngoingNotice } from '../../platform/ongoing-notice';
+
+export function registerFocusBackground(): void {
+  registerOngoingNotice();
+}

@@ -9,8 +9,8 @@ export type SteadyReading = {
 /** The app's own native module. It only records; core decides. */
 export interface Spec extends TurboModule {
   readClock(): SteadyReading;
-  /** A JSON array of the latest `{ kind, at, elapsed, bootId }` events, oldest first. It survives a kill. */
-  readEvents(): string;
+  /** A JSON array of the `DeviceEvent`s numbered above `after`, oldest first. The log survives a kill. */
+  readEvents(after: number): string;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeDeviceLog');

@@ -1,0 +1,71 @@
+import { HOUR } from '@focus/core/calendar/day';
+import { plannedMs } from '@focus/core/focus/progress';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { clockTime } from '../../i18n/dates';
+import { useText } from '../../i18n/text';
+import { Column } from '../../ui/layout';
+import { Ring } from '../../ui/progress';
+import { Text } from '../../ui/Text';
+import { type LiveTimer, shownSeconds, useLiveTimer } from './live-timer';
+import { sessionText } from './session-text';
+
+/** The ring is drawn again only when it has moved by about two points. */
+const RING_STEPS = 400;
+
+/** A countdown drains the ring, a count-up fills it, and with no target it goes round once an hour. */
+function ringShare({ running, rest }: LiveTimer): number {
+  const timer = running ?? rest;
+  if (!timer) return 0;
+  const { elapsedMs } = timer.watch;
+  const passed = timer.plannedMin ? elapsedMs / plannedMs(timer) : (elapsedMs % HOUR) / HOUR;
+  const share = running && running.mode !== 'countdown' ? Math.min(passed, 1) : 1 - passed;
+  return Math.ceil(share * RING_STEPS) / RING_STEPS;
+}
+
+function Digits({ dimmed }: { dimmed?: boolean }): ReactNode {
+  return (
+    <Text variant="display" tone={dimmed ? 'muted' : 'ink'} role="timer" testID="focus-clock">
+      {clockTime(useLiveTimer(shownSeconds))}
+    </Text>
+  );
+}
+
+/** Sizes that leave room for the controls on a short phone. */
+export function useTimerSizes(): { ring: number; scene: number } {
+  const { width, height } = useWindowDimensions();
+  const fit = (size: number, min: number, max: number): number =>
+    Math.round(Math.min(max, width - 48, Math.max(min, size)));
+  return { ring: fit(height * 0.31, 228, 320), scene: fit((height - 500) * 0.75, 120, 320) };
+}
+
+interface Props {
+  caption: string;
+  dimmed?: boolean;
+  hideDigits?: boolean;
+}
+
+export function TimerFace({ caption, dimmed, hideDigits }: Props): ReactNode {
+  const t = useText(sessionText);
+  const { ring } = useTimerSizes();
+  const share = useLiveTimer((live) => (hideDigits ? 1 : ringShare(live)));
+  return (
+    <Ring size={ring} progress={share} thickness={12}>
+      <Column center style={{ width: ring - 40 }}>
+        {hideDigits ? (
+          <Text variant="title" center>
+            {t.inTheFlow}
+          </Text>
+        ) : (
+          <Digits dimmed={dimmed} />
+        )}
+        <Text variant="caption" tone="muted" center>
+          {caption}
+        </Text>
+      </Column>
+    </Ring>
+  );
+}
+
+/** Spreads a timer's parts over the screen, and lets them scroll where they do not fit. */
+export const TIMER_COLUMN = { flexGrow: 1, justifyContent: 'space-evenly' } as const;

@@ -1,0 +1,87 @@
+import { catchUpBreak } from '@focus/core/focus/breaks';
+import { settleSession } from '@focus/core/focus/commands';
+import { catchUp, plannedMs } from '@focus/core/focus/progress';
+import {
+  type RunningBreak,
+  runningBreak,
+  type RunningSession,
+  runningSession,
+} from '@focus/core/focus/timer';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { readDevice } from '../../platform/device-log';
+import { perform } from '../../state/perform';
+import { store } from '../../state/store';
+
+/** The session or the break as it stands this second. */
+export interface LiveTimer {
+  running: RunningSession | null;
+  rest: RunningBreak | null;
+}
+
+/** Changes every second while either runs, so select only what is shown. */
+export const useLiveTimer = create<LiveTimer>(() => ({ running: null, rest: null }));
+
+const SECOND = 1000;
+const RETRY_MS = 10 * SECOND;
+
+let following = false;
+let settling = false;
+let nextSecond: ReturnType<typeof setTimeout> | undefined;
+let deadline: ReturnType<typeof setTimeout> | undefined;
+
+async function settle(): Promise<void> {
+  if (settling) return;
+  settling = true;
+  const { refused } = await perform(settleSession(readDevice));
+  if (refused) setTimeout(() => (settling = false), RETRY_MS);
+  else settling = false;
+}
+
+function tick(): void {
+  const state = store.getState();
+  const [stored, storedRest] = [runningSession.get(state), runningBreak.get(state)];
+  const progress = stored && catchUp(stored, readDevice);
+  const running = progress?.running ?? null;
+  const rest = storedRest && catchUpBreak(storedRest, readDevice);
+  const watch = (running ?? rest)?.watch;
+
+  clearTimeout(nextSecond);
+  if (watch) {
+    nextSecond = setTimeout(tick, watch.paused ? SECOND : SECOND - (watch.elapsedMs % SECOND));
+  }
+  useLiveTimer.setState({ running, rest });
+  if (progress?.end || running?.watch.eventsRead !== stored?.watch.eventsRead) void settle();
+}
+
+// A hidden tab runs a chain of timers once a minute, but a single long one on time.
+function restart(): void {
+  tick();
+  clearTimeout(deadline);
+  const { running, rest } = useLiveTimer.getState();
+  const timer = running ?? rest;
+  const leftMs = timer ? plannedMs(timer) - timer.watch.elapsedMs : 0;
+  if (leftMs > 0 && leftMs < Infinity) deadline = setTimeout(tick, leftMs + 1);
+}
+
+/** Goes on with no screen, as when Android has closed the activity under a running session. */
+export function followTimer(): void {
+  if (!following) {
+    following = true;
+    store.subscribe(restart);
+    AppState.addEventListener('change', restart);
+  }
+  restart();
+}
+
+/** What the digits show: the seconds left of a countdown or break, and otherwise those passed. */
+export function shownSeconds({ running, rest }: LiveTimer): number {
+  const timer = running ?? rest;
+  if (!timer) return 0;
+  const { elapsedMs } = timer.watch;
+  if (running && running.mode !== 'countdown') return Math.floor(elapsedMs / SECOND);
+  return Math.max(0, Math.ceil((plannedMs(timer) - elapsedMs) / SECOND));
+}
+
+export const isOver = (timer: RunningSession | RunningBreak): boolean =>
+  timer.watch.elapsedMs >= plannedMs(timer);

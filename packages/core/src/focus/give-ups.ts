@@ -1,0 +1,14 @@
+import { type Day, isoWeekOf } from '../calendar/day';
+import type { Effect } from '../pet/attributes';
+import type { State } from '../store/state';
+
+export const GIVE_UPS_A_WEEK = 2;
+
+export const GIVE_UP_EFFECT = { happiness: -10 } satisfies Effect;
+
+/** The ledger, for the week of a calendar date. Deleted sessions still count. */
+export function giveUpsLeft(state: Pick<State, 'sessions'>, date: Day): number {
+  const week = isoWeekOf(date);
+  const used = state.sessions.filter((session) => session.giveUpWeek === week).length;
+  return Math.max(0, GIVE_UPS_A_WEEK - used);
+}

@@ -1,0 +1,72 @@
+import { MINUTE } from '../calendar/day';
+import { GRACE_MS, overstayedSince, presenceAfter } from './lock';
+import type { ReadDevice } from './moment';
+import { advance, instantOf } from './stopwatch';
+import type { Ending, RunningSession } from './timer';
+
+/** An open-ended session asks for its real length after this long with no word from the user. */
+export const UNATTENDED_MINUTES = 180;
+/** The most that one session can record. */
+export const LONGEST_MINUTES = 1440;
+
+export interface End {
+  ending: Ending;
+  focusedMs: number;
+  /** On the wall clock. */
+  at: number;
+}
+
+export interface Progress {
+  running: RunningSession;
+  /** Set once the session has ended by itself. */
+  end: End | null;
+}
+
+export const plannedMs = ({ plannedMin }: { plannedMin: number | null }): number =>
+  (plannedMin ?? Infinity) * MINUTE;
+
+/** A locked count-up lets go of the user at its target. */
+export const isHeld = (running: RunningSession): boolean =>
+  running.locked && running.watch.elapsedMs < plannedMs(running);
+
+export const needsRealLength = ({ mode, watch, vouchedMs }: RunningSession): boolean =>
+  mode !== 'countdown' && Math.floor((watch.elapsedMs - vouchedMs) / MINUTE) > UNATTENDED_MINUTES;
+
+/** What the question about the real length offers, and the most that it accepts. */
+export function realLengthRange({ watch, vouchedMs }: RunningSession): {
+  suggested: number;
+  max: number;
+} {
+  const max = Math.min(LONGEST_MINUTES, Math.floor(watch.elapsedMs / MINUTE));
+  const suggested = Math.max(UNATTENDED_MINUTES, Math.floor(vouchedMs / MINUTE));
+  return { suggested: Math.min(suggested, max), max };
+}
+
+/** Replays what the device recorded since the session was last stored, up to the present. */
+export function catchUp(stored: RunningSession, read: ReadDevice): Progress {
+  const { now, events, lockLagMs } = read(stored.watch.eventsRead);
+  const planned = plannedMs(stored);
+  let { watch, presence } = stored;
+  let since: number | null = null;
+
+  for (const step of [...events, { ...now, kind: null }]) {
+    const { kind } = step;
+    watch = advance(watch, step);
+    since = stored.locked ? overstayedSince(presence, watch.elapsedMs, planned) : null;
+    // Until the app is back, what looks like leaving may yet be reported as a locked screen.
+    const doubt = kind === 'foreground' ? 0 : lockLagMs;
+    if (since !== null && watch.elapsedMs - since > GRACE_MS + doubt) {
+      return {
+        running: { ...stored, watch, presence },
+        end: { ending: 'left', focusedMs: since, at: instantOf(watch, since + GRACE_MS) },
+      };
+    }
+    if (kind) presence = presenceAfter(presence, kind, watch.elapsedMs);
+  }
+
+  const timeUp = stored.mode === 'countdown' && watch.elapsedMs >= planned && since === null;
+  return {
+    running: { ...stored, watch, presence },
+    end: timeUp ? { ending: 'time-up', focusedMs: planned, at: instantOf(watch, planned) } : null,
+  };
+}
