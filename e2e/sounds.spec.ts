@@ -59,7 +59,6 @@ test('every sound loops without a seam, level with the others, and loads only wh
     await app.tap(`sound-${id}`);
     await expect.poll(() => page.evaluate('sources.length')).toBe(index + 1);
     const loop = await page.evaluate(measureLoop);
-    if (process.env.SHOW) console.log(id, JSON.stringify(loop));
     expect.soft(loop.seconds, id).toBeGreaterThanOrEqual(30);
     expect.soft(Math.abs(loop.lufs + 23.5), `${id} loudness`).toBeLessThan(1);
     expect.soft(loop.peak, `${id} peak`).toBeLessThan(0.8);
