@@ -1,0 +1,75 @@
+import { chatHistory } from '../ai/chat-history';
+import { FILE_PREFIX, type NamedFile, type Pace, stageOf } from '../files/file';
+import { gzip } from '../files/gzip';
+import type { Stored } from '../records/record';
+import { backgroundImage } from '../settings/background';
+import type { Query } from '../store/command';
+import { isTaskPage, MONTHLY_KINDS } from '../store/pages';
+import type { Store } from '../store/store';
+import { BACKUP_ENDING, BACKUP_FORMAT, BACKUP_VERSION } from './format';
+
+const LINES_A_PIECE = 200;
+
+/**
+ * The order in which a restore writes each page about once: the pet before the months that are timed
+ * from its birth, and tasks after the completions that send finished ones straight to their shelves.
+ */
+function rankOf(page: string): number {
+  if (isTaskPage(page)) return 2;
+  return MONTHLY_KINDS.some((kind) => page.startsWith(`${kind}/`)) ? 1 : 0;
+}
+
+/** A tombstone still counts for coins, free starts and sync, but its words were deleted. */
+function lineOf({ dirty: _dirty, ...record }: Stored): object {
+  if (record.deleted && record.kind === 'task') return { ...record, title: '-', note: '' };
+  if (record.deleted && record.kind === 'session') return { ...record, note: undefined };
+  return record;
+}
+
+const readLines =
+  (pace: Pace): Query<{ pieces: Uint8Array[]; date: string }> =>
+  async ({ catalog }, { history, now, date }) => {
+    const encoder = new TextEncoder();
+    const pieces: Uint8Array[] = [];
+    let count = 0;
+    async function write<T>(values: readonly T[], toLine: (value: T) => object): Promise<void> {
+      for (let at = 0; at < values.length; at += LINES_A_PIECE) {
+        const lines = values
+          .slice(at, at + LINES_A_PIECE)
+          .map((each) => JSON.stringify(toLine(each)));
+        pieces.push(encoder.encode(`${lines.join('\n')}\n`));
+        await pace.breathe();
+      }
+      count += values.length;
+    }
+
+    await write([now], (createdAt) => ({
+      format: BACKUP_FORMAT,
+      version: BACKUP_VERSION,
+      createdAt,
+    }));
+    const pages = Object.keys(catalog.pages).sort(
+      (a, b) => rankOf(a) - rankOf(b) || (a < b ? -1 : 1),
+    );
+    for (const [i, page] of pages.entries()) {
+      await write(await history.page(page), (record) =>
+        page === 'unknown' ? { unknown: lineOf(record) } : lineOf(record),
+      );
+      pace.onProgress((i + 1) / pages.length);
+    }
+    await write(await history.large(chatHistory), (chat) => ({ chat }));
+    const photo = await history.large(backgroundImage);
+    if (photo !== null) await write([{ photo }], (line) => line);
+    await write([count + 1], (end) => ({ end }));
+    return { pieces, date };
+  };
+
+/** Reads one moment of the store, then packs it outside the store's queue so that taps need not wait. */
+export async function createBackup(store: Store, pace: Pace): Promise<NamedFile> {
+  const { pieces, date } = await store.query(readLines(stageOf(pace, 0, 0.3)));
+  return {
+    name: `${FILE_PREFIX}-backup-${date}${BACKUP_ENDING}`,
+    type: 'application/gzip',
+    bytes: await gzip(pieces, stageOf(pace, 0.3, 1)),
+  };
+}

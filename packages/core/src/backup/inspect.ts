@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { chatMessageSchema } from '../ai/schema';
+import type { Day } from '../calendar/day';
+import { type Pace, stageOf } from '../files/file';
+import { orRefusal, refuse } from '../files/refusal';
+import { isZip, readZip } from '../files/zip';
+import type { Pet } from '../pet/schema';
+import { instantSchema, stampFields } from '../records/fields';
+import { type AnyRecord, recordSchema } from '../records/schema';
+import { photoProblem } from '../settings/background';
+import { BACKUP_FORMAT, BACKUP_LIMITS, BACKUP_VERSION, type BackupRefusal } from './format';
+import { forEachLines } from './lines';
+
+export interface BackupContents {
+  createdAt: number;
+  pet: Pick<Pet, 'name' | 'species'> | null;
+  tasks: number;
+  completions: number;
+  sessions: number;
+  chatMessages: number;
+  photo: boolean;
+  /** The last day with a session or a tick. */
+  lastDay: Day | null;
+}
+
+/** A file that has been validated from its first byte to its last. */
+export interface CheckedBackup {
+  bytes: Uint8Array;
+  contents: BackupContents;
+  refused?: undefined;
+}
+
+const KINDS: readonly string[] = recordSchema.options.map((option) => option.shape.kind.value);
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+
+/** Sync keeps records of kinds from a newer app, so a backup does too. */
+const unknownSchema = z.union([
+  recordSchema,
+  z.object({ ...stampFields, kind: z.string().refine((kind) => !KINDS.includes(kind)) }),
+]);
+
+const otherLineSchema = z.union([
+  z.strictObject({ chat: chatMessageSchema }),
+  z.strictObject({ photo: z.string().refine((photo) => photoProblem(photo) === null) }),
+  z.strictObject({ unknown: unknownSchema }),
+  z.strictObject({ end: z.int() }),
+]);
+
+export type BodyLine =
+  | AnyRecord
+  | { chat: z.infer<typeof chatMessageSchema> }
+  | { photo: string }
+  | { unknown: AnyRecord }
+  | { end: number };
+
+const stop = (refusal: BackupRefusal): never => refuse(refusal);
+
+function createdAtIn(value: unknown): number {
+  const header = headerSchema.safeParse(value).data ?? stop({ refused: 'not-a-backup' });
+  if (header.version > BACKUP_VERSION) stop({ refused: 'newer' });
+  const stated = (value as { createdAt?: unknown }).createdAt;
+  return instantSchema.safeParse(stated).data ?? stop({ refused: 'damaged', line: 1 });
+}
+
+function count(contents: BackupContents, record: AnyRecord): void {
+  if (record.deleted) return;
+  if (record.kind === 'pet') contents.pet = { name: record.name, species: record.species };
+  if (record.kind === 'task') contents.tasks++;
+  if (record.kind === 'session') contents.sessions++;
+  if (record.kind === 'completion' && record.count > 0) contents.completions++;
+  if (record.kind === 'session' || record.kind === 'completion') {
+    if (record.day > (contents.lastDay ?? '')) contents.lastDay = record.day;
+  }
+}
+
+async function check(bytes: Uint8Array, pace: Pace): Promise<CheckedBackup> {
+  const contents: BackupContents = {
+    createdAt: 0,
+    pet: null,
+    tasks: 0,
+    completions: 0,
+    sessions: 0,
+    chatMessages: 0,
+    photo: false,
+    lastDay: null,
+  };
+  let [line, end] = [0, 0];
+  await forEachLines(bytes, pace, (values) => {
+    for (const value of values) {
+      if (++line === 1) {
+        contents.createdAt = createdAtIn(value);
+        continue;
+      }
+      const isRecord = typeof value === 'object' && value !== null && 'kind' in value;
+      const valid = (isRecord ? recordSchema : otherLineSchema).safeParse(value).success;
+      if (!valid || end > 0) stop({ refused: 'damaged', line });
+      const body = value as BodyLine;
+      if ('kind' in body) count(contents, body);
+      else if ('chat' in body) contents.chatMessages++;
+      else if ('photo' in body) contents.photo = true;
+      else if ('end' in body) end = body.end === line ? line : stop({ refused: 'damaged', line });
+    }
+  });
+  if (end === 0) stop({ refused: line === 0 ? 'not-a-backup' : 'cut-short' });
+  return { bytes, contents };
+}
+
+/** Takes a backup, or an automatic export's zip with one inside. Changes nothing. */
+export const inspectBackup = (
+  bytes: Uint8Array,
+  pace: Pace,
+): Promise<CheckedBackup | BackupRefusal> =>
+  orRefusal<CheckedBackup, BackupRefusal>(async () => {
+    if (bytes.length > BACKUP_LIMITS.bytes) stop({ refused: 'too-large' });
+    if (!isZip(bytes)) return check(bytes, pace);
+    const inside = await readZip(
+      bytes,
+      /\.jsonl(\.gz)?$/,
+      BACKUP_LIMITS.bytes,
+      stageOf(pace, 0, 0.1),
+    );
+    if (inside.size !== 1) stop({ refused: 'not-a-backup' });
+    return check([...inside.values()][0]!, stageOf(pace, 0.1, 1));
+  });

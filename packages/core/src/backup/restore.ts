@@ -1,0 +1,34 @@
+import { chatHistory } from '../ai/chat-history';
+import type { ChatMessage } from '../ai/schema';
+import type { Pace } from '../files/file';
+import type { Stored } from '../records/record';
+import { backgroundSlots } from '../settings/background';
+import type { Store } from '../store/store';
+import type { BodyLine, CheckedBackup } from './inspect';
+import { forEachLines } from './lines';
+
+const RECORDS_A_COMMIT = 4000;
+
+/** Replaces all data, or throws and changes nothing. `store.revert` undoes it. */
+export const restoreBackup = (store: Store, backup: CheckedBackup, pace: Pace): Promise<void> =>
+  store.replace(async (add) => {
+    const records: Stored[] = [];
+    const chat: ChatMessage[] = [];
+    let photo: string | null = null;
+    let header = true;
+    await forEachLines(backup.bytes, pace, async (values) => {
+      for (const line of values as BodyLine[]) {
+        // Stamps are kept, so that a later sync still knows which version is the newer.
+        if (header) header = false;
+        else if ('kind' in line) records.push({ ...line, dirty: true });
+        else if ('unknown' in line) records.push({ ...line.unknown, dirty: true });
+        else if ('chat' in line) chat.push(line.chat);
+        else if ('photo' in line) photo = line.photo;
+      }
+      if (records.length >= RECORDS_A_COMMIT) await add({ write: records.splice(0) });
+    });
+    await add({
+      write: records,
+      slots: [chatHistory.set(chat), ...backgroundSlots(photo, backup.contents.createdAt)],
+    });
+  });

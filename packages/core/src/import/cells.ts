@@ -1,0 +1,27 @@
+const YES = /^(true|t|yes|y|1|wahr|vrai|verdadero|是|真)$/i;
+const NO = /^(false|f|no|n|0|falsch|faux|falso|否|假)$/i;
+
+/** True and false as apps, people and spreadsheets in several languages write them. */
+export function readFlag(cell: string): boolean | null {
+  const word = cell.replace(/[.,]0+$/, '');
+  if (YES.test(word)) return true;
+  return NO.test(word) ? false : null;
+}
+
+const GROUPED = /^[+-]?[1-9]\d{0,2}([,. '’]\d{3})+([.,]\d{1,2})?$/;
+const PLAIN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+
+/**
+ * A number with either decimal mark. `1,500` and `1.500` are read as thousands, for cells that hold
+ * whole numbers or where only the sign matters; pass `fraction` where they are more likely 1.5.
+ */
+export function readNumber(cell: string, fraction = false): number | null {
+  if (/^\d{1,15}$/.test(cell)) return Number(cell);
+  const text = cell
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(/^\((.*)\)$/, '-$1');
+  const grouped = GROUPED.test(text) && !(fraction && /^\d+\.\d+$/.test(text));
+  const digits = grouped ? text.replace(/[,. '’](?=\d{3})/g, '') : text;
+  return PLAIN.test(digits) ? Number(digits.replace(',', '.')) : null;
+}
