@@ -1,3 +1,5 @@
+import { lengthOf } from '../records/text';
+
 const YES = /^(true|t|yes|y|1|wahr|vrai|verdadero|是|真)$/i;
 const NO = /^(false|f|no|n|0|falsch|faux|falso|否|假)$/i;
 
@@ -20,8 +22,19 @@ export function readNumber(cell: string, fraction = false): number | null {
   const text = cell
     .normalize('NFKC')
     .replace('−', '-')
-    .replace(/^\((.*)\)$/, '-$1');
+    .replace(/^\((.*)\)$|^(.*\d)-$/, '-$1$2');
   const grouped = GROUPED.test(text) && !(fraction && /^\d+\.\d+$/.test(text));
   const digits = grouped ? text.replace(/[,. '’](?=\d{3})/g, '') : text;
   return PLAIN.test(digits) ? Number(digits.replace(',', '.')) : null;
 }
+
+export const fits = (text: string, max: number): boolean =>
+  text.length <= max || lengthOf(text) <= max;
+
+export const shortened = (text: string, max: number): string =>
+  fits(text, max)
+    ? text
+    : `${Array.from(text.slice(0, 2 * max))
+        .slice(0, max - 1)
+        .join('')
+        .trimEnd()}…`;

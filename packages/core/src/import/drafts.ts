@@ -4,9 +4,10 @@ import { dayAt, minuteOfDay } from '../calendar/zone';
 import type { Pace } from '../files/file';
 import type { Session } from '../focus/schema';
 import type { Draft } from '../records/record';
-import { lengthOf, NOTE_MAX, TITLE_MAX } from '../records/text';
+import { NOTE_MAX, TITLE_MAX } from '../records/text';
 import { completionOf } from '../tasks/commands';
 import type { Completion, Task } from '../tasks/schema';
+import { fits, shortened } from './cells';
 import type { Here, Incoming, IncomingSession, IncomingTask, Source } from './incoming';
 import type { Tally } from './tally';
 
@@ -25,16 +26,6 @@ function taskId(source: Source, { key, createdAt }: IncomingTask): string {
   const shelf = createdAt === null ? parseInt(id[0]!, 16) : Math.floor(createdAt / 2 ** 32);
   return shelf.toString(16).padStart(4, '0') + id.slice(4);
 }
-
-const fits = (text: string, max: number): boolean => text.length <= max || lengthOf(text) <= max;
-
-const shortened = (text: string, max: number): string =>
-  fits(text, max)
-    ? text
-    : `${Array.from(text.slice(0, 2 * max))
-        .slice(0, max - 1)
-        .join('')
-        .trimEnd()}…`;
 
 function noteOf(text: string, tally: Tally): string {
   if (!fits(text, NOTE_MAX)) tally.adjust('long-note');

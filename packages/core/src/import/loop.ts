@@ -14,7 +14,8 @@ import {
   columnKey,
   decodeText,
   findTable,
-  findTableWith,
+  startsOf,
+  tableAt,
   type RowBudget,
   type Table,
 } from './table';
@@ -42,7 +43,10 @@ const CODES = new Map(
 const [DONE, EXCUSED, NO_ENTRY, REST] = [2, 1, -1, 3];
 
 /** Null if the zip is not Loop's. It may have folders around its contents. */
-export function loopFilesIn(entries: ReadonlyMap<string, Uint8Array>): LoopFiles | null {
+export async function loopFilesIn(
+  entries: ReadonlyMap<string, Uint8Array>,
+  pace: Pace,
+): Promise<LoopFiles | null> {
   const files = new Map(
     [...entries].map(([name, bytes]) => [name.replaceAll('\\', '/').toLowerCase(), bytes]),
   );
@@ -54,12 +58,12 @@ export function loopFilesIn(entries: ReadonlyMap<string, Uint8Array>): LoopFiles
   for (const [name, bytes] of files) {
     const inside = name.startsWith(root) ? name.slice(root.length) : '';
     const number = /^(\d+)[^/]*\/checkmarks\.csv$/.exec(inside)?.[1];
-    if (number) own.set(Number(number), decodeText(bytes));
+    if (number) own.set(Number(number), await decodeText(bytes, pace));
   }
   const combined = files.get(`${root}checkmarks.csv`);
   return {
-    habits: decodeText(files.get(lists[0]!)!),
-    combined: combined ? decodeText(combined) : null,
+    habits: await decodeText(files.get(lists[0]!)!, pace),
+    combined: combined ? await decodeText(combined, pace) : null,
     own,
   };
 }
@@ -119,18 +123,19 @@ function mark(habit: LoopHabit, day: Day, value: number, row: number, { tally }:
   }
 }
 
-/** Older exports have no header. */
-const ownTable = (text: string, budget: RowBudget, { dates }: Reading): Table | null =>
-  findTableWith(text, budget, ['date', 'value']) ??
-  findTable(
-    text,
-    budget,
-    ([date = '', value = '']) =>
-      value !== '' && valueOf(value.trim()) !== null && dates.read(date.trim(), 1)
-        ? ['date', 'value', 'notes']
-        : null,
-    true,
-  );
+function ownTable(text: string, budget: RowBudget, { dates }: Reading): Table | null {
+  const table = findTable(text, budget, ['date', 'value']);
+  if (table) return table;
+  // Older exports have no header.
+  for (const start of startsOf(text)) {
+    if (!dates.read(start.cells[0]!.trim(), start.number)) continue;
+    return tableAt(
+      { ...start, number: start.number - 1, cells: ['Date', 'Value', 'Notes'] },
+      budget,
+    );
+  }
+  return null;
+}
 
 /** Where each habit's column is. Names with commas are sometimes unquoted, and then only order tells. */
 function columnsIn({ columns }: Table, habits: readonly LoopHabit[]): Map<LoopHabit, number> {
@@ -158,7 +163,7 @@ export async function readLoop(
 ): Promise<Incoming> {
   const { dates, tally } = reading;
   const list =
-    findTableWith(files.habits, budget, ['position', 'name']) ??
+    findTable(files.habits, budget, ['position', 'name']) ??
     refuseImport({ refused: 'missing-column', value: 'Position, Name' });
   const habits = await readHabits(list, reading, stageOf(pace, 0, 0));
 
@@ -183,10 +188,8 @@ export async function readLoop(
   const others = habits.filter(({ position }) => !files.own.has(position));
   if (others.length > 0 && files.combined?.trim()) {
     const table =
-      findTable(files.combined, budget, (cells) => {
-        const columns = cells.map(columnKey);
-        return columns.length > 1 && columns.includes('date') ? columns : null;
-      }) ?? refuseImport({ refused: 'missing-column', value: 'Date' });
+      findTable(files.combined, budget, ['date']) ??
+      refuseImport({ refused: 'missing-column', value: 'Date' });
     const places = columnsIn(table, habits);
     await table.forEach(stageOf(pace, files.own.size > 0 ? 1 : 0, 1), (row) => {
       const day = dates.read(row.get('date'), row.number)?.day;

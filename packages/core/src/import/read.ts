@@ -17,7 +17,7 @@ import {
   type Source,
 } from './incoming';
 import { loopFilesIn, readLoop } from './loop';
-import { columnKey, decodeText, findTableWith, type RowBudget, type Table } from './table';
+import { columnKey, decodeText, type RowBudget, startsOf, type Table, tableAt } from './table';
 import { type Adjustment, createTally, type Finding, type SkipReason } from './tally';
 import { readTickTick } from './ticktick';
 
@@ -36,9 +36,9 @@ interface Recognised {
 
 interface CsvSource {
   source: Source;
-  /** The columns that tell its header from any other. */
+  /** Any one of these columns tells its header from the others'. */
   marks: string[];
-  /** The others that it cannot be read without. */
+  /** The columns that it cannot be read without. */
   needs: string[];
   read(table: Table, reading: Reading, pace: Pace): Promise<Incoming>;
 }
@@ -46,39 +46,41 @@ interface CsvSource {
 const CSV_SOURCES: CsvSource[] = [
   {
     source: 'habitbull',
-    marks: ['habitname'],
-    needs: ['CalendarDate', 'Value'],
+    marks: ['habitname', 'calendardate'],
+    needs: ['HabitName', 'CalendarDate', 'Value'],
     read: readHabitBull,
   },
-  { source: 'forest', marks: ['starttime', 'issuccess'], needs: ['End Time'], read: readForest },
-  { source: 'forest', marks: ['starttime', 'treetype'], needs: ['Is Success'], read: readForest },
-  { source: 'ticktick', marks: ['title', 'createdtime'], needs: ['Status'], read: readTickTick },
-  { source: 'ticktick', marks: ['title', 'completedtime'], needs: ['Status'], read: readTickTick },
-  { source: 'ticktick', marks: ['title', 'taskid'], needs: ['Status'], read: readTickTick },
+  {
+    source: 'forest',
+    marks: ['issuccess', 'treetype'],
+    needs: ['Start Time', 'End Time', 'Is Success'],
+    read: readForest,
+  },
+  {
+    source: 'ticktick',
+    marks: ['createdtime', 'completedtime', 'isallday', 'taskid'],
+    needs: ['Title', 'Status'],
+    read: readTickTick,
+  },
 ];
 
 const ZIP_ENTRIES =
   /((?<!scores)\.(csv|tsv|txt)|\.jsonl\.gz|\.db|^mimetype|^\[content_types\]\.xml)$/i;
-const UNLIMITED = { left: Infinity };
 
 function recogniseText(text: string): Recognised | null {
   let lacking: string | undefined;
-  for (const { source, marks, needs, read } of CSV_SOURCES) {
-    const columns = [...marks, ...needs.map(columnKey)];
-    if (findTableWith(text, UNLIMITED, columns)) {
-      return {
-        source,
-        read: (budget, ...rest) => read(findTableWith(text, budget, columns)!, ...rest),
-      };
+  let isLoop = /YES_(MANUAL|AUTO)/.test(text.slice(0, 10_000));
+  for (const start of startsOf(text)) {
+    const columns = start.cells.map(columnKey);
+    isLoop ||= columns.includes('position') && columns.includes('name');
+    for (const { source, marks, needs, read } of CSV_SOURCES) {
+      if (!marks.some((mark) => columns.includes(mark))) continue;
+      const missing = needs.filter((name) => !columns.includes(columnKey(name)));
+      if (missing.length > 0) lacking ??= missing.join(', ');
+      else return { source, read: (budget, ...rest) => read(tableAt(start, budget), ...rest) };
     }
-    const table = findTableWith(text, UNLIMITED, marks);
-    if (table)
-      lacking ??= needs.filter((name) => !table.columns.includes(columnKey(name))).join(', ');
   }
   if (lacking) refuseImport({ refused: 'missing-column', value: lacking });
-  const isLoop =
-    findTableWith(text, UNLIMITED, ['position', 'name']) ??
-    /YES_(MANUAL|AUTO)/.test(text.slice(0, 9999));
   return isLoop ? refuseImport({ refused: 'loop-part' }) : null;
 }
 
@@ -88,14 +90,13 @@ async function recogniseZip(bytes: Uint8Array, pace: Pace): Promise<Recognised |
     [...entries.keys()].some((name) => pattern.test(name));
   if (holds(/^mimetype$|\.xml$/i)) refuseImport({ refused: 'spreadsheet' });
   if (holds(/\.gz$/i)) refuseImport({ refused: 'own-backup' });
-  const loop = loopFilesIn(entries);
+  const loop = await loopFilesIn(entries, pace);
   if (loop) return { source: 'loop', read: (...rest) => readLoop(loop, ...rest) };
   if (holds(/\.db$/i)) refuseImport({ refused: 'loop-database' });
   const found: Recognised[] = [];
   for (const entry of entries.values()) {
-    const recognised = recogniseText(decodeText(entry));
+    const recognised = recogniseText(await decodeText(entry, pace));
     if (recognised && found.push(recognised) > 1) refuseImport({ refused: 'several-exports' });
-    await pace.breathe();
   }
   return found[0] ?? null;
 }
@@ -108,7 +109,7 @@ async function recognise(bytes: Uint8Array, pace: Pace): Promise<Recognised | nu
   if (isGzip(bytes) || startsWith(bytes, `{"format":"${BACKUP_FORMAT}"`)) {
     refuseImport({ refused: 'own-backup' });
   }
-  const text = decodeText(bytes);
+  const text = await decodeText(bytes, pace);
   return /\S/.test(text) ? recogniseText(text) : refuseImport({ refused: 'empty' });
 }
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import type { Pace } from '../files/file';
+import { forEachPiece, type Pace } from '../files/file';
 import { attempt } from '../files/refusal';
-import { IMPORT_LIMITS, refuseImport } from './incoming';
+import { IMPORT_LIMITS, type ImportRefusal, refuseImport } from './incoming';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -23,8 +23,10 @@ export interface RowBudget {
   left: number;
 }
 
+const NOT_UTF8: ImportRefusal = { refused: 'not-utf8' };
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
+const HEADER_WITHIN_CHARS = 32_768;
 const PIECE_CHARS = 16_384;
 
 /** A header cell without the differences of case, spacing and punctuation that people bring to it. */
@@ -34,20 +36,35 @@ export const columnKey = (cell: string): string =>
     .toLowerCase()
     .replace(/[\s_\-?:*.,"\u200b]/g, '');
 
-export function decodeText(bytes: Uint8Array): string {
-  const text = attempt(
-    () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-    () => ({ refused: 'not-utf8' }),
-  );
-  // UTF-16 with no mark is valid UTF-8, with a zero beside every letter.
-  if (text.includes('\0')) refuseImport({ refused: 'not-utf8' });
-  return text.includes('\r')
-    ? text.replace(/\r\r?\n?/g, (ends) => (ends === '\r\r' ? '\n\n' : '\n'))
-    : text;
+// eslint-disable-next-line no-control-regex
+const CONTROL_CODES = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f]/g;
+
+/** Strict UTF-8, with one kind of line end and no control codes. */
+export async function decodeText(bytes: Uint8Array, { breathe }: Pace): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces: string[] = [];
+  let held = '';
+  await forEachPiece(bytes, 262_144, { breathe, onProgress: () => undefined }, (piece, last) => {
+    const text =
+      held +
+      attempt(
+        () => decoder.decode(piece, { stream: !last }),
+        () => NOT_UTF8,
+      );
+    // UTF-16 with no mark is valid UTF-8, with a zero beside every letter.
+    if (/\0[^]?\0/.test(text)) refuseImport(NOT_UTF8);
+    held = !last && text.endsWith('\r') ? '\r' : '';
+    pieces.push(
+      text
+        .slice(0, text.length - held.length)
+        .replace(/\r\n?/g, '\n')
+        .replace(CONTROL_CODES, ''),
+    );
+  });
+  return pieces.join('');
 }
 
-const parsePiece = (text: string, delimiter: string, more: boolean): Papa.ParseResult<string[]> =>
-  new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, more);
+type Parsed = Papa.ParseResult<string[]>;
 
 const isBlank = (cells: readonly string[]): boolean => cells.every((cell) => cell.trim() === '');
 
@@ -57,10 +74,11 @@ async function forEachRecord(
   pace: Pace,
   visit: (cells: string[], number: number) => void,
 ): Promise<void> {
+  const parser = new Papa.Parser({ delimiter, newline: '\n' });
   let [at, size, number] = [0, PIECE_CHARS, 0];
   while (at < text.length) {
     const more = at + size < text.length;
-    const { data, errors, meta } = parsePiece(text.slice(at, at + size), delimiter, more);
+    const { data, errors, meta } = parser.parse(text.slice(at, at + size), 0, more) as Parsed;
     // A stray quote swallows the rows after it, so nothing past it can be trusted.
     const broken = errors.find(({ row = 0 }) => !more || row < data.length);
     if (broken || size > 2 * IMPORT_LIMITS.rowChars) {
@@ -74,49 +92,48 @@ async function forEachRecord(
   }
 }
 
-/**
- * Finds the header under any title rows, with whichever delimiter shows it, or returns null.
- * `columnsOf` sees a row's cells, and answers with the columns if the row is the header.
- * With `headless`, the row that it accepts is the first of the data.
- */
-export function findTable(
-  text: string,
-  budget: RowBudget,
-  columnsOf: (cells: string[]) => string[] | null,
-  headless = false,
-): Table | null {
-  const head = text.slice(0, PIECE_CHARS * 2);
+/** A row that may be a table's header, and the delimiter under which it has these cells. */
+export interface Start {
+  text: string;
+  delimiter: string;
+  number: number;
+  cells: string[];
+}
+
+/** Every place where a table could begin: under any title rows, with any delimiter. */
+export function* startsOf(text: string): Generator<Start> {
   for (const delimiter of DELIMITERS) {
-    const rows = parsePiece(head, delimiter, false).data.slice(0, HEADER_WITHIN_ROWS);
-    for (const [index, header] of rows.entries()) {
-      const columns = columnsOf(header);
-      if (!columns) continue;
-      const places = new Map(columns.map((column) => [column, columns.indexOf(column)]));
-      return {
-        columns,
-        forEach: (pace, visit) =>
-          forEachRecord(text, delimiter, pace, (cells, number) => {
-            if (number <= (headless ? index : index + 1) || isBlank(cells)) return;
-            if (--budget.left < 0) refuseImport({ refused: 'too-many-rows' });
-            visit({
-              number,
-              cells,
-              get: (column) => cells[places.get(column) ?? -1]?.trim() ?? '',
-            });
-          }),
-      };
+    const parser = new Papa.Parser({ delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS });
+    const { data } = parser.parse(text.slice(0, HEADER_WITHIN_CHARS), 0, false) as Parsed;
+    for (const [i, cells] of data.entries()) {
+      if (cells.length > 1) yield { text, delimiter, number: i + 1, cells };
     }
   }
-  return null;
+}
+
+export function tableAt({ text, delimiter, ...header }: Start, budget: RowBudget): Table {
+  const columns = header.cells.map(columnKey);
+  const places = new Map(columns.map((column, i) => [column, i] as const).reverse());
+  return {
+    columns,
+    forEach: (pace, visit) =>
+      forEachRecord(text, delimiter, pace, (cells, number) => {
+        if (number <= header.number || isBlank(cells)) return;
+        if (--budget.left < 0) refuseImport({ refused: 'too-many-rows' });
+        visit({ number, cells, get: (column) => cells[places.get(column) ?? -1]?.trim() ?? '' });
+      }),
+  };
 }
 
 /** The table whose header has all of these columns. */
-export const findTableWith = (
+export function findTable(
   text: string,
   budget: RowBudget,
   needed: readonly string[],
-): Table | null =>
-  findTable(text, budget, (cells) => {
-    const columns = cells.length < needed.length ? [] : cells.map(columnKey);
-    return needed.every((column) => columns.includes(column)) ? columns : null;
-  });
+): Table | null {
+  for (const start of startsOf(text)) {
+    const columns = start.cells.map(columnKey);
+    if (needed.every((column) => columns.includes(column))) return tableAt(start, budget);
+  }
+  return null;
+}

@@ -1,3 +1,6 @@
+import { TITLE_MAX } from '../records/text';
+import { shortened } from './cells';
+
 /** Why a row adds nothing. */
 export type SkipReason =
   | 'bad-date'
@@ -56,7 +59,7 @@ export function createTally(): Tally {
   const adjusted = new Map<Adjustment, Finding<Adjustment, string>>();
   return {
     skip: (reason, row) => note(skipped, reason, row),
-    adjust: (adjustment, title) => note(adjusted, adjustment, title),
+    adjust: (adjustment, title) => note(adjusted, adjustment, title && shortened(title, TITLE_MAX)),
     skipped: () => [...skipped.values()],
     adjusted: () => [...adjusted.values()],
   };

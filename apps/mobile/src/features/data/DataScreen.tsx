@@ -1,5 +1,32 @@
 import type { ReactNode } from 'react';
+import { useText } from '../../i18n/text';
+import { MembersBadge } from '../../ui/Badge';
+import { Column, Section } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { ImportSection } from '../import/ImportSection';
+import { ReportSection } from '../report/ReportSection';
+import { AutoExportCard } from './AutoExportCard';
+import { BackupSection } from './BackupSection';
+import { CsvCard } from './CsvCard';
+import { useBusy } from './job';
+import { JobProgress } from './JobProgress';
+import { SetAsideCard } from './SetAsideCard';
+import { dataText } from './text';
 
 export function DataScreen(): ReactNode {
-  return null;
+  const t = useText(dataText);
+  return (
+    <Screen title={t.title} footer={useBusy() && <JobProgress />} testID="data-screen">
+      <BackupSection />
+      <SetAsideCard />
+      <ImportSection />
+      <Section title={t.export} aside={<MembersBadge />}>
+        <Column gap="lg">
+          <CsvCard />
+          <ReportSection />
+          <AutoExportCard />
+        </Column>
+      </Section>
+    </Screen>
+  );
 }

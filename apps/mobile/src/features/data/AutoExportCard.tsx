@@ -1,0 +1,106 @@
+import {
+  autoExport,
+  EXPORT_SCHEDULES,
+  type ExportSchedule,
+  setExportSchedule,
+} from '@focus/core/export/schedule';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FolderClock from 'lucide-react-native/icons/folder-clock';
+import type { ReactNode } from 'react';
+import { useText } from '../../i18n/text';
+import { exportFolder } from '../../platform/export-folder';
+import { requireMember } from '../../state/paywall';
+import { perform } from '../../state/perform';
+import { useStore } from '../../state/store';
+import { useMember } from '../../state/time';
+import { Button } from '../../ui/Button';
+import { Segmented } from '../../ui/choices';
+import { IconTile } from '../../ui/Icon';
+import { Card, Column, Row } from '../../ui/layout';
+import { Banner } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { exportNow } from './auto-export';
+import { useExportDue } from './AutoExportService';
+import { useBusy } from './job';
+import { useMomentText } from './moments';
+import { dataText } from './text';
+
+async function choose(schedule: ExportSchedule): Promise<void> {
+  if (schedule !== 'off') {
+    if (!requireMember('export')) return;
+    // A refusal shows as the first export's result, with what to do about it.
+    await exportFolder?.allowed(true);
+  }
+  await perform(setExportSchedule(schedule));
+}
+
+function LastResult(): ReactNode {
+  const t = useText(dataText).auto;
+  const moment = useMomentText();
+  const { lastSuccess, lastFailure } = useStore(autoExport.get);
+  const [member, due, busy] = [useMember(), useExportDue(), useBusy()];
+  if (!member) return <Banner text={t.paused} testID="auto-export-paused" />;
+  const waiting = due && !exportFolder;
+  return (
+    <>
+      {waiting && <Banner text={t.due} testID="auto-export-due" />}
+      {lastFailure && (
+        <Banner
+          tone="danger"
+          glyph={CircleAlert}
+          text={t.problems[lastFailure.problem](moment(lastFailure.at))}
+          testID="auto-export-failed"
+        />
+      )}
+      {lastSuccess && (
+        <Banner
+          tone="accent"
+          glyph={CircleCheck}
+          text={t.last(moment(lastSuccess.at), lastSuccess.name)}
+          testID="auto-export-last"
+        />
+      )}
+      <Button
+        small
+        kind="soft"
+        label={exportFolder ? t.now : t.download}
+        disabled={busy}
+        onPress={() => void exportNow()}
+        testID="auto-export-now"
+      />
+    </>
+  );
+}
+
+export function AutoExportCard(): ReactNode {
+  const t = useText(dataText).auto;
+  const { schedule } = useStore(autoExport.get);
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile glyph={FolderClock} />
+        <Column grow>
+          <Text variant="label">{t.title}</Text>
+          <Text variant="caption" tone="muted">
+            {t.detail}
+          </Text>
+        </Column>
+      </Row>
+      <Segmented
+        label={t.title}
+        value={schedule}
+        onChange={(next) => void choose(next)}
+        options={EXPORT_SCHEDULES.map((value) => ({
+          value,
+          label: t.schedules[value],
+          testID: `auto-export-${value}`,
+        }))}
+      />
+      <Text variant="caption" tone="muted">
+        {t.places[exportFolder?.place ?? 'browser']}
+      </Text>
+      {schedule !== 'off' && <LastResult />}
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import type { CheckedBackup } from '@focus/core/backup/inspect';
+import { lastBackupAt, restoredProfile } from '@focus/core/backup/milestones';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Download from 'lucide-react-native/icons/download';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+import { useText } from '../../i18n/text';
+import { useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { IconTile } from '../../ui/Icon';
+import { Card, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { Banner } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+import { pickBackup, restore, type RestoreRefusal, saveBackup, switchBack } from './backups';
+import { useBusy } from './job';
+import { useMomentText } from './moments';
+import { RestoreSheet } from './RestoreSheet';
+import { dataText } from './text';
+
+/** The data from before the last replacement, whether a restore or sync replaced it. */
+function EarlierData(): ReactNode {
+  const t = useText(dataText).back;
+  const busy = useBusy();
+  const restored = useStore((state) => restoredProfile.get(state) === state.profile);
+  if (!useStore((state) => state.canRevert)) return null;
+  async function ask(): Promise<void> {
+    if (await confirm({ title: t.question, body: t.consequence, action: t.action }))
+      await switchBack();
+  }
+  return (
+    <Card flush>
+      <ListRow
+        glyph={Undo2}
+        title={restored ? t.undoRestore : t.switchData}
+        detail={t.detail}
+        disabled={busy}
+        onPress={() => void ask()}
+        testID="backup-undo"
+      />
+    </Card>
+  );
+}
+
+export function BackupSection(): ReactNode {
+  const t = useText(dataText);
+  const moment = useMomentText();
+  const savedAt = useStore(lastBackupAt.get);
+  const busy = useBusy();
+  const [picked, setPicked] = useState<CheckedBackup | RestoreRefusal | null>(null);
+
+  const describe = ({ refused, line }: RestoreRefusal): string =>
+    refused === 'unreadable'
+      ? t.unreadable
+      : t.restore.problems[refused] + (line ? t.restore.atLine(line) : '');
+
+  async function follow(step: Promise<typeof picked>): Promise<void> {
+    setPicked(null);
+    const result = await step;
+    setPicked(result);
+    if (result?.refused) toast(t.restore.unchanged);
+  }
+
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <IconTile glyph={ShieldCheck} size={48} />
+          <Column grow>
+            <Text variant="heading" level={2}>
+              {t.backup.title}
+            </Text>
+            <Text variant="caption" tone="muted" testID="backup-last">
+              {savedAt === null ? t.backup.never : t.backup.last(moment(savedAt))}
+            </Text>
+          </Column>
+        </Row>
+        <Text tone="muted">{t.backup.body}</Text>
+        <Column gap="sm">
+          <Button
+            glyph={Download}
+            label={t.backup.save}
+            disabled={busy}
+            onPress={() => void saveBackup()}
+            testID="backup-save"
+          />
+          <Button
+            kind="soft"
+            glyph={ArchiveRestore}
+            label={t.restore.pick}
+            disabled={busy}
+            onPress={() => void follow(pickBackup())}
+            testID="backup-restore"
+          />
+        </Column>
+        {picked?.refused && (
+          <Banner
+            tone="danger"
+            glyph={CircleAlert}
+            text={describe(picked)}
+            testID="restore-problem"
+          />
+        )}
+      </Card>
+      <EarlierData />
+      {picked && !picked.refused && (
+        <RestoreSheet
+          contents={picked.contents}
+          onConfirm={() => void follow(restore(picked))}
+          onClose={() => setPicked(null)}
+        />
+      )}
+    </>
+  );
+}

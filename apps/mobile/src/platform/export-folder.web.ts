@@ -1,0 +1,3 @@
+import type { ExportFolder } from './export-folder';
+
+export const exportFolder: ExportFolder | null = null;

@@ -1,0 +1,143 @@
+import { expect, test } from 'vitest';
+import { addDays, daysIn } from '../calendar/day';
+import { createLocalMembershipService } from '../membership/membership-service';
+import { tombstone } from '../records/record';
+import { liveCount } from '../store/catalog';
+import { completionOf } from '../tasks/commands';
+import { currentStreak } from '../tasks/streak';
+import { createDevice } from '../testing/device';
+import { taskDraft } from '../testing/drafts';
+import { FOREST, HABITBULL, QUIET, readOn, TICKTICK, zipOf } from '../testing/exports';
+import { coinsOf, focusStreak } from '../wallet/wallet';
+import { importFile, undoImport } from './commands';
+import { planImport } from './plan';
+
+async function bring({ store }, text, { revive = false, titles = undefined } = {}) {
+  const file = await readOn(store, text);
+  const { habits } = await store.query(planImport(file, revive, QUIET));
+  const active = habits.filter(({ title }) => titles?.includes(title) ?? true).map(({ id }) => id);
+  return store.run(importFile(file, { revive, active }, QUIET));
+}
+
+const entries = ({ store }) => [...store.getState().tasks.values()];
+const named = (device, title) => entries(device).find(({ task }) => task.title === title);
+const activeTitles = (device) =>
+  entries(device)
+    .flatMap(({ task }) => (task.archived ? [] : task.title))
+    .sort();
+const stored = ({ store }, kind) => liveCount(store.getState().catalog, kind);
+
+test('a 400-day streak arrives whole, and earns nothing', async () => {
+  const device = await createDevice();
+  const days = daysIn({ from: addDays(device.today(), -400), to: addDays(device.today(), -1) });
+  await bring(
+    device,
+    `HabitName,CalendarDate,Value\n${days.map((day) => `Read,${day},1`).join('\n')}`,
+  );
+  await bring(device, FOREST.replaceAll('02-03', '02-28'));
+  const state = device.store.getState();
+  expect(currentStreak(named(device, 'Read'), device.today())).toBe(400);
+  expect(stored(device, 'session')).toBe(3);
+  expect([coinsOf(state), focusStreak(state.summaries, device.today())]).toEqual([0, 0]);
+});
+
+test('a streak on a schedule that had to change survives as weeks', async () => {
+  const device = await createDevice();
+  const days = daysIn({ from: '2027-01-04', to: '2027-02-28' });
+  await bring(
+    device,
+    zipOf({
+      'Habits.csv': 'Position,Name,NumRepetitions,Interval\n1,Run,2,3',
+      '001/Checkmarks.csv': days.map((day, i) => `${day},${i % 3 === 2 ? 1 : 2}`).join('\n'),
+    }),
+  );
+  expect(currentStreak(named(device, 'Run'), device.today())).toBe(8);
+});
+
+test('a free user keeps the habits they pick, within the limit; a member keeps all', async () => {
+  const free = await createDevice();
+  await free.store.run(() => ({ put: [taskDraft('own', free.today(), { type: 'habit' })] }));
+  await bring(free, HABITBULL, { titles: ['Scales', 'Journal', '背单词'] });
+  expect(activeTitles(free)).toEqual(['Journal', 'Read', '背单词']);
+  expect(entries(free)).toHaveLength(5);
+
+  const member = await createDevice();
+  await createLocalMembershipService(member.store).grantReward(30);
+  await bring(member, HABITBULL, { titles: [] });
+  expect(activeTitles(member)).toHaveLength(4);
+});
+
+test.each(Object.entries({ HABITBULL, FOREST, TICKTICK }))(
+  '%s twice adds nothing',
+  async (_name, text) => {
+    const device = await createDevice();
+    await bring(device, text);
+    device.setTime('2027-06-01 09:00');
+    await device.store.tidy();
+    expect((await bring(device, text)).put).toEqual([]);
+  },
+);
+
+test('a newer export adds only what is new, and leaves the user’s changes alone', async () => {
+  const device = await createDevice();
+  await bring(device, HABITBULL);
+  const [words, walk] = [named(device, '背单词').task, named(device, 'Café walk').task];
+  await device.store.run(() => ({
+    put: [
+      { ...words, title: 'Words' },
+      tombstone(completionOf(words.id, '2027-02-27')),
+      tombstone(walk),
+    ],
+  }));
+  const { receipt } = await bring(
+    device,
+    `${HABITBULL}背单词,,,2027-02-20,1\nCafé walk,,,2027-02-21,1\n`,
+  );
+  expect(receipt.counts).toMatchObject({ tasks: 0, completions: 1 });
+  expect(named(device, 'Words').task.startDate).toBe('2027-02-20');
+  expect(named(device, 'Café walk')).toBeUndefined();
+
+  await device.store.run(undoImport(receipt, QUIET));
+  expect(named(device, 'Words').task.startDate).toBe('2027-02-26');
+  expect(stored(device, 'completion')).toBe(5);
+});
+
+test('a task finished since the last export gains one completion, unless it was ticked here', async () => {
+  const newer = TICKTICK.replace(
+    '0,0,2027-02-14T10:00:00+0000,',
+    '0,2,2027-02-14T10:00:00+0000,2027-02-27T10:00:00+0000',
+  );
+  const [one, other] = [await createDevice(), await createDevice()];
+  for (const device of [one, other]) await bring(device, TICKTICK);
+  await other.store.run(() => ({
+    put: [completionOf(named(other, 'Hand in the essay').task.id, other.today())],
+  }));
+  expect((await bring(one, newer)).receipt.counts).toMatchObject({ tasks: 0, completions: 1 });
+  expect((await bring(other, newer)).put).toEqual([]);
+});
+
+test('undo removes the import but for what the user has built on, and it can be imported again', async () => {
+  const device = await createDevice();
+  const receipts = [
+    (await bring(device, HABITBULL)).receipt,
+    (await bring(device, FOREST)).receipt,
+  ];
+  await device.store.run(() => ({
+    put: [completionOf(named(device, 'Journal').task.id, device.today())],
+  }));
+  for (const receipt of receipts) await device.store.run(undoImport(receipt, QUIET));
+  expect(entries(device).map(({ task }) => task.title)).toEqual(['Journal']);
+  expect([stored(device, 'completion'), stored(device, 'session')]).toEqual([1, 0]);
+
+  await bring(device, HABITBULL, { revive: true });
+  expect([entries(device).length, stored(device, 'completion')]).toEqual([4, 7]);
+});
+
+test('an import that cannot be stored leaves nothing behind', async () => {
+  const device = await createDevice();
+  const before = new Map(device.storage.data);
+  device.storage.commit = () => Promise.reject(new Error('Disk full'));
+  expect((await bring(device, HABITBULL)).refused).toBe('write-failed');
+  expect(device.storage.data).toEqual(before);
+  expect(entries(device)).toEqual([]);
+});
