@@ -15,16 +15,16 @@ export async function forEachLines(
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let [rest, unpacked, line] = ['', 0, 0];
 
-  function flaw(refused: 'damaged' | 'cut-short'): BackupRefusal {
-    if (line <= 1 && !rest.startsWith(OPENING)) return { refused: 'not-a-backup' };
-    return refused === 'damaged' ? { refused, line } : { refused };
-  }
+  /** A fault before the first line has shown the file to be ours means that it is not. */
+  const flaw = (refusal: BackupRefusal, inLine = line + 1): BackupRefusal =>
+    inLine === 1 && !rest.startsWith(OPENING) ? { refused: 'not-a-backup' } : refusal;
 
   function parse(text: string, ifBroken: 'damaged' | 'cut-short'): unknown {
     if (++line > BACKUP_LIMITS.lines) refuse<BackupRefusal>({ refused: 'unpacks-too-large' });
     return attempt(
       () => JSON.parse(text),
-      () => flaw(ifBroken),
+      () =>
+        flaw(ifBroken === 'damaged' ? { refused: ifBroken, line } : { refused: ifBroken }, line),
     );
   }
 
@@ -35,7 +35,7 @@ export async function forEachLines(
     }
     const text = attempt(
       () => decoder.decode(piece, { stream: true }),
-      () => flaw('damaged'),
+      () => flaw({ refused: 'damaged' }),
     );
     rest += text;
     if (text.includes('\n')) {
@@ -50,7 +50,7 @@ export async function forEachLines(
       }
       rest = unfinished;
     }
-    if (rest.length > BACKUP_LIMITS.lineChars) refuse(flaw('damaged'));
+    if (rest.length > BACKUP_LIMITS.lineChars) refuse(flaw({ refused: 'damaged' }));
   }
 
   // Safari and some file managers unpack a download by themselves.

@@ -1,11 +1,11 @@
-import { Unzip, UnzipInflate, unzipSync, Zip, ZipDeflate } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Refusal } from '../store/command';
 import { forEachPiece, joinBytes, type NamedFile, type Pace, stageOf, startsWith } from './file';
 import { attempt, refuse } from './refusal';
 
 export type ZipRefusal = Refusal<'damaged-zip' | 'unpacks-too-large'>;
 
-export const ZIP_ENTRIES_MAX = 10_000;
+const ZIP_ENTRIES_MAX = 10_000;
 
 /** Small, because a piece can unpack to a thousand times its size. */
 export const PACKED_PIECE = 4096;
@@ -17,18 +17,29 @@ export const isZip = (bytes: Uint8Array): boolean =>
 const damaged = (): ZipRefusal => ({ refused: 'damaged-zip' });
 const TOO_LARGE: ZipRefusal = { refused: 'unpacks-too-large' };
 
-/** The stated size of each entry, from the directory at the end. A zip that was cut short has none. */
-function listEntries(bytes: Uint8Array): Map<string, number> {
+/**
+ * Reads the directory at the end, which a zip that was cut short lacks. Returns the stated size of each
+ * wanted entry, and the contents of those that are stored unpacked.
+ */
+function openDirectory(
+  bytes: Uint8Array,
+  wanted: RegExp,
+  maxBytes: number,
+): { sizes: Map<string, number>; found: Map<string, Uint8Array> } {
   const sizes = new Map<string, number>();
-  let entries = 0;
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
+  let [entries, total] = [0, 0];
+  const stored = unzipSync(bytes, {
+    filter({ name, size, originalSize, compression }) {
       if (++entries > ZIP_ENTRIES_MAX) refuse(TOO_LARGE);
+      // macOS adds a `._name` twin of each file.
+      if (!wanted.test(name) || /(^|[/\\])\._/.test(name)) return false;
+      if ((total += Math.max(size, originalSize)) > maxBytes) refuse(TOO_LARGE);
+      if (sizes.has(name) || (compression === 0 && size !== originalSize)) refuse(damaged());
       sizes.set(name, originalSize);
-      return false;
+      return compression === 0;
     },
   });
-  return sizes;
+  return { sizes, found: new Map(Object.entries(stored)) };
 }
 
 /** Unpacks the entries that `wanted` names, at most `maxBytes` together, or refuses with a `ZipRefusal`. */
@@ -38,17 +49,13 @@ export async function readZip(
   maxBytes: number,
   pace: Pace,
 ): Promise<Map<string, Uint8Array>> {
-  const entries = [...attempt(() => listEntries(bytes), damaged)]
-    // macOS adds a `._name` twin of each file.
-    .filter(([name]) => wanted.test(name) && !/(^|[/\\])\._/.test(name));
-  if (entries.reduce((sum, [, size]) => sum + size, 0) > maxBytes) refuse(TOO_LARGE);
-
-  const sizes = new Map(entries);
-  const found = new Map<string, Uint8Array>();
+  const { sizes, found } = attempt(() => openDirectory(bytes, wanted, maxBytes), damaged);
+  if (found.size === sizes.size) return found;
+  const waiting = new Map([...sizes].filter(([name]) => !found.has(name)));
   const unzip = new Unzip((file) => {
-    const size = sizes.get(file.name);
+    const size = waiting.get(file.name);
     if (size === undefined) return;
-    if (found.has(file.name)) refuse(damaged());
+    waiting.delete(file.name);
     const whole = new Uint8Array(size);
     let at = 0;
     file.ondata = (error, piece, last) => {
@@ -74,7 +81,9 @@ export async function writeZip(files: readonly NamedFile[], pace: Pace): Promise
     pieces.push(piece);
   });
   for (const [i, { name, bytes }] of files.entries()) {
-    const entry = new ZipDeflate(name, { level: name.endsWith('.gz') ? 0 : 1 });
+    const entry = name.endsWith('.gz')
+      ? new ZipPassThrough(name)
+      : new ZipDeflate(name, { level: 1 });
     zip.add(entry);
     const stage = stageOf(pace, i / files.length, (i + 1) / files.length);
     await forEachPiece(bytes, PLAIN_PIECE, stage, (piece, last) => entry.push(piece, last));

@@ -26,7 +26,7 @@ export interface DateReader {
 export const YEARS = { first: 1990, last: 2099 };
 
 const TIME =
-  /(?:T|^|\s)(上午|下午)?\s*(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\b\.?)?\s*(?:(Z|UTC|GMT)\b|(?!jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{2,5}\b)?\s*(?:([+-])(\d\d?):?(\d\d)?)?/i;
+  /(?:(?<=\d)T|^|\s)(上午|下午)?\s*(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\b\.?)?\s*(?:(Z|UTC|GMT)\b|(?!jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{2,5}\b)?\s*(?:([+-])(\d\d?):?(\d\d)?)?/i;
 const FILLER =
   /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(of|at)\b|(星期|周)[一二三四五六日天]|\(.*\)/gi;
 const NAMED_MONTH = ['d MMM y', 'MMM d y', 'y MMM d'];
@@ -57,7 +57,7 @@ function readingsOf(text: string): [Day | null, Day | null] {
     .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
     .replace(/^\s*(\d{4})(\d\d)(\d\d)\s*$/, '$1-$2-$3');
   const parts = words.match(/\d+|[a-z]+/gi) ?? [];
-  if (parts.length !== 3) return both(null);
+  if (parts.length !== 3 || parts.some((part) => /^0\d\d/.test(part))) return both(null);
   if (parts.some((part) => /\D/.test(part))) return both(withNamedMonth(parts));
   const [a, b, c] = parts.map(Number) as [number, number, number];
   if (parts[0].length === 4 || words.includes('年')) return both(dayOf(a, b, c));

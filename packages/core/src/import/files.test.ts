@@ -131,11 +131,8 @@ function understated() {
   return zip;
 }
 
-function overstated() {
-  const zip = Buffer.from(zipOf({ 'a.csv': FOREST }));
-  zip.writeUInt32LE(IMPORT_LIMITS.unpackedBytes + 1, zip.indexOf('PK\x01\x02') + 24);
-  return zip;
-}
+const bomb = () =>
+  zipSync({ 'a.csv': new Uint8Array(IMPORT_LIMITS.unpackedBytes + 1) }, { level: 1 });
 
 test.each([
   ['empty', () => ' \n'],
@@ -156,7 +153,7 @@ test.each([
   ['several-exports', () => zipOf({ 'a.csv': FOREST, 'b.csv': HABITBULL })],
   ['damaged-zip', () => zipOf(LOOP).subarray(0, 700)],
   ['damaged-zip', understated],
-  ['unpacks-too-large', overstated],
+  ['unpacks-too-large', bomb],
   ['too-large', () => new Uint8Array(IMPORT_LIMITS.bytes + 1)],
   [
     'too-many-rows',

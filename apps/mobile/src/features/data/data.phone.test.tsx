@@ -1,0 +1,75 @@
+import { autoExport, setExportSchedule } from '@focus/core/export/schedule';
+import { createLocalMembershipService } from '@focus/core/membership/membership-service';
+import { LOOP, zipOf } from '@focus/core/testing/exports';
+import { choose } from '@react-native-documents/picker';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { wake } from 'react-native-background-fetch';
+import { disk } from 'react-native-blob-util';
+import { shared } from 'react-native-share';
+import { store } from '../../state/store';
+import { find, launchApp, tap } from '../../testing/phone';
+import { registerExportBackground } from './background';
+
+const FOLDER = Platform.OS === 'ios' ? '/documents/Exports' : '/downloads/FocusTimerHabit';
+const exported = () => [...disk.files.keys()].filter((path) => path.startsWith(FOLDER)).sort();
+
+beforeEach(() => {
+  disk.files.clear();
+  disk.full = false;
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+});
+
+test('a backup goes to the share sheet, and restoring it takes back an import', async () => {
+  await launchApp();
+  await tap('tab-me', 'me-data', 'backup-save');
+  await waitFor(() => expect(shared).toHaveLength(1));
+  expect(shared[0].url).toBe('file:///cache/outbox/focus-timer-habit-backup-2027-03-01.jsonl.gz');
+
+  choose(zipOf(LOOP));
+  await tap('import-pick', 'confirm');
+  expect(await find('import-done')).toHaveTextContent(/4 habits, 7 ticks/);
+
+  choose(shared[0].bytes);
+  await tap('backup-restore', 'confirm');
+  await find('backup-undo');
+  expect(store.getState().tasks.size).toBe(0);
+  expect([...disk.files.keys()].filter((path) => path.includes('picked'))).toEqual([]);
+
+  disk.full = true;
+  await waitFor(() => expect(screen.queryByTestId('job')).toBeNull());
+  await tap('backup-save');
+  await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/Free some storage/));
+});
+
+test('an automatic export runs at launch and in the background, and keeps ten', async () => {
+  await launchApp({
+    async prepare() {
+      await createLocalMembershipService(store).grantReward(30);
+      await store.run(setExportSchedule('daily'));
+    },
+  });
+  await waitFor(() => expect(autoExport.get(store.getState()).lastSuccess).not.toBeNull(), {
+    timeout: 5000,
+  });
+  expect(Object.keys(unzipSync(disk.files.get(exported()[0])))).toHaveLength(4);
+  await tap('tab-me', 'me-data');
+  expect(await find('auto-export-last')).toHaveTextContent(/1 Mar 2027/);
+
+  disk.full = true;
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+  await tap('auto-export-now');
+  expect(await find('auto-export-failed')).toHaveTextContent(/Free some storage/);
+  disk.full = false;
+  await act(() => screen.unmount());
+
+  registerExportBackground();
+  for (let day = 2; day <= 12; day++) {
+    jest.setSystemTime(new Date(2027, 2, day, 9));
+    expect(await wake()).toEqual(['react-native-background-fetch']);
+  }
+  expect(exported()).toHaveLength(10);
+  expect(exported()[0]).toBe(`${FOLDER}/focus-timer-habit-2027-03-03-0900.zip`);
+  expect(autoExport.get(store.getState()).lastFailure).toBeNull();
+});
