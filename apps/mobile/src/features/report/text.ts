@@ -1,0 +1,24 @@
+import { defineText } from '../../i18n/text';
+
+export const reportText = defineText(
+  {
+    section: 'PDF report',
+    sectionDetail: 'Your summary, charts, habits and pet, ready to print or share.',
+    create: 'Create PDF',
+    printHint: 'In the print dialog, choose “Save as PDF”.',
+    failed: 'The report could not be made. Check that this device has free space, and try again.',
+    title: 'Focus report',
+    level: (level: number) => `Level ${level}`,
+    madeOn: (day: string) => `Made on ${day}`,
+  },
+  {
+    section: 'PDF 报告',
+    sectionDetail: '汇总数据、图表、习惯和宠物，方便打印或分享。',
+    create: '生成 PDF',
+    printHint: '在打印窗口中选择“另存为 PDF”即可。',
+    failed: '报告没能生成，请确认设备还有存储空间后重试。',
+    title: '专注报告',
+    level: (level) => `等级 ${level}`,
+    madeOn: (day) => `生成于 ${day}`,
+  },
+);
