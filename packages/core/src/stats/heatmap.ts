@@ -40,7 +40,7 @@ export const HEAT_LEVELS = 4;
 
 /** Shades by rank, from 1 to 4, so that one very long day does not wash out the rest. 0 is for none. */
 export function heatScale(values: readonly number[]): (value: number) => number {
-  const sorted = values.filter((value) => value > 0).sort((a, b) => a - b);
+  const sorted = [...new Set(values)].filter((value) => value > 0).sort((a, b) => a - b);
   const steps = Array.from(
     { length: HEAT_LEVELS },
     (_, level) => sorted[Math.floor((sorted.length * level) / HEAT_LEVELS)] ?? 1,

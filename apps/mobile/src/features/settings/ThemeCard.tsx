@@ -34,7 +34,7 @@ interface SwatchProps {
 }
 
 function Swatch({ color, chosen, locked }: SwatchProps): ReactNode {
-  const mark = colord(color).brightness() > 0.62 ? 'black' : 'white';
+  const mark = colord(color).brightness() > 0.7 ? 'black' : 'white';
   return (
     <View aria-hidden style={[styles.ring, chosen && { borderColor: color }]}>
       <View style={[styles.dot, { backgroundColor: color }]}>

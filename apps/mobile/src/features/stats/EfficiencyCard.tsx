@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Meter, StatCard } from './parts';
 import { suggestionFor } from './suggestion';
+import { partText } from './summary';
 import { efficiencyText } from './text';
 
 export function EfficiencyCard({ efficiency }: { efficiency: Efficiency }): ReactNode {
@@ -32,7 +33,7 @@ export function EfficiencyCard({ efficiency }: { efficiency: Efficiency }): Reac
             <Meter
               key={name}
               title={t.parts[name]}
-              shown={parts[name].outOf === 0 ? '–' : `${parts[name].value} / ${parts[name].outOf}`}
+              shown={partText(parts[name])}
               share={shareOf(parts[name])}
             />
           ))}

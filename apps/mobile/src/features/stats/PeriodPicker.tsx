@@ -7,11 +7,13 @@ import { useLanguage, useText } from '../../i18n/text';
 import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
+import { deferred } from '../../ui/deferred';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { periodName, rangeName, unitName } from './period-names';
-import { RangeSheet } from './RangeSheet';
 import { statsText } from './text';
+
+const RangeSheet = deferred(async () => (await import('./RangeSheet')).RangeSheet);
 
 const UNITS: readonly Unit[] = ['day', 'week', 'month', 'year'];
 

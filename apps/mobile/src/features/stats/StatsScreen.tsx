@@ -36,10 +36,11 @@ const figuresOf =
     efficiency: await weekEfficiency(state, context),
   });
 
-const LowerCards = memo(function LowerCards({ stats }: { stats: PeriodStats }): ReactNode {
+const LowerCards = memo(function LowerCards({ stats, efficiency }: Figures): ReactNode {
   const member = useMember();
   return (
     <>
+      <EfficiencyCard efficiency={efficiency} />
       <AdviceCard />
       <TrendCard stats={stats} />
       <TimeByTaskCard stats={stats} />
@@ -59,8 +60,8 @@ export function StatsScreen(): ReactNode {
   // A new query on each new day, which moves the figures on with no record changed.
   const query = useMemo(() => today && figuresOf(period), [period, today]);
   const { data, failed, retry } = useHistory(useIsFocused() ? query : null);
-  // What is below the fold is drawn after the numbers at the top.
-  const lower = useDeferredValue(data?.stats);
+  // The other cards are drawn after the numbers at the top.
+  const lower = useDeferredValue(data);
   const mayLookBack = (): boolean => requireMember('statistics');
 
   return (
@@ -88,8 +89,7 @@ export function StatsScreen(): ReactNode {
       {data ? (
         <>
           <FocusCard stats={data.stats} />
-          <EfficiencyCard efficiency={data.efficiency} />
-          {lower && <LowerCards stats={lower} />}
+          {lower && <LowerCards {...lower} />}
         </>
       ) : failed ? (
         <FailedState onRetry={retry} />

@@ -1,4 +1,5 @@
 import type { Language } from '@focus/core/settings/settings';
+import type { Part } from '@focus/core/stats/efficiency';
 import type { PeriodStats } from '@focus/core/stats/period-stats';
 import type { HabitRate } from '@focus/core/stats/task-figures';
 import { dateText } from '../../i18n/dates';
@@ -9,6 +10,9 @@ import { statsText } from './text';
 
 export const percentText = (percent: number | null): string =>
   percent === null ? '–' : `${percent}%`;
+
+export const partText = ({ value, outOf }: Part): string =>
+  outOf === 0 ? '–' : `${value} / ${outOf}`;
 
 export function focusFacts(
   { focus, range }: PeriodStats,
@@ -33,7 +37,7 @@ export function trendWords(
   language: Language,
 ): { change: string | null; against: string } | null {
   const { trend, period, range, today } = stats;
-  if (!trend) return null;
+  if (!trend || trend.comparable + stats.focus.minutes === 0) return null;
   const t = statsText[language];
   const { percent, comparable } = trend;
   const duration = dateText[language].duration(comparable);

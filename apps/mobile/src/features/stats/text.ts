@@ -154,7 +154,7 @@ export const efficiencyText = defineText(
     score: (score: number | null) => (score === null ? 'No score yet' : `${score} out of 100`),
     parts: { tasks: 'Tasks done', sessions: 'Full sessions', minutes: 'Minutes' },
     weights: ({ tasks, sessions, minutes }: typeof WEIGHTS) =>
-      `Tasks give up to ${tasks} points, sessions ${sessions} and minutes ${minutes}.`,
+      `Worth ${tasks}, ${sessions} and ${minutes} points, in that order.`,
     noData: 'Tick a task or finish a session, and your score appears.',
     full: 'Full marks on all three. Remember to rest as well.',
     plan: 'No task has come due this week. Plan a small one for today and tick it: tasks are half the score.',

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { prepareGraphics } from '../../platform/graphics';
-import { deferred } from '../deferred';
 import { Column, Row } from '../layout';
 import { blend } from '../palette';
 import { Text } from '../Text';
@@ -11,11 +9,7 @@ import { radius, space } from '../tokens';
 import { type ChartData, widestLabel } from './chart-data';
 import { Label, Ticks, useLabelSize } from './labels';
 import { Readout } from './Readout';
-
-const Plot = deferred(async () => {
-  await prepareGraphics();
-  return (await import('./Plot')).Plot;
-});
+import { usePlot } from './use-plot';
 
 const HEIGHT = 132;
 const INSET = 5;
@@ -25,7 +19,9 @@ export function Chart({ chart, testID }: { chart: ChartData; testID: string }): 
   const styles = useStyles();
   const { colors } = useTheme();
   const [outerWidth, setOuterWidth] = useState(0);
-  const [undrawn, setUndrawn] = useState(false);
+  const { Loaded: Plot, failed } = usePlot();
+  const [threw, setThrew] = useState(false);
+  const undrawn = failed || threw;
   const left = Math.ceil(widestLabel(chart.axis, useLabelSize())) + space.sm;
   const width = Math.floor(outerWidth - left);
   const step = width / chart.main.length;
@@ -54,8 +50,8 @@ export function Chart({ chart, testID }: { chart: ChartData; testID: string }): 
           </View>
         ))}
         <View style={{ marginLeft: left }}>
-          <ErrorBoundary fallback={null} onError={() => setUndrawn(true)}>
-            {width > 0 && (
+          <ErrorBoundary fallback={null} onError={() => setThrew(true)}>
+            {Plot && width > 0 && (
               <Plot
                 chart={chart}
                 width={width}

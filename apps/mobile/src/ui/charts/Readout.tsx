@@ -97,7 +97,7 @@ export function Readout(props: Props): ReactNode {
   };
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row>
         <Column grow aria-hidden testID={`${testID}-reading`}>
           <Text variant="caption" tone="muted">

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { prepareGraphics } from '../../platform/graphics';
+import type { Plot } from './Plot';
+
+/** Skia draws a few frames after it is mounted. */
+const FRAMES_APART = 6;
+
+let turn: Promise<unknown> = Promise.resolve();
+
+async function load(): Promise<typeof Plot> {
+  await prepareGraphics();
+  return (await import('./Plot')).Plot;
+}
+
+async function pause(): Promise<void> {
+  for (let frame = 0; frame < FRAMES_APART; frame++) await new Promise(requestAnimationFrame);
+}
+
+/**
+ * Loads the chart code. Setting up a canvas is slow, so charts take turns:
+ * the first, which is in view, does not wait for those below it.
+ */
+export function usePlot(): { Loaded?: typeof Plot; failed?: true } {
+  const [result, setResult] = useState<ReturnType<typeof usePlot>>({});
+  useEffect(() => {
+    turn = turn
+      .then(load)
+      .then(
+        (Loaded) => setResult({ Loaded }),
+        () => setResult({ failed: true }),
+      )
+      .then(pause);
+  }, []);
+  return result;
+}
