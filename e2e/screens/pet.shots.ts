@@ -1,3 +1,4 @@
+import { unlockEarned } from '@focus/core/achievements/unlocks';
 import { DAY, HOUR } from '@focus/core/calendar/day';
 import { sessionDraft } from '@focus/core/testing/drafts';
 import { tour } from '../support/shots';
@@ -14,7 +15,13 @@ tour('onboarding', async ({ app, open, shot, language }) => {
 });
 
 tour('the pet, its wardrobe and its badges', async ({ app, open, shot }) => {
-  await open('/tasks', { history: 'light' });
+  await open('/tasks', {
+    history: 'light',
+    prepare: async ({ store, clock }) => {
+      await store.run(unlockEarned);
+      await store.run(() => ({ put: [sessionDraft('s', clock.now() - HOUR, clock.zone, { locked: true })] }));
+    },
+  });
   await app.id('celebration').waitFor();
   await shot('pet-celebration');
   await app.id('celebration').waitFor({ state: 'hidden' });
