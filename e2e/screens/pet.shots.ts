@@ -19,7 +19,9 @@ tour('the pet, its wardrobe and its badges', async ({ app, open, shot }) => {
     history: 'light',
     prepare: async ({ store, clock }) => {
       await store.run(unlockEarned);
-      await store.run(() => ({ put: [sessionDraft('s', clock.now() - HOUR, clock.zone, { locked: true })] }));
+      await store.run(() => ({
+        put: [sessionDraft('s', clock.now() - HOUR, clock.zone, { locked: true })],
+      }));
     },
   });
   await app.id('celebration').waitFor();

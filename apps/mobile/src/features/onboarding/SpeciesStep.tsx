@@ -1,17 +1,21 @@
 import { STAGES } from '@focus/core/pet/growth';
 import { SPECIES, type Species } from '@focus/core/pet/species';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/text';
 import { Motion } from '../../platform/Motion';
 import { POP } from '../../ui/animations';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { useStageWidth } from '../pet/PetStage';
 import { Likeness, Puppet } from '../pet/Puppet';
 import { petText } from '../pet/text';
-import { Tile, TILE_INSET, Tiles, useTileWidth } from '../pet/Tile';
+import { Tile, Tiles, useTileWidth } from '../pet/Tile';
 import { onboardingText } from './text';
 
-const SIZES = { baby: 80, youth: 94, adult: 112 };
+/** Shares of the row. */
+const SIZES = { baby: 0.29, youth: 0.33, adult: 0.38 };
 
 export function SpeciesStep({
   species,
@@ -23,18 +27,14 @@ export function SpeciesStep({
   const t = useText(onboardingText);
   const names = useText(petText).species;
   const width = useTileWidth(80);
+  const row = useStageWidth();
   return (
     <>
       <Column center gap="xs">
         <Motion key={species} animation={POP}>
-          <Row
-            accessible
-            role="img"
-            aria-label={t.growth}
-            style={{ alignItems: 'flex-end', gap: 0 }}
-          >
+          <Row accessible role="img" aria-label={t.growth} style={styles.growth}>
             {STAGES.map((stage) => (
-              <Puppet key={stage} species={species} stage={stage} size={SIZES[stage]} />
+              <Puppet key={stage} species={species} stage={stage} size={row * SIZES[stage]} />
             ))}
           </Row>
         </Motion>
@@ -52,12 +52,14 @@ export function SpeciesStep({
             onPress={() => onChange(each)}
             testID={`species-${each}`}
             picture={
-              <Likeness
-                species={each}
-                stage="baby"
-                expression={each === species ? 'joyful' : 'content'}
-                size={width - 2 * TILE_INSET}
-              />
+              <View style={styles.closeUp}>
+                <Likeness
+                  species={each}
+                  stage="baby"
+                  expression={each === species ? 'joyful' : 'content'}
+                  size={width + space.sm}
+                />
+              </View>
             }
           />
         ))}
@@ -65,3 +67,9 @@ export function SpeciesStep({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  growth: { alignItems: 'flex-end', gap: 0 },
+  // A baby leaves the edges of its frame empty.
+  closeUp: { marginTop: -space.md, marginHorizontal: -space.md, pointerEvents: 'none' },
+});

@@ -1,8 +1,7 @@
 import type { Attribute } from '@focus/core/pet/attributes';
 import { type Action, ACTIONS, INTERACTIONS } from '@focus/core/pet/interactions';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { commonText } from '../../i18n/common';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/text';
 import { Coin } from '../../ui/Badge';
 import { Card, Row } from '../../ui/layout';
@@ -19,18 +18,13 @@ const signed = (change: number): string => (change > 0 ? `+${change}` : `−${-c
 
 function CareButton({ action, onPress }: { action: Action; onPress(): void }): ReactNode {
   const t = useText(petText);
-  const common = useText(commonText);
   const { scale } = useTheme();
   const { cost, effect } = INTERACTIONS[action];
   const changes = Object.entries(effect) as [Attribute, number][];
-  const spoken = changes.map(
-    ([attribute, change]) => `${t.attributes[attribute]} ${signed(change)}`,
-  );
   return (
     <Touchable
       style={[styles.cell, { flexBasis: 156 * scale }]}
       testID={`pet-action-${action}`}
-      aria-label={[t.actions[action], common.coins(cost), ...spoken].join(', ')}
       onPress={onPress}
     >
       <Card grow gap="xs" style={styles.card}>
@@ -39,7 +33,9 @@ function CareButton({ action, onPress }: { action: Action; onPress(): void }): R
           <Text variant="label" style={styles.name}>
             {t.actions[action]}
           </Text>
-          <Coin size={15} />
+          <View role="img" aria-label={t.cost}>
+            <Coin size={15} />
+          </View>
           <Text variant="caption" tone="gold">
             {cost}
           </Text>
@@ -47,7 +43,9 @@ function CareButton({ action, onPress }: { action: Action; onPress(): void }): R
         <Row wrap style={styles.changes}>
           {changes.map(([attribute, change]) => (
             <Row key={attribute} style={styles.change}>
-              <AttributeMark attribute={attribute} size={11 * scale} />
+              <View role="img" aria-label={t.attributes[attribute]}>
+                <AttributeMark attribute={attribute} size={12 * scale} />
+              </View>
               <Text variant="caption" tone="muted">
                 {signed(change)}
               </Text>

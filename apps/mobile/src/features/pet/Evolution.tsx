@@ -41,13 +41,13 @@ const FLASH = over(
 );
 const SHINE = over(
   { opacity: 0, scale: 0.4 },
-  { at: 0.4, scale: 1.7, rotate: 40 },
-  { at: 0.85, scale: 1.9, rotate: 70 },
-  { opacity: 0, scale: 2, rotate: 80 },
+  { at: 0.4, scale: 1.5, rotate: 40 },
+  { at: 0.85, scale: 1.7, rotate: 70 },
+  { opacity: 0, scale: 1.8, rotate: 80 },
 );
 
 const RAYS = Array.from({ length: 12 }, (_, i) =>
-  put({ turn: i * 30 }, fill('M0 0-13-96Q0-100 13-96Z', '#ffe9a6', 0.75)),
+  put({ turn: i * 30 }, fill('M0 0-13-106Q0-110 13-106Z', '#ffdf80', 0.85)),
 );
 const LIGHT = [dot(0, 0, 96, '#fff6d6', 0.6), dot(0, 0, 82, '#fffdf5')];
 const MIDDLE = -88;

@@ -26,7 +26,7 @@ export function SceneView({ scene, width, lightsOff, pet, children }: Props): Re
   const alive = useOnScreen();
   const unit = width / SCENE_FRAME[2];
   const [left, top, size] = FIGURE_FRAME;
-  const dusk = (lightsOff ? 0.5 : 0) + (dark ? 0.2 : 0);
+  const dusk = lightsOff ? 0.72 : Number(dark) * 0.18;
   return (
     <View style={[styles.scene, { width, height: SCENE_FRAME[3] * unit }]}>
       {scene.map(({ animation, ...layer }, i) => (
@@ -49,6 +49,6 @@ export function SceneView({ scene, width, lightsOff, pet, children }: Props): Re
 
 const styles = StyleSheet.create({
   scene: { borderRadius: radius.lg, overflow: 'hidden', alignSelf: 'center' },
-  dusk: { backgroundColor: '#181a3a' },
+  dusk: { backgroundColor: '#1d1a5c' },
   pet: { position: 'absolute' },
 });

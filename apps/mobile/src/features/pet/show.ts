@@ -19,10 +19,12 @@ const LENGTHS: Partial<Record<Act['kind'], number>> = {
   evolved: EVOLUTION_MS,
 };
 
+const TALKS_MS = 12_000;
+
 export interface Programme {
   /** Null while the pet is idle. */
   playing: Show | null;
-  /** The pet goes on talking about it until the user leaves. */
+  /** The pet goes on talking about it for a while after it has played. */
   latest: Show | null;
   play(act: Act): void;
 }
@@ -41,8 +43,11 @@ export function useShows(): Programme {
 
   useEffect(() => {
     if (!latest) return;
-    const timer = setTimeout(() => setEnded(latest), LENGTHS[latest.kind] ?? REACTION_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setEnded(latest), LENGTHS[latest.kind] ?? REACTION_MS),
+      setTimeout(() => setLatest(null), TALKS_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [latest]);
 
   useEffect(() => {

@@ -49,6 +49,7 @@ export const petText = defineText(
     },
     poke: (name: string, species: string, mood: string) =>
       `${name}, ${species}, feels ${mood}. Say hello`,
+    cost: 'Cost in coins',
     chat: 'Chat',
     wardrobe: 'Wardrobe',
     rename: 'Rename',
@@ -106,6 +107,7 @@ export const petText = defineText(
       low: '有点低落',
     },
     poke: (name, species, mood) => `${species}${name}现在${mood}，打个招呼吧`,
+    cost: '所需金币',
     chat: '聊天',
     wardrobe: '衣橱',
     rename: '改名',
