@@ -1,7 +1,9 @@
-import { runningSession, unseenResult } from '@focus/core/focus/timer';
+import { runningBreak, runningSession, unseenResult } from '@focus/core/focus/timer';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from '../../state/store';
+
+const COVERS = [runningSession, runningBreak, unseenResult];
 
 /** False in a screen that is behind another, or under a session. What is outside the navigator is always in view. */
 export function useOnScreen(): boolean {
@@ -17,8 +19,8 @@ export function useOnScreen(): boolean {
     [navigation],
   );
   const focused = useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-  const covered = useStore((state) =>
-    Boolean(navigation && (runningSession.get(state) ?? unseenResult.get(state))),
+  const covered = useStore(
+    (state) => navigation !== undefined && COVERS.some((slot) => slot.get(state)),
   );
   return focused && !covered;
 }
