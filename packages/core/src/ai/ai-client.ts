@@ -1,27 +1,34 @@
-import type { Language } from '../settings/settings';
+import type { ChatRequest } from './request-schema';
 
-export interface ChatRequest {
-  language: Language;
-  summary: { weekMinutes: number; streakDays: number };
-}
+export const CHAT_FAILURES = [
+  'busy',
+  'timeout',
+  'unreachable',
+  'interrupted',
+  'empty',
+  'stopped',
+  'server-error',
+] as const;
+
+export type ChatFailure = (typeof CHAT_FAILURES)[number];
 
 export interface ChatEvent {
   type: 'thinking' | 'answer';
   text: string;
 }
 
-export interface AiClient {
-  chat(request: ChatRequest, onEvent: (event: ChatEvent) => void): Promise<void>;
+/** How a reply ended. Whatever was streamed before a failure stands. */
+export interface ChatEnd {
+  failure?: ChatFailure;
+  /** The words came from bundled text and not from a model. */
+  builtIn?: true;
 }
 
-const REPLIES: Record<Language, (summary: ChatRequest['summary']) => string> = {
-  en: ({ weekMinutes }) => `We have focused for ${weekMinutes} min this week. One more round?`,
-  zh: ({ weekMinutes }) => `这周我们一起专注了 ${weekMinutes} 分钟，再来一轮吗？`,
-};
-
-/** Answers from bundled text with the user's real numbers, and shows no thinking. */
-export const localAiClient: AiClient = {
-  async chat({ language, summary }, onEvent) {
-    onEvent({ type: 'answer', text: REPLIES[language](summary) });
-  },
-};
+export interface AiClient {
+  /** Never rejects: a failure is a value. */
+  chat(
+    request: ChatRequest,
+    onEvent: (event: ChatEvent) => void,
+    signal: AbortSignal,
+  ): Promise<ChatEnd>;
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, textSchema } from '../records/fields';
-import { CHAT_FAILURES, REPLY_MAX } from './limits';
+import { CHAT_FAILURES } from './ai-client';
+import { REPLY_MAX } from './limits';
 
 export const chatMessageSchema = z.object({
   id: idSchema,

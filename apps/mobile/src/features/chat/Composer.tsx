@@ -1,0 +1,98 @@
+import { MESSAGE_MAX } from '@focus/core/ai/limits';
+import { lengthOf, textProblem } from '@focus/core/records/text';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { useText } from '../../i18n/text';
+import { useOnline } from '../../state/network';
+import { IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/choices';
+import { Field } from '../../ui/Field';
+import { Column, Row } from '../../ui/layout';
+import { Banner } from '../../ui/states';
+import { space } from '../../ui/tokens';
+import { attempt, conversation } from './conversation';
+import { chatText } from './text';
+
+/** Kept while the user is on another screen. */
+const useDraft = create<string>(() => '');
+const setDraft = (text: string): void => useDraft.setState(text, true);
+
+export function Composer({ name, replying }: { name: string; replying: boolean }): ReactNode {
+  const t = useText(chatText);
+  const draft = useDraft();
+  const online = useOnline();
+  const problem = textProblem(draft, MESSAGE_MAX);
+  const ready = online && !replying;
+
+  async function send(): Promise<void> {
+    if (!ready || problem) return;
+    const sent = await attempt(conversation.send(draft));
+    if (sent) setDraft(useDraft.getState().replace(draft, ''));
+  }
+
+  return (
+    <>
+      {!online && <Banner glyph={WifiOff} text={t.offline} testID="chat-offline" />}
+      {ready && draft === '' && (
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label={t.suggested}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.suggestions}
+        >
+          {t.suggestions.map((question) => (
+            <Chip
+              key={question}
+              label={question}
+              onPress={() => void attempt(conversation.send(question))}
+              testID="chat-suggestion"
+            />
+          ))}
+        </ScrollView>
+      )}
+      <Row style={styles.line}>
+        <Column grow>
+          <Field
+            hideLabel
+            label={t.field(name)}
+            placeholder={t.field(name)}
+            value={draft}
+            onChangeText={setDraft}
+            onSubmitEditing={() => void send()}
+            enterKeyHint="send"
+            submitBehavior="submit"
+            // react-native-web knows only this older name for the same thing.
+            {...{ blurOnSubmit: false }}
+            error={problem === 'too-long' ? t.tooLong(lengthOf(draft.trim()), MESSAGE_MAX) : null}
+            style={styles.field}
+            testID="chat-input"
+          />
+        </Column>
+        <IconButton
+          kind={replying ? 'soft' : 'primary'}
+          glyph={replying ? Square : ArrowUp}
+          label={replying ? t.stop : t.send}
+          disabled={!replying && (!online || problem !== null)}
+          onPress={replying ? conversation.stop : () => void send()}
+          style={styles.button}
+          testID={replying ? 'chat-stop' : 'chat-send'}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  suggestions: { gap: space.sm, paddingHorizontal: space.lg },
+  line: { alignItems: 'flex-start' },
+  field: { borderRadius: 26 },
+  button: { width: 52, height: 52 },
+});

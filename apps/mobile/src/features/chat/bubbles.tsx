@@ -1,0 +1,51 @@
+import type { ChatMessage } from '@focus/core/ai/schema';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
+import { radius, space } from '../../ui/tokens';
+import { attempt, conversation } from './conversation';
+import { ReplyBody } from './ReplyBody';
+
+export function PetBubble({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.bubble, styles.pet]}>{children}</View>;
+}
+
+export function UserBubble({ text, testID }: { text: string; testID?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, styles.user]}>
+      <Text tone="onAccent" selectable testID={testID}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const retry = (): void => void attempt(conversation.retry());
+
+export const MessageBubble = memo(function MessageBubble(props: {
+  message: ChatMessage;
+  latest: boolean;
+}): ReactNode {
+  const { message, latest } = props;
+  if (message.role === 'user') return <UserBubble text={message.text} testID="chat-question" />;
+  return (
+    <PetBubble>
+      <ReplyBody reply={message} place="chat" latest={latest} onRetry={retry} />
+    </PetBubble>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  bubble: {
+    maxWidth: '90%',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg - space.xs,
+  },
+  pet: { alignSelf: 'flex-start', borderTopLeftRadius: 6, backgroundColor: colors.card },
+  user: { alignSelf: 'flex-end', borderBottomRightRadius: 6, backgroundColor: colors.accent },
+}));

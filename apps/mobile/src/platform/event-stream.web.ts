@@ -1,0 +1,1 @@
+export { fetchEventStream as eventStream } from '@focus/core/ai/fetch-event-stream';

@@ -1,0 +1,108 @@
+import type { CheckIn } from '../coach/check-in';
+import type { Topic } from '../coach/schema';
+import type { Language } from '../settings/settings';
+
+interface Replies {
+  /** Between two sentences. */
+  space: string;
+  /** What the advice card asks. */
+  adviceQuestion: string;
+  /** What to do about a finding. */
+  next: Record<Topic, string>;
+  /** When the history shows nothing on a topic. */
+  nothing: Record<Topic, string>;
+  energy: Record<CheckIn['energy'], string>;
+  mood: Record<CheckIn['mood'], string>;
+  goodTimeNow: string;
+  start: string;
+  distracted: string;
+  remember: string;
+  hello(name: string): string;
+  thanks: string;
+  noTrial: string;
+  stillLearning: string;
+  other: string;
+}
+
+export const BUILT_IN_REPLIES: Record<Language, Replies> = {
+  en: {
+    space: ' ',
+    adviceQuestion: 'What do my numbers say, and what is one thing I should try next?',
+    next: {
+      hours: 'Put your hardest work there.',
+      weekdays: 'Plan the big things for those days.',
+      length: 'Two rounds you finish beat one you leave.',
+      habit: 'Make it tiny for a few days, just to get the rhythm back.',
+      deadline: 'Give it the first session of each day, or move the date.',
+    },
+    nothing: {
+      hours: 'No time of day stands out yet. Try a few different ones and I will keep count.',
+      weekdays: 'No day of the week stands out yet. I will tell you when one does.',
+      length: 'No length stands out yet. Pick one you are sure to finish, then stretch it.',
+      habit: 'I see no habit slipping just now.',
+      deadline: 'I see no focus-time goal falling behind just now.',
+    },
+    energy: {
+      high: 'With that much energy, start on the hardest thing.',
+      okay: 'A usual round is a good start. Energy often follows.',
+      low: 'Let us keep it light: one short round of easy review, and a real rest after.',
+    },
+    mood: {
+      happy: 'I love seeing you like this!',
+      calm: 'Calm is a lovely way to study.',
+      stressed: 'Take a slow breath with me. We only need the very next step.',
+      down: 'I am sorry today feels heavy. Be gentle with yourself, and talk to someone you like.',
+    },
+    goodTimeNow: 'This is your best time of day, too.',
+    start:
+      'Starting is the hard part. Open the page, set the shortest timer, and I will sit with you.',
+    distracted:
+      'Put what distracts you out of reach and try lock mode. Jot stray thoughts down for later.',
+    remember:
+      'Close the book and say what you recall, then check. Do it again tomorrow, and next week.',
+    hello: (name) =>
+      `${name} here! Ask me about your best time to study, or how your week is going.`,
+    thanks: 'Any time. I like studying with you.',
+    noTrial: 'No trial has finished lately. You can start one from my advice in Stats.',
+    stillLearning: 'I see no clear pattern yet. Keep going and I will keep count.',
+    other: 'That is beyond my built-in replies, but here is what I do know.',
+  },
+  zh: {
+    space: '',
+    adviceQuestion: '我的数据说明了什么？接下来最值得试的一件事是什么？',
+    next: {
+      hours: '把最难的内容放在这个时段吧。',
+      weekdays: '大任务可以安排在这些日子。',
+      length: '完成两轮短的，胜过放弃一轮长的。',
+      habit: '这几天先把量减到最小，把节奏找回来就好。',
+      deadline: '把每天的第一轮专注留给它，或者调整一下截止日。',
+    },
+    nothing: {
+      hours: '还看不出哪个时段特别好。换几个时段试试，我帮你记着。',
+      weekdays: '还看不出哪天特别好，有发现我就告诉你。',
+      length: '还看不出哪种时长特别合适。先选一个有把握完成的，再慢慢加。',
+      habit: '目前没发现哪个习惯在下滑。',
+      deadline: '目前没发现哪个时长目标落后。',
+    },
+    energy: {
+      high: '趁着精力好，先啃最难的那块吧。',
+      okay: '照常来一轮就好，学着学着状态就来了。',
+      low: '累了就轻松一点：短短一轮，复习点简单的，然后好好休息。',
+    },
+    mood: {
+      happy: '看你开心，我也开心！',
+      calm: '心里平静，正适合学习。',
+      stressed: '先和我一起慢慢深呼吸，只想眼前这一小步就好。',
+      down: '抱抱你。今天对自己温柔一点，也可以找喜欢的人聊聊。',
+    },
+    goodTimeNow: '现在正好是你最专注的时段。',
+    start: '最难的就是开头。先翻开书，定一个最短的计时，我陪着你。',
+    distracted: '把让你分心的东西放远一点，试试锁定模式。冒出来的念头先记下，结束后再管。',
+    remember: '合上书，先回想，再对照。明天再来一遍，下周再来一遍。',
+    hello: (name) => `${name}在呢！可以问我什么时候学习最好，或者这周学得怎么样。`,
+    thanks: '不客气，我喜欢陪你学习。',
+    noTrial: '最近没有刚结束的尝试。可以去统计页，从我的建议里挑一个开始。',
+    stillLearning: '暂时还看不出明显的规律。你继续学，我继续帮你记。',
+    other: '内置回复还答不了这个问题，先说说我知道的吧。',
+  },
+};

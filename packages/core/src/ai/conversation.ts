@@ -1,0 +1,153 @@
+import { textProblem, type TextProblem } from '../records/text';
+import type { Command, Context, Refusal } from '../store/command';
+import type { Store, WriteFailed } from '../store/store';
+import type { AiClient } from './ai-client';
+import { chatHistory } from './chat-history';
+import { HISTORY_MAX, MESSAGE_MAX } from './limits';
+import { gatherReply, type Reply, UNANSWERED } from './reply';
+import { requestFor } from './request';
+import type { ChatRequest } from './request-schema';
+import type { ChatMessage } from './schema';
+
+/** How often the words of a reply in progress are stored, in case the app is killed. */
+const SAVE_EVERY_MS = 2000;
+
+export interface ConversationView {
+  /** Null until they have been read. */
+  messages: readonly ChatMessage[] | null;
+  replying: boolean;
+}
+
+export type NotSent = Refusal<TextProblem | 'replying' | 'nothing-to-retry'> | WriteFailed;
+
+export interface Conversation {
+  view(): ConversationView;
+  subscribe(listener: () => void): () => void;
+  load(): Promise<void>;
+  /** Resolves once the message is stored, or with why it is not. The reply then streams in. */
+  send(text: string): Promise<NotSent | undefined>;
+  /** Asks the last question again, in place of its failed reply. */
+  retry(): Promise<NotSent | undefined>;
+  stop(): void;
+  clear(): Promise<WriteFailed | undefined>;
+}
+
+interface Options {
+  store: Store;
+  client(): AiClient;
+  now(): number;
+  /** A finished reply could not be stored. It stays on the screen. */
+  onUnsaved(): void;
+}
+
+type Messages = readonly ChatMessage[];
+/** The messages up to and including the question to answer. */
+type Asking = (stored: Messages, context: Context) => Messages | undefined;
+
+const beginReply =
+  (
+    asking: Asking,
+  ): Command<Refusal<'nothing-to-retry'>, { messages: Messages; request: ChatRequest }> =>
+  async (state, context) => {
+    const asked = asking(await context.history.large(chatHistory), context);
+    if (!asked) return { refused: 'nothing-to-retry' };
+    const reply: ChatMessage = { ...UNANSWERED, id: context.newId(), role: 'pet', at: context.now };
+    const messages = [...asked, reply].slice(-HISTORY_MAX);
+    const request = await requestFor(asked.at(-1)!.text, asked)(state, context);
+    return { slots: [chatHistory.set(messages)], messages, request };
+  };
+
+const withReply = (messages: Messages, id: string, reply: Reply): Messages =>
+  messages.map((message) => (message.id === id ? { ...message, ...reply } : message));
+
+/** A reply that was cleared or restored away meanwhile stays gone. */
+const saveReply =
+  (id: string, reply: Reply): Command =>
+  async (_state, { history }) => ({
+    slots: [chatHistory.set(withReply(await history.large(chatHistory), id, reply))],
+  });
+
+const clearHistory: Command = () => ({ slots: [chatHistory.set([])] });
+
+export function createConversation({ store, client, now, onUnsaved }: Options): Conversation {
+  const listeners = new Set<() => void>();
+  let view: ConversationView = { messages: null, replying: false };
+  let running: AbortController | undefined;
+  let live: { id: string; reply: Reply } | undefined;
+
+  function show(messages = view.messages): void {
+    const current = messages && live ? withReply(messages, live.id, live.reply) : messages;
+    view = { messages: current, replying: running !== undefined };
+    for (const listener of [...listeners]) listener();
+  }
+
+  /** Whatever else is stored as sending was left so by an app that was killed. */
+  const showStored = (messages: Messages): void =>
+    show(
+      messages.map((message) =>
+        message.status === 'sending' && message.id !== live?.id
+          ? { ...message, status: 'failed', failure: 'interrupted' }
+          : message,
+      ),
+    );
+
+  async function stream(id: string, request: ChatRequest, signal: AbortSignal): Promise<void> {
+    let savedAt = now();
+    function onProgress(reply: Reply): void {
+      live = { id, reply };
+      show();
+      if (Math.abs(now() - savedAt) < SAVE_EVERY_MS) return;
+      savedAt = now();
+      void store.run(saveReply(id, reply));
+    }
+    const reply = await gatherReply(client(), request, onProgress, signal);
+    const { refused } = await store.run(saveReply(id, reply));
+    [live, running] = [{ id, reply }, undefined];
+    show();
+    if (refused) onUnsaved();
+  }
+
+  async function ask(asking: Asking): Promise<NotSent | undefined> {
+    if (running) return { refused: 'replying' };
+    const { signal } = (running = new AbortController());
+    const begun = await store.run(beginReply(asking));
+    if (begun.refused) {
+      running = undefined;
+      show();
+      return begun;
+    }
+    live = { id: begun.messages.at(-1)!.id, reply: UNANSWERED };
+    showStored(begun.messages);
+    void stream(live.id, begun.request, signal);
+  }
+
+  return {
+    view: () => view,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    load: async () => showStored(await store.query((_, { history }) => history.large(chatHistory))),
+    async send(typed) {
+      const problem = textProblem(typed, MESSAGE_MAX);
+      if (problem) return { refused: problem };
+      return ask((stored, { newId, now: at }) => [
+        ...stored,
+        { id: newId(), role: 'user', text: typed.trim(), at, status: 'done' },
+      ]);
+    },
+    retry: () =>
+      ask((stored) =>
+        stored.at(-2)?.role === 'user' && stored.at(-1)!.status !== 'done'
+          ? stored.slice(0, -1)
+          : undefined,
+      ),
+    stop: () => running?.abort(),
+    async clear() {
+      running?.abort();
+      const outcome = await store.run(clearHistory);
+      if (outcome.refused) return outcome;
+      show([]);
+    },
+  };
+}

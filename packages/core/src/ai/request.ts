@@ -1,0 +1,35 @@
+import { readCoaching } from '../coach/coaching';
+import { petStatus } from '../pet/status';
+import type { Query } from '../store/command';
+import type { State } from '../store/state';
+import { clip, EARLIER_TURNS } from './limits';
+import type { ChatRequest } from './request-schema';
+import type { ChatMessage } from './schema';
+
+export function personaOf(state: State, now: number): ChatRequest['pet'] {
+  const { name, species } = state.pet!;
+  return { name, species, stage: petStatus(state, now).stage };
+}
+
+/** Only answered questions, so that turns alternate, as some models' templates demand. */
+function earlierTurns(messages: readonly ChatMessage[]): ChatRequest['earlier'] {
+  const answered = messages.flatMap((reply, i) => {
+    const question = messages[i - 1];
+    const isWhole = reply.role === 'pet' && reply.status === 'done' && reply.text !== '';
+    return isWhole && question?.role === 'user' && question.text !== '' ? [question, reply] : [];
+  });
+  return answered
+    .slice(-EARLIER_TURNS.count)
+    .map(({ role, text }) => ({ role, text: clip(text, EARLIER_TURNS.length) }));
+}
+
+/** Everything that leaves the device for one reply. */
+export const requestFor =
+  (message: string, before: readonly ChatMessage[] = []): Query<ChatRequest> =>
+  async (state, context) => ({
+    language: state.settings.language,
+    pet: personaOf(state, context.now),
+    summary: (await readCoaching(state, context)).summary,
+    earlier: earlierTurns(before),
+    message,
+  });

@@ -1,0 +1,58 @@
+import type { Summary } from '../ai/request-schema';
+import { addDays, type Day, daysBetween, isWithin, mondayOf } from '../calendar/day';
+import { minuteOfDay } from '../calendar/zone';
+import type { Query } from '../store/command';
+import { focusStreak } from '../wallet/wallet';
+import { type Advice, adviceFrom } from './advice';
+import { currentCheckIn } from './check-in';
+import { finishRate } from './patterns';
+import type { Trial } from './schema';
+import { resultOf, type TrialResult } from './trial-result';
+import { openTrial } from './trials';
+
+/** How far back the coach reads. */
+export const COACH_WEEKS = 12;
+/** How long the pet remembers a trial after its result was read. */
+const REMEMBERED_DAYS = 7;
+
+export interface Coaching {
+  advice: Advice[];
+  /** The trial that is running, or whose result is waiting. */
+  trial: { record: Trial; result: TrialResult | null } | null;
+  /** All that the AI is told of the user. */
+  summary: Summary;
+}
+
+export const readCoaching: Query<Coaching> = async (state, context) => {
+  const { now, zone, today, history } = context;
+  const recent = await history.sessions({ from: addDays(today, -7 * COACH_WEEKS), to: today });
+  const sessions = recent.filter((session) => session.startedAt <= now);
+  const advice = adviceFrom(state.tasks, sessions, today);
+
+  const open = openTrial(state);
+  const latest =
+    open ??
+    state.trials
+      .filter(({ closedOn }) => closedOn && daysBetween(closedOn, today) < REMEMBERED_DAYS)
+      .sort((a, b) => b.startedAt - a.startedAt)[0];
+  const result = latest ? await resultOf(latest, context) : null;
+
+  const minutes = (from: Day, to: Day): number =>
+    sessions.reduce((sum, s) => sum + (isWithin(s.day, { from, to }) ? s.actualMin : 0), 0);
+  const monday = mondayOf(today);
+  return {
+    advice,
+    trial: open ? { record: open, result } : null,
+    summary: {
+      hour: Math.floor(minuteOfDay(now, zone) / 60),
+      todayMinutes: minutes(today, today),
+      weekMinutes: minutes(monday, today),
+      lastWeekMinutes: minutes(addDays(monday, -7), addDays(monday, -1)),
+      streakDays: focusStreak(state.summaries, today),
+      sessions: finishRate(sessions),
+      checkIn: currentCheckIn(state, now),
+      findings: advice.map(({ finding }) => finding),
+      trial: result,
+    },
+  };
+};
