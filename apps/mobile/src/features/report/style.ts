@@ -25,8 +25,7 @@ export const reportStyle = (colors: Palette): string => `
   .pet b { display: block; font-size: 15px; }
   .row { display: flex; gap: 12px; page-break-inside: avoid; }
   .row > * { flex: 1; min-width: 0; }
-  section { margin-top: 12px; padding: 12px 16px; border: 1px solid ${colors.line}; border-radius: 16px; page-break-inside: avoid; }
-  section.long { border: 0; page-break-inside: auto; }
+  section { margin-top: 12px; padding: 12px 16px; border: 1px solid ${colors.line}; border-radius: 16px; page-break-inside: avoid; box-decoration-break: clone; }
   .tile { padding: 10px 14px; }
   .tile b { display: block; font-size: 19px; }
   .note, .legend, footer { color: ${colors.muted}; font-size: 10.5px; }
@@ -40,9 +39,7 @@ export const reportStyle = (colors: Palette): string => `
   tr { page-break-inside: avoid; }
   td { padding: 3px 0; }
   td + td { padding-left: 12px; }
-  .bar { width: 24%; }
-  .figure { width: 96px; font-weight: 700; text-align: right; }
-  .long td { padding-block: 5px; border-top: 1px solid ${colors.line}; }
-  .long .figure { width: 56px; }
+  .bar { width: 36%; }
+  .figure { width: 124px; font-weight: 700; text-align: right; }
   footer { margin-top: 10px; text-align: center; }
 `;

@@ -71,9 +71,9 @@ function charts({ stats, language, colors }: Report): Markup {
   const drawn = (chart: ChartData, width: number, height: number): Markup =>
     section(chart.title, chartPicture(chart, width, height, colors));
   return html`
-    ${focus ? drawn(focus, WIDE, 100) : section(t.focusTime, html`<p class="note">${t.noFocus}</p>`)}
+    ${focus ? drawn(focus, WIDE, 140) : section(t.focusTime, html`<p class="note">${t.noFocus}</p>`)}
     <div class="row">
-      ${pair.map((chart) => drawn(chart, pair.length === 1 ? WIDE : NARROW, 80))}
+      ${pair.map((chart) => drawn(chart, pair.length === 1 ? WIDE : NARROW, 100))}
     </div>
   `;
 }
@@ -121,7 +121,10 @@ function efficiencyScore({ efficiency, stats, language, colors }: Report): Marku
 
 function hours({ stats, language, colors }: Report): Markup | null {
   const grid = weekdayHoursGrid(stats, language);
-  return grid && section(grid.title, gridPicture(grid, WIDE, colors));
+  const note = html`<p class="note">
+    ${reportText[language].shades} ${statsText[language].weekdayHoursHint}
+  </p>`;
+  return grid && section(grid.title, html`${gridPicture(grid, WIDE, colors)}${note}`);
 }
 
 function habits({ stats, language, colors }: Report): Markup | null {
@@ -134,12 +137,12 @@ function habits({ stats, language, colors }: Report): Markup | null {
       percentText(habit.inPeriod.percent),
     ),
   );
-  return html`<section class="long">
-    <h2>${statsText[language].habits}</h2>
-    <table>
+  return section(
+    statsText[language].habits,
+    html`<table>
       ${rows}
-    </table>
-  </section>`;
+    </table>`,
+  );
 }
 
 /** One page of HTML with no script and nothing to fetch, for phones and browsers alike. */

@@ -9,6 +9,7 @@ export const reportText = defineText(
     failed: 'The report could not be made. Check that this device has free space, and try again.',
     title: 'Focus report',
     level: (level: number) => `Level ${level}`,
+    shades: 'Darker means more minutes.',
     madeOn: (day: string) => `Made on ${day}`,
   },
   {
@@ -19,6 +20,7 @@ export const reportText = defineText(
     failed: '报告没能生成，请确认设备还有存储空间后重试。',
     title: '专注报告',
     level: (level) => `等级 ${level}`,
+    shades: '颜色越深，专注越久。',
     madeOn: (day) => `生成于 ${day}`,
   },
 );
