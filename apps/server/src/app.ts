@@ -6,7 +6,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './accounts/routes';
 import { aiRoutes } from './ai/routes';
 import type { Context } from './context';
-import { sweepExpired } from './database/expiry';
+import { sweepExpired } from './database/upkeep';
 import type { Routes } from './http/api';
 import { answerError, Refused } from './http/errors';
 import { MAX_NESTING, nestsDeeperThan } from './http/nesting';
@@ -14,8 +14,10 @@ import { describeRoutes } from './http/openapi';
 import { byAddress, rateLimit } from './http/rate-limits';
 import { sendSecurityHeaders } from './http/security-headers';
 import { sharedCounts } from './http/shared-counts';
+import { leaderboardRoutes } from './leaderboard/routes';
 import { membershipRoutes } from './membership/routes';
 import { statusRoutes } from './status/routes';
+import { syncRoutes } from './sync/routes';
 import { serveWeb } from './web/serve-web';
 
 export interface AppOptions {
@@ -25,7 +27,14 @@ export interface AppOptions {
   log?: { write(line: string): void };
 }
 
-const SUBJECTS = [statusRoutes, accountRoutes, membershipRoutes, aiRoutes];
+const SUBJECTS = [
+  statusRoutes,
+  accountRoutes,
+  syncRoutes,
+  leaderboardRoutes,
+  membershipRoutes,
+  aiRoutes,
+];
 
 /** How long requests in flight may take to finish once the server is closing. */
 const CLOSING_GRACE_MS = 3000;

@@ -2,13 +2,19 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from '../accounts/migration';
 import type { RateLimitTables } from '../http/shared-counts';
+import type { LeaderboardTables } from '../leaderboard/migration';
 import type { MembershipTables } from '../membership/migration';
 import { type Settings, StartupError } from '../settings';
+import type { SyncTables } from '../sync/migration';
 import { migrate } from './migrations';
 import { sqliteDialect } from './sqlite';
 
 /** Instants are milliseconds in `bigint` columns and booleans are 0 or 1, so both engines agree. */
-export type Tables = AccountTables & RateLimitTables & MembershipTables;
+export type Tables = AccountTables &
+  RateLimitTables &
+  MembershipTables &
+  SyncTables &
+  LeaderboardTables;
 export type Database = Kysely<Tables>;
 
 function postgresDialect(connectionString: string): PostgresDialect {

@@ -1,7 +1,9 @@
 import { type Migration, Migrator } from 'kysely';
 import { accountsMigration } from '../accounts/migration';
 import { rateLimitsMigration } from '../http/shared-counts';
+import { leaderboardMigration } from '../leaderboard/migration';
 import { membershipMigration } from '../membership/migration';
+import { syncMigration } from '../sync/migration';
 import type { Database } from './database';
 
 /** They run in the order of their names. A released one never changes: add another. */
@@ -9,6 +11,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-rate-limits': rateLimitsMigration,
   '003-membership': membershipMigration,
+  '004-sync': syncMigration,
+  '005-leaderboard': leaderboardMigration,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -20,6 +20,8 @@ export interface ApiOptions {
   token(): Promise<string | null>;
   /** Sees every answer, with whether the request carried a token. */
   onResponse?(response: Response, signedIn: boolean): void;
+  /** The server wanted a token, and did not accept the one that was sent, if any was. */
+  onSignedOut?(token: string | null): Promise<void>;
 }
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -56,6 +58,8 @@ export function createApi(options: ApiOptions): Api {
         if (response.ok) return (response.status === 204 ? undefined : await response.json()) as T;
         const details = (await response.json().catch(() => ({}))) as Record<string, unknown>;
         const code = typeof details.code === 'string' ? details.code : 'server-error';
+        const token = headers.authorization?.slice('Bearer '.length) ?? null;
+        if (code === 'signed-out') await options.onSignedOut?.(token);
         throw new ApiError(response.status, code, details);
       } catch (error) {
         throw error instanceof ApiError ? error : new ApiError(0, 'unreachable');

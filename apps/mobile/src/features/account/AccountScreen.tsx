@@ -1,5 +1,49 @@
+import { account } from '@focus/core/accounts/account';
 import type { ReactNode } from 'react';
+import { useText } from '../../i18n/text';
+import { CAN_CHOOSE_SERVER } from '../../platform/server-address';
+import { useStore } from '../../state/store';
+import { useMember } from '../../state/time';
+import { Badge, MembersBadge } from '../../ui/Badge';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SyncCard } from '../sync/SyncCard';
+import { useRecoveryCode } from './actions';
+import { Avatar } from './Avatar';
+import { RecoveryCodeCard } from './RecoveryCodeCard';
+import { Security } from './Security';
+import { ServerRow } from './ServerRow';
+import { SignInForm } from './SignInForm';
+import { accountText } from './text';
+
+function SignedIn({ name }: { name: string }): ReactNode {
+  const t = useText(accountText);
+  const code = useRecoveryCode();
+  return (
+    <>
+      <Column center gap="sm">
+        <Avatar name={name} size={72} />
+        <Text variant="title" level={2} center testID="account-display-name">
+          {name}
+        </Text>
+        {useMember() ? <MembersBadge /> : <Badge tone="muted" label={t.free} />}
+      </Column>
+      {code && <RecoveryCodeCard name={name} code={code} />}
+      <SyncCard />
+      <Security />
+    </>
+  );
+}
 
 export function AccountScreen(): ReactNode {
-  return null;
+  const user = useStore(account.get);
+  const code = useRecoveryCode();
+  return (
+    // A new key starts at the top, where a new recovery code is shown.
+    <Screen key={`${user?.userId} ${user && code}`} title={useText(accountText).title}>
+      {user ? <SignedIn name={user.displayName} /> : <SignInForm />}
+      {CAN_CHOOSE_SERVER && <ServerRow signedIn={user !== null} />}
+    </Screen>
+  );
 }

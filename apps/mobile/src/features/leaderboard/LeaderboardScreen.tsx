@@ -1,5 +1,108 @@
-import type { ReactNode } from 'react';
+import { memberStateOf } from '@focus/core/membership/member-state';
+import { problemOf } from '@focus/core/sync/commit';
+import { isSyncOn } from '@focus/core/sync/link';
+import Cloud from 'lucide-react-native/icons/cloud';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useState } from 'react';
+import { useText } from '../../i18n/text';
+import { showPaywall } from '../../state/paywall';
+import { useStore } from '../../state/store';
+import { useTimed } from '../../state/time';
+import { useOnline } from '../../state/network';
+import { Button } from '../../ui/Button';
+import { Segmented } from '../../ui/choices';
+import { Screen } from '../../ui/Screen';
+import { Banner, EmptyState, FailedState, LoadingState } from '../../ui/states';
+import { useExplain } from '../account/problems';
+import { useTurningOn } from '../sync/turning-on';
+import { Board } from './Board';
+import { Podium } from './Podium';
+import { useLeaderboard, type Week } from './queries';
+import { leaderboardText } from './text';
+
+const WEEKS: Week[] = ['this', 'last'];
+
+function SyncPrompt(): ReactNode {
+  const t = useText(leaderboardText);
+  const { start, busy, obstacle } = useTurningOn();
+  return (
+    <>
+      <EmptyState
+        art={<Podium />}
+        title={t.promptTitle}
+        body={t.promptBody}
+        testID="leaderboard-prompt"
+      >
+        <Button
+          glyph={Cloud}
+          label={t.turnOn}
+          busy={busy}
+          onPress={start}
+          testID="leaderboard-turn-on"
+        />
+      </EmptyState>
+      {obstacle}
+    </>
+  );
+}
+
+function Paused({ unverified }: { unverified: boolean }): ReactNode {
+  const t = useText(leaderboardText);
+  return (
+    <EmptyState
+      art={<Podium />}
+      title={t.pausedTitle}
+      body={unverified ? t.unverifiedBody : t.pausedBody}
+    >
+      <Button label={t.seeMembership} onPress={() => showPaywall('leaderboard')} />
+    </EmptyState>
+  );
+}
+
+function WeekRanking({ week }: { week: Week }): ReactNode {
+  const t = useText(leaderboardText);
+  const explain = useExplain();
+  const online = useOnline();
+  const { data, error, refetch } = useLeaderboard(week);
+  if (data) {
+    return (
+      <>
+        {(error || !online) && <Banner glyph={WifiOff} text={t.stale} />}
+        <Board board={data} week={week} />
+      </>
+    );
+  }
+  if (!online) return <EmptyState glyph={WifiOff} title={t.offlineTitle} body={t.offlineBody} />;
+  return error ? (
+    <FailedState body={explain(problemOf(error))} onRetry={refetch} />
+  ) : (
+    <LoadingState />
+  );
+}
+
+function Ranking(): ReactNode {
+  const t = useText(leaderboardText);
+  const [week, setWeek] = useState<Week>('this');
+  const options = WEEKS.map((value) => ({
+    value,
+    label: t.weeks[value],
+    testID: `leaderboard-${value}-week`,
+  }));
+  return (
+    <>
+      <Segmented label={t.week} options={options} value={week} onChange={setWeek} />
+      <WeekRanking week={week} />
+    </>
+  );
+}
 
 export function LeaderboardScreen(): ReactNode {
-  return null;
+  const on = useStore(isSyncOn);
+  const status = useTimed((state, now) => memberStateOf(state, now).status);
+  return (
+    <Screen title={useText(leaderboardText).title}>
+      {!on && <SyncPrompt />}
+      {on && (status === 'member' ? <Ranking /> : <Paused unverified={status === 'unverified'} />)}
+    </Screen>
+  );
 }

@@ -1,0 +1,106 @@
+import { answerJoin, type JoinQuestion } from '@focus/core/sync/joining';
+import type { Progress } from '@focus/core/sync/pull';
+import type { Holdings } from '@focus/core/sync/schema';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useText } from '../../i18n/text';
+import { Button } from '../../ui/Button';
+import { type Glyph, Icon } from '../../ui/Icon';
+import { Card, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { Sheet } from '../../ui/Sheet';
+import { Banner } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useAttempt } from '../account/attempt';
+import { Problem } from '../account/fields';
+import { sides } from './engine';
+import { syncText } from './text';
+import { Transfer } from './Transfer';
+
+function Side({ title, glyph, held }: { title: string; glyph: Glyph; held: Holdings }): ReactNode {
+  const t = useText(syncText);
+  return (
+    <Card gap="xs" accessible style={styles.side}>
+      <Row gap="xs">
+        <Icon glyph={glyph} size={16} tone="accent" />
+        <Text variant="caption" tone="accent">
+          {title}
+        </Text>
+      </Row>
+      <Text variant="label">{held.petName ?? t.noPet}</Text>
+      <Text
+        variant="caption"
+        tone="muted"
+      >{`${t.tasks(held.tasks)}\n${t.sessions(held.sessions)}`}</Text>
+    </Card>
+  );
+}
+
+export function JoinSheet({
+  question,
+  onClose,
+}: {
+  question: JoinQuestion;
+  onClose(): void;
+}): ReactNode {
+  const t = useText(syncText);
+  const attempt = useAttempt();
+  const [choice, setChoice] = useState(question.choices[0]!);
+  const [progress, onProgress] = useState<Progress | null>(null);
+  const foreign = !question.choices.includes('merge');
+  const answer = (): Promise<void> =>
+    attempt.run(() => answerJoin({ ...sides, onProgress }, question, choice).then(onClose));
+
+  return (
+    <Sheet
+      title={foreign ? t.foreignTitle : t.joinTitle}
+      onClose={() => attempt.busy || onClose()}
+      testID="sync-join"
+    >
+      {foreign && <Text tone="muted">{t.foreignBody}</Text>}
+      {question.unsent > 0 && <Banner text={t.unsent(question.unsent)} />}
+      <Row wrap style={styles.sides}>
+        <Side title={t.device} glyph={Smartphone} held={question.device} />
+        <Side title={t.account} glyph={Cloud} held={question.account} />
+      </Row>
+      <Card flush role="radiogroup" aria-label={t.choose}>
+        {question.choices.map((each) => (
+          <ListRow
+            key={each}
+            role="radio"
+            aria-checked={each === choice}
+            title={t.choices[each][0]!}
+            detail={t.choices[each][1]}
+            end={
+              <Icon
+                glyph={each === choice ? CircleCheck : Circle}
+                size={24}
+                tone={each === choice ? 'accent' : 'outline'}
+              />
+            }
+            onPress={() => attempt.busy || setChoice(each)}
+            testID={`sync-${each}`}
+          />
+        ))}
+      </Card>
+      {attempt.busy && progress && <Transfer progress={progress} />}
+      <Problem text={attempt.error()} />
+      <Button
+        kind={choice === 'replace-account' ? 'danger' : 'primary'}
+        label={t.actions[choice]}
+        busy={attempt.busy}
+        onPress={answer}
+        testID="confirm"
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'stretch' },
+  side: { flexGrow: 1, flexBasis: 130 },
+});

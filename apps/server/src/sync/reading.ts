@@ -1,0 +1,68 @@
+import type { Pet } from '@focus/core/pet/schema';
+import type { AccountHoldings, Pulled } from '@focus/core/sync/schema';
+import type { Database } from '../database/database';
+import { readHead } from './heads';
+
+const PAGE_BYTES = 512 * 1024;
+
+/** A page as JSON text. The records go out as they were stored, without being parsed. */
+export async function readPage(
+  db: Database,
+  userId: string,
+  after: number,
+  limit: number,
+): Promise<string> {
+  const later = db.selectFrom('records').where('account_id', '=', userId).where('seq', '>', after);
+  const last = later
+    .select((eb) => eb('seq', '+', PAGE_BYTES).as('seq'))
+    .orderBy('seq')
+    .limit(1);
+  const rows = await later
+    .select(['seq', 'body'])
+    .where('seq', '<=', last)
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+  // Read second: a replacement in between then shows as a new epoch, and a write as more to come.
+  const head = await readHead(db, userId);
+  const cursor = rows.at(-1)?.seq ?? after;
+  const page: Omit<Pulled, 'records'> = {
+    userId,
+    epoch: head.epoch,
+    logId: head.log_id,
+    cursor,
+    end: head.seq,
+    more: rows.length > 0 && cursor < head.seq,
+  };
+  return `${JSON.stringify(page).slice(0, -1)},"records":[${rows.map((row) => row.body).join()}]}`;
+}
+
+export async function readHoldings(
+  db: Database,
+  userId: string,
+): Promise<Omit<AccountHoldings, 'quota'>> {
+  const head = await readHead(db, userId);
+  const own = db.selectFrom('records').where('account_id', '=', userId);
+  const count = (kind: string) =>
+    own
+      .select(({ fn }) => [
+        fn.countAll<number>().as('all'),
+        fn.sum<number | null>('deleted').as('deleted'),
+      ])
+      .where(({ eb, fn, val }) =>
+        eb(fn('substr', ['key', val(1), val(kind.length + 1)]), '=', `${kind} `),
+      )
+      .executeTakeFirstOrThrow();
+  const [tasks, sessions] = [await count('task'), await count('session')];
+  const pet = await own.select('body').where('key', '=', 'pet pet').executeTakeFirst();
+  return {
+    userId,
+    epoch: head.epoch,
+    logId: head.log_id,
+    bytes: head.bytes,
+    hasHistory: tasks.all + sessions.all > 0,
+    tasks: tasks.all - (tasks.deleted ?? 0),
+    sessions: sessions.all - (sessions.deleted ?? 0),
+    petName: pet ? (JSON.parse(pet.body) as Pet).name : null,
+  };
+}

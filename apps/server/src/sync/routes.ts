@@ -1,0 +1,71 @@
+import { PUSH_BYTES } from '@focus/core/sync/limits';
+import {
+  accountHoldingsSchema,
+  lineageSchema,
+  pulledSchema,
+  pullQuerySchema,
+  pushSchema,
+  receiptSchema,
+} from '@focus/core/sync/schema';
+import type { Context } from '../context';
+import { sharedCommits } from '../database/shared-commits';
+import type { Routes } from '../http/api';
+import { membersOnly } from './members-only';
+import { readHoldings, readPage } from './reading';
+import { clearRecords, type Writer, writeRecords } from './writing';
+
+export function syncRoutes(api: Routes, context: Context): void {
+  const { db, now, settings } = context;
+  const atomically = sharedCommits(context);
+  const quota = Math.floor(settings.ACCOUNT_QUOTA_MB * 1_000_000);
+  const writer = (accountId: string): Writer => ({ accountId, now: now(), quota });
+
+  api.get(
+    '/sync',
+    {
+      onRequest: membersOnly(context),
+      schema: { summary: 'What the account holds', response: { 200: accountHoldingsSchema } },
+    },
+    async ({ account }) => ({ ...(await readHoldings(db, account.id)), quota }),
+  );
+
+  api.get(
+    '/sync/records',
+    {
+      onRequest: membersOnly(context),
+      schema: {
+        summary: 'Pull the changes after a cursor',
+        querystring: pullQuerySchema,
+        response: { 200: pulledSchema },
+      },
+    },
+    async ({ account, query }, reply) => {
+      const page = await readPage(db, account.id, query.cursor, query.limit);
+      // Fastify sends text of this type as it is.
+      return reply.type('application/json').send(page as never);
+    },
+  );
+
+  api.post(
+    '/sync/records',
+    {
+      onRequest: membersOnly(context),
+      bodyLimit: PUSH_BYTES,
+      schema: { summary: 'Push records', body: pushSchema, response: { 200: receiptSchema } },
+    },
+    ({ account, body }) => atomically((trx) => writeRecords(trx, writer(account.id), body)),
+  );
+
+  api.post(
+    '/sync/epochs',
+    {
+      onRequest: membersOnly(context),
+      schema: {
+        summary: 'Delete the account’s records, to replace them',
+        body: lineageSchema,
+        response: { 200: lineageSchema },
+      },
+    },
+    ({ account, body }) => atomically((trx) => clearRecords(trx, writer(account.id), body)),
+  );
+}

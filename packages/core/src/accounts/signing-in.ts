@@ -1,0 +1,19 @@
+import type { Command } from '../store/command';
+import { syncEnabled } from '../sync/enabled';
+import { syncLink } from '../sync/link';
+import { type Account, account } from './account';
+
+/** Signing in moves no data, and signing out keeps it: either way sync is off afterwards. */
+export const setAccount =
+  (user: Account | null): Command =>
+  () => ({
+    slots: [
+      account.set(user && { userId: user.userId, displayName: user.displayName }),
+      syncEnabled.set(false),
+    ],
+  });
+
+/** Once its account is deleted, the data on the device belongs to no account. */
+export const forgetAccount =
+  (userId: string): Command =>
+  (state) => ({ slots: syncLink.get(state)?.userId === userId ? [syncLink.set(null)] : [] });

@@ -1,0 +1,109 @@
+import { account } from '../accounts/account';
+import type { Stored } from '../records/record';
+import type { AnyRecord } from '../records/schema';
+import { dirtyCount } from '../store/catalog';
+import type { Command } from '../store/command';
+import type { Store } from '../store/store';
+import { adoptAccountData } from './adopting';
+import { commit, type Guard, SyncError } from './commit';
+import { syncEnabled } from './enabled';
+import { newLink, syncLink, type Target } from './link';
+import type { Sides } from './pull';
+import { heldBack, isDefault } from './receive';
+import type { AccountHoldings, Holdings } from './schema';
+import { createLocalSyncStore } from './sync-store';
+
+export type JoinChoice = 'merge' | 'use-account' | 'replace-account';
+
+/** What the user must decide before sync can start. Nothing has moved yet. */
+export interface JoinQuestion {
+  device: Holdings;
+  account: AccountHoldings;
+  /** The first is the default. Data that belongs to another account can only be put aside. */
+  choices: readonly JoinChoice[];
+  /** Changes that the other account never received. */
+  unsent: number;
+  profile: number;
+}
+
+const guardOf =
+  ({ account: { userId }, profile }: Pick<JoinQuestion, 'account' | 'profile'>): Guard =>
+  (state) => {
+    if (state.profile !== profile || account.get(state)?.userId !== userId) {
+      throw new SyncError('other-account');
+    }
+  };
+
+/** Queues everything on the device for the account, and starts again from its first change. */
+export async function mergeWithAccount(
+  store: Store,
+  target: Target,
+  guard: Guard,
+  ownPetWins = false,
+): Promise<void> {
+  const local = createLocalSyncStore(store);
+  for (let page = { cursor: 0, more: true, records: [] as unknown[] }; page.more;) {
+    page = await local.pull(page.cursor);
+    await store.query(guard);
+    await local.push(page.records as AnyRecord[], target);
+  }
+  await commit(store, (state, { newId }) => {
+    guard(state);
+    const link = { ...newLink(newId(), target), ownPetWins };
+    return { slots: [syncLink.set(link), syncEnabled.set(true), heldBack.set([])] };
+  });
+}
+
+/** Gives what onboarding made the earliest stamp, so that it fills an empty account and loses in any other. */
+const yieldOnboarding = (store: Store): Promise<void> =>
+  commit(store, async (_state, { history }) => {
+    const settings = (await history.page('settings')).filter(isDefault);
+    const made: Stored[] = [...(await history.page('pet')), ...settings];
+    return { write: made.map((record) => ({ ...record, updatedAt: 0 })) };
+  });
+
+export async function answerJoin(
+  sides: Sides,
+  question: JoinQuestion,
+  choice: JoinChoice,
+): Promise<void> {
+  const { store, remote } = sides;
+  const { account: held, device } = question;
+  const guard = guardOf(question);
+  if (!question.choices.includes(choice)) throw new SyncError('other-account');
+  await store.query(guard);
+  if (choice === 'use-account') return adoptAccountData(sides, held, guard, 'chosen');
+  if (choice === 'replace-account') {
+    return mergeWithAccount(store, { ...held, ...(await remote.clear(held)) }, guard, true);
+  }
+  if (!device.hasHistory) await yieldOnboarding(store);
+  return mergeWithAccount(store, held, guard, device.hasHistory && !held.hasHistory);
+}
+
+/** Turns sync on, or returns the question that must be answered first. */
+export async function turnSyncOn(sides: Sides): Promise<JoinQuestion | null> {
+  const { store, remote } = sides;
+  const held = await remote.holdings();
+  const device = await createLocalSyncStore(store).holdings();
+  const state = store.getState();
+  const link = syncLink.get(state);
+  const foreign = link !== null && link.userId !== held.userId;
+  const question: JoinQuestion = {
+    device,
+    account: held,
+    choices: foreign ? ['use-account'] : ['merge', 'use-account', 'replace-account'],
+    unsent: foreign ? dirtyCount(state.catalog) : 0,
+    profile: state.profile,
+  };
+
+  if (link?.userId === held.userId && link.epoch === held.epoch) {
+    await commit(store, (now) => {
+      guardOf(question)(now);
+      return { slots: [syncEnabled.set(true)] };
+    });
+  } else if (foreign || (device.hasHistory && held.hasHistory)) return question;
+  else await answerJoin(sides, question, 'merge');
+  return null;
+}
+
+export const turnSyncOff: Command = () => ({ slots: [syncEnabled.set(false)] });

@@ -1,0 +1,100 @@
+import { isLater, type Stored } from '../records/record';
+import type { AnyRecord } from '../records/schema';
+import { dirtyCount } from '../store/catalog';
+import type { Change, Context } from '../store/command';
+import { isTaskPage } from '../store/pages';
+import type { State } from '../store/state';
+import { commit, stillLinked } from './commit';
+import { PAGE_RECORDS, PUSH_BYTES, RECORD_BYTES } from './limits';
+import { type Link, syncLink } from './link';
+import type { Sides } from './pull';
+import type { Receipt, RefusalReason } from './schema';
+import { withoutMark } from './sync-store';
+
+/** Records that the account would not take. They stay queued, and are skipped for the rest of a round. */
+type Refused = Map<string, RefusalReason>;
+
+const keyOf = ({ kind, id }: AnyRecord): string => `${kind} ${id}`;
+
+/** The pet first, then each task before its facts, and a challenge after its check-ins. */
+function turnOf(page: string): number {
+  if (page === 'pet' || page === 'settings') return 0;
+  if (isTaskPage(page)) return 1;
+  return page.includes('/') ? 2 : 3;
+}
+
+/** A UTF-16 unit is at most three bytes of UTF-8. */
+const BATCH_LENGTH = PUSH_BYTES / 3 - 1024;
+
+async function nextBatch(
+  state: State,
+  { history }: Context,
+  refused: Refused,
+): Promise<AnyRecord[]> {
+  const pages = Object.keys(state.catalog.pages)
+    .filter((name) => state.catalog.pages[name]![1] > 0)
+    .sort((a, b) => turnOf(a) - turnOf(b) || (a < b ? -1 : 1));
+  const batch: AnyRecord[] = [];
+  let total = 0;
+  for (const page of pages) {
+    for (const record of await history.page(page)) {
+      if (!record.dirty || refused.has(keyOf(record))) continue;
+      const { length } = JSON.stringify(record);
+      if (length > RECORD_BYTES) refused.set(keyOf(record), 'record-too-large');
+      else if (batch.length === PAGE_RECORDS || (total += length) > BATCH_LENGTH) return batch;
+      else batch.push(withoutMark(record));
+    }
+  }
+  return batch;
+}
+
+async function acknowledge(
+  batch: readonly AnyRecord[],
+  receipt: Receipt,
+  link: Link,
+  { history }: Context,
+): Promise<Change> {
+  const reasons = new Map(receipt.refused.map(({ index, reason }) => [index, reason]));
+  const held = await history.find(batch);
+  const write = batch.flatMap((sent, i): Stored[] => {
+    // A record that was edited while it travelled stays queued.
+    if (!held[i] || isLater(held[i], sent) || isLater(sent, held[i])) return [];
+    if (reasons.get(i) === 'future-stamp') return [{ ...held[i], updatedAt: receipt.stamp }];
+    return reasons.has(i) ? [] : [sent];
+  });
+  const restamped = [...reasons.values()].includes('future-stamp');
+  // With no other device's change in between, there is no need to pull these back.
+  const cursor = link.cursor === receipt.before ? receipt.after : link.cursor;
+  const ownPetWins = link.ownPetWins && !write.some(({ kind, dirty }) => kind === 'pet' && !dirty);
+  return {
+    write,
+    rewindStampTo: restamped ? receipt.stamp : undefined,
+    slots: [syncLink.set({ ...link, cursor, ownPetWins })],
+  };
+}
+
+/** Sends what waits, a page at a time. Returns why some records stay behind, if any do. */
+export async function pushChanges(sides: Sides, sent: Link): Promise<RefusalReason | null> {
+  const { store, remote, onProgress } = sides;
+  const refused: Refused = new Map();
+  const waiting = dirtyCount(store.getState().catalog);
+  for (;;) {
+    const batch = await store.query((state, context) => {
+      stillLinked(state, sent);
+      return nextBatch(state, context, refused);
+    });
+    if (batch.length === 0) return [...refused.values()][0] ?? null;
+    const receipt = await remote.push(batch, sent);
+    await commit(store, (state, context) =>
+      acknowledge(batch, receipt, stillLinked(state, sent), context),
+    );
+    const lasting = receipt.refused.filter(({ reason }) => reason !== 'future-stamp');
+    for (const { index, reason } of lasting) refused.set(keyOf(batch[index]!), reason);
+    // A full account would refuse the rest of a long queue too.
+    const overQuota = lasting.filter(({ reason }) => reason === 'over-quota');
+    if (overQuota.length === PAGE_RECORDS) return 'over-quota';
+    if (waiting > PAGE_RECORDS) {
+      onProgress?.({ direction: 'up', share: 1 - dirtyCount(store.getState().catalog) / waiting });
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import { ApiError } from '../api/client';
+import { adoptAccountData } from './adopting';
+import { type Guard, stillLinked, SyncError } from './commit';
+import { mergeWithAccount } from './joining';
+import { activeLink } from './link';
+import { pullChanges, retryHeldBack, type Sides } from './pull';
+import { pushChanges } from './push';
+import type { RefusalReason } from './schema';
+
+/** What a finished round could not settle. */
+export type Leftover = RefusalReason | 'newer-records' | null;
+
+/** Pulls, then pushes. It can be cut off anywhere and run again, in several windows at once. */
+export async function syncOnce(sides: Sides): Promise<Leftover> {
+  const { store } = sides;
+  const link = await store.query(activeLink);
+  if (!link) return null;
+
+  const turn = await pullChanges(sides, link);
+  if (turn !== 'done') {
+    const guard: Guard = (state) => stillLinked(state, link);
+    if (turn.epoch > link.epoch) await adoptAccountData(sides, turn, guard, 'replaced');
+    // The server has gone back to a backup, and this device may hold what it lost.
+    else await mergeWithAccount(store, turn, guard);
+    return syncOnce(sides);
+  }
+
+  const unread = await retryHeldBack(store, link);
+  try {
+    return (await pushChanges(sides, link)) ?? (unread > 0 ? 'newer-records' : null);
+  } catch (error) {
+    const overtaken = error instanceof ApiError && error.code === 'stale-epoch';
+    throw overtaken ? new SyncError('interrupted') : error;
+  }
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { stampFields } from '../records/fields';
+import { type AnyRecord, recordSchema } from '../records/schema';
+import { PAGE_RECORDS } from './limits';
+
+const foreignSchema = z.object({ ...stampFields, kind: z.string().regex(/^[\w.-]{1,40}$/) });
+const KINDS = new Set<unknown>(recordSchema.options.map((option) => option.shape.kind.value));
+
+/**
+ * A record of a known kind must fit its schema, and one from a newer app needs only a stamp.
+ * It only checks: parsing would drop the fields that a newer app has added.
+ */
+export const isSound = (record: unknown): record is AnyRecord =>
+  (KINDS.has((record as AnyRecord | null)?.kind) ? recordSchema : foreignSchema).safeParse(record)
+    .success;
+
+const counter = z.int().min(0);
+
+/** Which history of the account a device follows. */
+export const lineageSchema = z.object({
+  epoch: counter.describe('Rises when a device replaces the account’s data'),
+  logId: z.string().max(64).describe('Changes when the server is restored from a backup'),
+});
+
+const ownedSchema = lineageSchema.extend({ userId: z.string() });
+
+export const holdingsSchema = z.object({
+  hasHistory: z.boolean(),
+  tasks: counter,
+  sessions: counter,
+  petName: z.string().nullable(),
+});
+
+export const accountHoldingsSchema = ownedSchema.extend({
+  ...holdingsSchema.shape,
+  bytes: counter,
+  quota: counter,
+});
+
+export const pullQuerySchema = z.object({
+  cursor: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(PAGE_RECORDS).default(PAGE_RECORDS),
+});
+
+export const pulledSchema = ownedSchema.extend({
+  records: z.array(z.unknown()),
+  cursor: counter,
+  end: counter.describe('The cursor after the latest change'),
+  more: z.boolean(),
+});
+
+/** Each record is checked by itself, so that one bad record never blocks the rest. */
+export const pushSchema = lineageSchema.extend({ records: z.array(z.unknown()).max(PAGE_RECORDS) });
+
+const reasonSchema = z.enum(['invalid-record', 'record-too-large', 'over-quota', 'future-stamp']);
+
+export const receiptSchema = z.object({
+  refused: z.array(z.object({ index: counter, reason: reasonSchema })),
+  before: counter.describe('The account’s latest cursor before this push'),
+  after: counter,
+  stamp: counter.describe('A stamp that is accepted, and later than any in the account'),
+});
+
+export type Lineage = z.infer<typeof lineageSchema>;
+export type Holdings = z.infer<typeof holdingsSchema>;
+export type AccountHoldings = z.infer<typeof accountHoldingsSchema>;
+export type Pulled = z.infer<typeof pulledSchema>;
+export type Push = z.infer<typeof pushSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+export type RefusalReason = z.infer<typeof reasonSchema>;
