@@ -21,6 +21,9 @@ export function untoldLapse(state: State, now: number): number | null {
   return isNews && now - memberUntil! < 14 * DAY ? memberUntil : null;
 }
 
+/** The last run whose missed day the user was told of. Once is enough. */
+export const missTold = defineSlot<string | null>('missTold', null, 'device');
+
 /** The last reward that was celebrated on this device. */
 export const celebratedReward = defineSlot<string | null>('celebratedReward', null, 'device');
 

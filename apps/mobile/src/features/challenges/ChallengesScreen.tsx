@@ -18,7 +18,7 @@ import { Icon } from '../../ui/Icon';
 import { Card, Column, Row, Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Halo } from '../membership/Halo';
@@ -31,15 +31,19 @@ import { challengeText } from './text';
 function Offer({ days, onPress }: { days: ChallengeLength; onPress(): void }): ReactNode {
   const t = useText(challengeText);
   const styles = useStyles();
+  // Large text needs the medal's room.
+  const roomy = useTheme().scale <= 1.2;
   return (
     <Touchable onPress={onPress} testID={`challenge-join-${days}`}>
       <Card>
         <Row gap="md">
-          <View aria-hidden style={styles.medal}>
-            <Text variant="title" tone="accent" maxFontSizeMultiplier={1}>
-              {days}
-            </Text>
-          </View>
+          {roomy && (
+            <View aria-hidden style={styles.medal}>
+              <Text variant="title" tone="accent" maxFontSizeMultiplier={1}>
+                {days}
+              </Text>
+            </View>
+          )}
           <Column grow gap="xs" style={styles.start}>
             <Text variant="label">{t.name(days)}</Text>
             <Text variant="caption" tone="muted">

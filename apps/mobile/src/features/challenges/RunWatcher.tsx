@@ -1,9 +1,11 @@
+import { MINUTE } from '@focus/core/calendar/day';
 import { activeRuns } from '@focus/core/challenges/active';
 import { tickToday } from '@focus/core/challenges/check-in';
 import { isVerified } from '@focus/core/challenges/ticket';
+import { missTold } from '@focus/core/membership/notices';
 import type { State } from '@focus/core/store/state';
 import { type ReactNode, useEffect } from 'react';
-import { openPage } from '../../navigation/routes';
+import { navigationRef, openPage } from '../../navigation/routes';
 import { currentText } from '../../state/language';
 import { store, useStore } from '../../state/store';
 import { useTimed } from '../../state/time';
@@ -18,24 +20,24 @@ const hasUnverifiedRun = (state: State): boolean =>
 
 /** Changes every minute while a run has all its days, so that it finishes as soon as it may. */
 const finishingMinute = (state: State, now: number): number | null =>
-  runNow(state)?.status === 'all-done' ? Math.floor(now / 60_000) : null;
+  runNow(state)?.status === 'all-done' ? Math.floor(now / MINUTE) : null;
 
 function newsOf(state: State): 'missed' | 'ticked-only' | null {
   const progress = runNow(state);
-  if (progress?.status === 'missed') return 'missed';
+  if (progress?.status === 'missed' && progress.run.id !== missTold.get(state)) return 'missed';
   return progress?.status === 'due' && progress.tickedOnly ? 'ticked-only' : null;
 }
 
 function tell(): void {
   const t = currentText(challengeText);
-  const state = store.getState();
-  const news = newsOf(state);
+  const news = newsOf(store.getState());
+  if (!news) return;
+  const { id, taskId } = runNow(store.getState())!.run;
+  if (news === 'missed') void store.run(() => ({ slots: [missTold.set(id)] }));
+  if (navigationRef.getCurrentRoute()?.name === 'Challenges') return;
   if (news === 'missed')
     toast(t.missedNews, { label: t.see, onPress: () => openPage('Challenges') });
-  if (news === 'ticked-only') {
-    const { taskId } = runNow(state)!.run;
-    toast(t.tickedOnly, { label: t.checkIn, onPress: () => checkIn(taskId, tickToday(taskId)) });
-  }
+  else toast(t.tickedOnly, { label: t.checkIn, onPress: () => checkIn(taskId, tickToday(taskId)) });
 }
 
 /** Long enough for network time and a first sync, either of which can show that no day was missed. */

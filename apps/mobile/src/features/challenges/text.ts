@@ -4,7 +4,7 @@ export const challengeText = defineText(
   {
     title: 'Challenges',
     invitation: 'Keep a habit, earn membership',
-    invitationBody: 'Pick one daily habit, and tick it every day to the finish.',
+    invitationBody: 'Pick a daily habit and tick it every day.',
     name: (days: number) => `${days}-day challenge`,
     pitch: {
       7: 'One week to get going',

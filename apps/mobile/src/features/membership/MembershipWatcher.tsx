@@ -3,7 +3,7 @@ import { awaitsPayment, lapseTold, untoldLapse } from '@focus/core/membership/no
 import { refreshMembership, rewardsToClaim } from '@focus/core/membership/refresh';
 import { type ReactNode, useEffect } from 'react';
 import { defineText } from '../../i18n/text';
-import { openPage } from '../../navigation/routes';
+import { navigationRef, openPage } from '../../navigation/routes';
 import { clock } from '../../platform/clock';
 import { api } from '../../state/api';
 import { currentText } from '../../state/language';
@@ -13,7 +13,7 @@ import { toast } from '../../ui/toast';
 import { keepFresh } from './keep-fresh';
 
 const lapseText = defineText(
-  { lapsed: 'Your membership has ended. Everything you made is still here.', see: 'Details' },
+  { lapsed: 'Your membership has ended. Nothing was deleted.', see: 'Details' },
   { lapsed: '会员已到期，你的内容都还在。', see: '查看' },
 );
 
@@ -29,6 +29,7 @@ async function tellOfLapse(signedIn: boolean): Promise<void> {
   const endedAt = untoldLapse(store.getState(), clock.now());
   if (endedAt === null) return;
   await store.run(() => ({ slots: [lapseTold.set(endedAt)] }));
+  if (navigationRef.getCurrentRoute()?.name === 'Membership') return;
   const t = currentText(lapseText);
   toast(t.lapsed, { label: t.see, onPress: () => openPage('Membership') });
 }

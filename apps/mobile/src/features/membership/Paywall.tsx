@@ -1,3 +1,5 @@
+import { endBreak } from '@focus/core/focus/breaks';
+import { runningBreak } from '@focus/core/focus/timer';
 import { type Benefit, BENEFITS } from '@focus/core/membership/benefits';
 import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
@@ -6,6 +8,8 @@ import { type ReactNode, useEffect } from 'react';
 import { useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
 import { showPaywall } from '../../state/paywall';
+import { perform } from '../../state/perform';
+import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Icon, IconTile } from '../../ui/Icon';
 import { Card, Column, Row } from '../../ui/layout';
@@ -17,10 +21,15 @@ import { useMemberState } from './member-state';
 import { membershipText } from './text';
 import { Verify } from './Verify';
 
+/** Two to a line where they fit. */
+const ITEM = { minWidth: '48%', maxWidth: '100%' } as const;
+
 const close = (): void => showPaywall(null);
 
-function leaveFor(page: 'Membership' | 'Challenges'): void {
+async function leaveFor(page: 'Membership' | 'Challenges'): Promise<void> {
   close();
+  // The paywall can open from a break, which covers every page.
+  if (runningBreak.get(store.getState())) await perform(endBreak);
   openPage(page);
 }
 
@@ -33,9 +42,9 @@ function Offer({ tried }: { tried: Benefit }): ReactNode {
         <Text variant="caption" tone="muted">
           {t.paywallRest}
         </Text>
-        <Row wrap gap="xs" style={{ columnGap: 12 }}>
+        <Row wrap gap="xs">
           {BENEFITS.filter((each) => each !== tried).map((each) => (
-            <Row key={each} gap="xs" style={{ maxWidth: '100%' }}>
+            <Row key={each} gap="xs" style={ITEM}>
               <Icon glyph={Check} size={14} tone="gold" />
               <Text variant="caption">{benefits[each].name}</Text>
             </Row>

@@ -12,12 +12,12 @@ export const benefitText = defineText<
 >(
   {
     sessions: {
-      name: 'Unlimited focus sessions',
+      name: 'Unlimited sessions',
       free: `Free: ${FREE_SESSIONS_A_DAY} a day`,
       tried: `You have used today’s ${FREE_SESSIONS_A_DAY} free sessions. They come back at midnight, and members focus as often as they like.`,
     },
     tasks: {
-      name: 'Unlimited goals and habits',
+      name: 'Unlimited goals & habits',
       free: `Free: ${FREE_ACTIVE_TASKS} at a time`,
       tried: `The free plan keeps ${FREE_ACTIVE_TASKS} goals and habits going. Archive one to make room, or keep as many as you like as a member.`,
     },
