@@ -1,7 +1,8 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import notifee, { AndroidCategory, AndroidForegroundServiceType } from 'react-native-notify-kit';
 import type { Notice } from './notification-events';
 import { showNotice } from './notifications';
+import { FADE_MS } from './sound-loop';
 
 export interface OngoingNotice extends Notice {
   /** Counts down to this time or up from it. Null while the timer stands still. */
@@ -49,6 +50,10 @@ export async function showOngoingNotice(ongoing: OngoingNotice): Promise<void> {
 export async function hideOngoingNotice(): Promise<void> {
   if (!showing) return;
   showing = false;
+  // Timers stop with the service, and the sound needs them to fade out.
+  if (AppState.currentState === 'background') {
+    await new Promise<void>((resolve) => setTimeout(resolve, 2 * FADE_MS));
+  }
   await notifee.stopForegroundService();
   endTask?.();
 }

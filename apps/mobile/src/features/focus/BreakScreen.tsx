@@ -60,7 +60,8 @@ export function BreakScreen(): ReactNode {
         </Row>
       }
     >
-      <Column center gap="md" style={TIMER_COLUMN}>
+      {/* It holds no control, and a keyboard can scroll only what it can reach. */}
+      <Column center gap="md" tabIndex={0} style={TIMER_COLUMN}>
         <Column center gap="sm">
           <Badge tone="gold" glyph={Coffee} label={t.breakBadge} />
           <Text variant="heading" level={1} center aria-live="polite">

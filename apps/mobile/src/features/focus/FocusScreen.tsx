@@ -1,8 +1,5 @@
-import { dayAt } from '@focus/core/calendar/zone';
 import { type FocusChoices, focusChoices } from '@focus/core/focus/choices';
 import type { PlanProblem } from '@focus/core/focus/commands';
-import { sessionsLeft } from '@focus/core/focus/daily-limit';
-import { giveUpsLeft } from '@focus/core/focus/give-ups';
 import { runningSession } from '@focus/core/focus/timer';
 import { finishedOn } from '@focus/core/tasks/progress';
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
@@ -12,22 +9,22 @@ import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
 import { openPage, type TabParams } from '../../navigation/routes';
-import { clock } from '../../platform/clock';
 import { KNOWS_SCREEN_LOCK } from '../../platform/device-log';
 import { useStore } from '../../state/store';
-import { useTimed } from '../../state/time';
 import { Button, IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
-import { FieldNote } from '../../ui/Field';
 import { Card, Row } from '../../ui/layout';
 import { ListRow, SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
 import { BestTimeHint } from '../coach/BestTimeHint';
+import { Allowance } from './Allowance';
 import { BreaksSheet } from './BreaksSheet';
 import { LengthCard } from './LengthCard';
 import { beginSession } from './runtime';
@@ -45,21 +42,12 @@ type Draft = Partial<Pick<FocusChoices, 'mode' | 'locked' | 'taskId' | 'hideDigi
   countup?: string;
 };
 
-function Allowance(): ReactNode {
-  const t = useText(focusText);
-  const sessions = useTimed((state, now) => sessionsLeft(state, now, dayAt(now, clock.zone)));
-  const giveUps = useTimed((state, now) => giveUpsLeft(state, dayAt(now, clock.zone)));
+function Tile(props: ComponentProps<typeof ListRow>): ReactNode {
+  const { scale } = useTheme();
   return (
-    <Row center wrap gap="md" style={{ rowGap: 0 }}>
-      {sessions !== Infinity && (
-        <Text variant="caption" tone="muted" center testID="focus-sessions-left">
-          {t.sessionsLeft(sessions)}
-        </Text>
-      )}
-      <Text variant="caption" tone="muted" center testID="focus-give-ups-left">
-        {t.giveUpsLeft(giveUps)}
-      </Text>
-    </Row>
+    <Card flush style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 * scale, paddingVertical: 0 }}>
+      <ListRow {...props} end={false} style={{ flexGrow: 1, paddingRight: space.sm }} />
+    </Card>
   );
 }
 
@@ -82,6 +70,8 @@ export function FocusScreen(): ReactNode {
   useEffect(() => {
     if (params?.taskId) setDraft((held) => ({ ...held, taskId: params.taskId }));
   }, [params]);
+  // A start has stored the draft.
+  useEffect(() => void (covered && setDraft({})), [covered]);
 
   const { mode, locked, taskId, hideDigits, countdown, countup } = {
     ...stored,
@@ -111,7 +101,6 @@ export function FocusScreen(): ReactNode {
       await beginSession({ mode, locked, hideDigits, taskId: task?.id ?? null, ...length }),
     );
   }
-  useEffect(() => void (covered && setDraft({})), [covered]);
 
   const close = (): void => setSheet(null);
   return (
@@ -129,7 +118,13 @@ export function FocusScreen(): ReactNode {
       }
       footer={
         <>
-          {problem ? <FieldNote error={t[problem]} /> : <Allowance />}
+          {problem ? (
+            <Text variant="caption" tone="danger" role="alert" center>
+              {t[problem]}
+            </Text>
+          ) : (
+            <Allowance />
+          )}
           <Button glyph={Play} label={t.start} onPress={() => void start()} testID="focus-start" />
         </>
       }
@@ -152,21 +147,23 @@ export function FocusScreen(): ReactNode {
         soundId={stored.soundId}
         inView={inView}
       />
-      <Card flush>
-        <ListRow
+      <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
+        <Tile
           glyph={ListChecks}
           title={t.task}
           detail={task?.title ?? t.noTask}
           onPress={() => setSheet('task')}
           testID="focus-task"
         />
-        <ListRow
+        <Tile
           glyph={SOUND_GLYPHS[stored.soundId ?? 'none']}
-          title={sounds.title}
+          title={t.sound}
           detail={sounds.names[stored.soundId ?? 'none']}
           onPress={() => setSheet('sound')}
           testID="focus-sound"
         />
+      </Row>
+      <Card flush>
         {mode === 'free' ? (
           <SwitchRow
             glyph={EyeOff}

@@ -4,7 +4,7 @@ import type { SoundId } from '@focus/core/focus/sounds';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { dateText } from '../../i18n/dates';
 import { useText } from '../../i18n/text';
@@ -14,14 +14,15 @@ import { Field } from '../../ui/Field';
 import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
-import { space } from '../../ui/tokens';
+import { CONTENT_WIDTH, space } from '../../ui/tokens';
 import { Companion } from '../pet/Companion';
 import { focusText } from './text';
 import { typedMinutes } from './typed-minutes';
 
 const STEP = 5;
 const PRESETS = { countdown: ['15', '25', '45', '60', '90'], countup: ['', '25', '45', '60'] };
-const SCENE_WIDTH = 176;
+/** The banner shows the lower part of a scene that is a little wider than the card. */
+const BANNER = { aspectRatio: 1.75, overscan: 1.04, sunk: 0.04 };
 
 interface Props {
   mode: FocusMode;
@@ -86,7 +87,7 @@ function LengthControl({
           {mode === 'countdown' ? t.minutesUnit : t.targetUnit}
         </Text>
       </Column>
-      <Row center wrap role="radiogroup" aria-label={t.presets}>
+      <Row center wrap role="radiogroup" aria-label={t.presets} style={styles.presets}>
         {PRESETS[mode].map((preset) => (
           <Chip
             key={preset}
@@ -106,29 +107,43 @@ export function LengthCard(props: Props): ReactNode {
   const styles = useStyles();
   const t = useText(focusText);
   const { mode, soundId, inView } = props;
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg;
   return (
-    <Card gap="sm">
-      <View style={styles.scene}>
-        {inView && <Companion width={SCENE_WIDTH} soundId={soundId} activity="resting" />}
+    <Card flush style={styles.card}>
+      <View style={styles.banner}>
+        <View style={{ position: 'absolute', bottom: -width * BANNER.sunk }}>
+          {inView && (
+            <Companion width={width * BANNER.overscan} soundId={soundId} activity="resting" />
+          )}
+        </View>
       </View>
-      {mode === 'free' ? (
-        <Column center gap="xs" style={styles.free}>
-          <Text variant="title" center>
-            {t.freeTitle}
-          </Text>
-          <Text tone="muted" center>
-            {t.freeBody}
-          </Text>
-        </Column>
-      ) : (
-        <LengthControl {...props} mode={mode} />
-      )}
+      <Column gap="sm" style={styles.body}>
+        {mode === 'free' ? (
+          <>
+            <Text variant="title" center>
+              {t.freeTitle}
+            </Text>
+            <Text tone="muted" center>
+              {t.freeBody}
+            </Text>
+          </>
+        ) : (
+          <LengthControl {...props} mode={mode} />
+        )}
+      </Column>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors, type }) => ({
-  scene: { height: SCENE_WIDTH * 0.75, alignItems: 'center' },
+  card: { paddingTop: 0 },
+  banner: { aspectRatio: BANNER.aspectRatio, alignItems: 'center', overflow: 'hidden' },
+  body: {
+    minHeight: 162,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   digits: {
     width: 132,
     height: 68,
@@ -144,6 +159,6 @@ const useStyles = makeStyles(({ colors, type }) => ({
     marginBottom: space.xs,
   },
   invalid: { borderColor: colors.danger },
-  preset: { minWidth: 52 },
-  free: { minHeight: 142, justifyContent: 'center' },
+  presets: { width: '100%', maxWidth: 320, alignSelf: 'center' },
+  preset: { flexGrow: 1, paddingHorizontal: space.sm },
 }));

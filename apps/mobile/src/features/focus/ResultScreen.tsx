@@ -81,12 +81,14 @@ export function ResultScreen({ result }: { result: SessionResult }): ReactNode {
       }
     >
       <Column gap="md" style={{ flexGrow: 1, justifyContent: 'center', paddingTop: space.md }}>
-        <Column center gap="xs">
+        <Column center>
           <Companion
-            width={Math.min(scene, 232)}
+            width={scene}
             soundId={session.soundId}
             activity={session.xp > 0 ? 'celebrating' : 'resting'}
           />
+        </Column>
+        <Column center>
           <Text variant="title" level={1} center aria-live="polite">
             {title}
           </Text>

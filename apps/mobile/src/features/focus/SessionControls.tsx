@@ -1,4 +1,3 @@
-import { dayAt } from '@focus/core/calendar/zone';
 import { chooseFocus, focusChoices } from '@focus/core/focus/choices';
 import {
   canExtend,
@@ -8,7 +7,7 @@ import {
   setPaused,
   stopSession,
 } from '@focus/core/focus/commands';
-import { GIVE_UP_EFFECT, giveUpsLeft } from '@focus/core/focus/give-ups';
+import { GIVE_UP_EFFECT } from '@focus/core/focus/give-ups';
 import type { RunningSession } from '@focus/core/focus/timer';
 import Check from 'lucide-react-native/icons/check';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
@@ -21,11 +20,9 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../i18n/text';
-import { clock } from '../../platform/clock';
 import { readDevice } from '../../platform/device-log';
 import { perform } from '../../state/perform';
 import { store, useStore } from '../../state/store';
-import { useTimed } from '../../state/time';
 import { confirm, dismissConfirm } from '../../ui/confirm';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
@@ -34,6 +31,7 @@ import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { toast } from '../../ui/toast';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
+import { useGiveUpsLeft } from './Allowance';
 import { sessionText } from './session-text';
 import { focusText } from './text';
 
@@ -69,7 +67,7 @@ export function SessionControls({
   const t = useText(sessionText);
   const setup = useText(focusText);
   const hideDigits = useStore((state) => focusChoices.get(state).hideDigits);
-  const left = useTimed((state, now) => giveUpsLeft(state, dayAt(now, clock.zone)));
+  const left = useGiveUpsLeft();
   const { mode, locked, watch } = running;
 
   // The question about giving up must not outlive what it asks about.

@@ -7,6 +7,7 @@ import { useText } from '../../i18n/text';
 import { Column } from '../../ui/layout';
 import { Ring } from '../../ui/progress';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { type LiveTimer, shownSeconds, useLiveTimer } from './live-timer';
 import { sessionText } from './session-text';
 
@@ -34,9 +35,13 @@ function Digits({ dimmed }: { dimmed?: boolean }): ReactNode {
 /** Sizes that leave room for the controls on a short phone. */
 export function useTimerSizes(): { ring: number; scene: number } {
   const { width, height } = useWindowDimensions();
+  const { scale } = useTheme();
   const fit = (size: number, min: number, max: number): number =>
     Math.round(Math.min(max, width - 48, Math.max(min, size)));
-  return { ring: fit(height * 0.31, 228, 320), scene: fit((height - 500) * 0.75, 120, 320) };
+  return {
+    ring: fit(height * 0.31, 228, 320),
+    scene: fit(((height - 500) * 0.75) / Math.max(1, scale), 120, 320),
+  };
 }
 
 interface Props {

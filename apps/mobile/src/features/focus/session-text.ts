@@ -81,7 +81,7 @@ export const resultText = defineText(
     stopped: 'Every minute counts',
     short: 'A short one',
     shortBody: 'Sessions earn coins and XP from five minutes.',
-    forfeited: 'There is always next time',
+    forfeited: 'Next time, then',
     'gave-up': 'You gave up a locked session, so it earned nothing.',
     left: 'You were away for more than 10 seconds, so this counts as giving up.',
     minutes: 'Minutes',
