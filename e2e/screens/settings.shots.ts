@@ -11,13 +11,13 @@ tour('settings', async ({ app, page, open, shot }) => {
   await (
     await chooser
   ).setFiles({ name: 'hills.png', mimeType: 'image/png', buffer: landscapePng(600, 900) });
-  await app.id('background-photo').waitFor();
+  await app.id('background-photo').filter({ visible: true }).waitFor();
   await app.id('photo-choose').evaluate((node) => node.scrollIntoView());
   await shot('settings-text');
   await app.id('settings-membership').scrollIntoViewIfNeeded();
   await shot('settings-end');
   await app.tap('back');
-  await app.id('background-photo').waitFor();
+  await app.id('background-photo').filter({ visible: true }).waitFor();
   await shot('tasks-photo');
 });
 

@@ -11,6 +11,7 @@ export const reportStyle = (colors: Palette): string => `
   body {
     color: ${colors.ink};
     font: 12px/1.4 ui-rounded, Nunito, system-ui, 'PingFang SC', 'Noto Sans CJK SC', 'Microsoft YaHei', sans-serif;
+    padding: 0 2px;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;

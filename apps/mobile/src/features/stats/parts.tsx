@@ -54,7 +54,7 @@ export function Meter({ title, shown, share, detail, color }: MeterProps): React
   return (
     <Column gap="xs" accessible>
       <Row spread gap="md">
-        <Text numberOfLines={2}>{title}</Text>
+        <Text>{title}</Text>
         <Text variant="label" style={{ flexShrink: 0 }}>
           {shown}
         </Text>

@@ -49,7 +49,7 @@ export function Chart({ chart, testID }: { chart: ChartData; testID: string }): 
             <View style={[styles.line, { marginLeft: left }]} />
           </View>
         ))}
-        <View style={{ marginLeft: left }}>
+        <View style={{ flex: 1, marginLeft: left }}>
           <ErrorBoundary fallback={null} onError={() => setThrew(true)}>
             {Plot && width > 0 && (
               <Plot
