@@ -1,18 +1,21 @@
 import Papa from 'papaparse';
+import type { Month } from '../calendar/day';
 import { FILE_PREFIX, joinBytes, type NamedFile, type Pace } from '../files/file';
 import type { Session } from '../focus/schema';
 import { isLive } from '../records/record';
 import { monthsWith } from '../store/catalog';
 import type { Query } from '../store/command';
+import type { History } from '../store/history';
+import { isTaskPage, OPEN_PAGES } from '../store/pages';
 import { finishedOn, type TaskEntry } from '../tasks/progress';
 import { currentRepeat } from '../tasks/schedule';
-import type { Completion, Repeat } from '../tasks/schema';
+import type { Completion, Repeat, Task } from '../tasks/schema';
 
 export const CSV_TABLES = ['sessions', 'tasks', 'completions'] as const;
 export type CsvTable = (typeof CSV_TABLES)[number];
 
 type Cell = string | number | boolean | null | undefined;
-type Columns<T> = Record<string, (row: T, title: string | undefined) => Cell>;
+type Columns<T> = Record<string, (row: T, titles: ReadonlyMap<string | null, string>) => Cell>;
 
 /** What a spreadsheet would run, also after spaces that it trims, and in full width. */
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
@@ -33,7 +36,7 @@ const SESSIONS: Columns<Session> = {
   start_time: (s) => time(s.startMinute),
   minutes: (s) => s.actualMin,
   planned_minutes: (s) => s.plannedMin,
-  task: (_s, title) => title,
+  task: (s, titles) => titles.get(s.taskId),
   mode: (s) => s.mode,
   state: (s) => s.state,
   locked: (s) => s.locked,
@@ -66,69 +69,72 @@ const TASKS: Columns<TaskEntry> = {
 
 const COMPLETIONS: Columns<Completion> = {
   day: (c) => c.day,
-  task: (_c, title) => title,
+  task: (c, titles) => titles.get(c.taskId),
   status: (c) => (c.count === 0 ? 'rest' : 'done'),
   count: (c) => c.count,
   imported: (c) => c.imported === true,
   task_id: (c) => c.taskId,
 };
 
-/** One table as a file, oldest first. Export is for members, which the caller checks. */
+const COLUMNS = { sessions: SESSIONS, tasks: TASKS, completions: COMPLETIONS };
+
+const byDay = (a: Completion, b: Completion): number =>
+  Number(a.day > b.day) - Number(a.day < b.day);
+
+const tasksOn = async (history: History, page: string): Promise<Task[]> =>
+  ((await history.page(page)) as Task[]).filter(isLive);
+
+/** One table as a file. Export is for members, which the caller checks. */
 export const exportCsv =
   (table: CsvTable, pace: Pace): Query<NamedFile> =>
-  async (state, { history, date }) => {
+  async ({ catalog }, { history, date }) => {
     const encoder = new TextEncoder();
-    const pieces = [encoder.encode('\uFEFF')];
-    function write(rows: Cell[][]): void {
-      pieces.push(encoder.encode(`${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`));
-    }
-    async function writeRows<T>(
-      columns: Columns<T>,
-      rows: readonly T[],
-      titleOf?: (row: T) => string | undefined,
-    ): Promise<void> {
+    const pieces = [encoder.encode(`\uFEFF${Object.keys(COLUMNS[table]).join(',')}\r\n`)];
+    const titles = new Map<string | null, string>();
+
+    async function write<T>(columns: Columns<T>, rows: readonly T[]): Promise<void> {
       const cells = Object.values(columns);
       for (let at = 0; at < rows.length; at += ROWS_A_PIECE) {
-        const piece = rows.slice(at, at + ROWS_A_PIECE);
-        write(piece.map((row) => cells.map((cell) => cell(row, titleOf?.(row)))));
-        if (table === 'tasks') pace.onProgress(at / rows.length);
+        const piece = rows
+          .slice(at, at + ROWS_A_PIECE)
+          .map((row) => cells.map((cell) => cell(row, titles)));
+        pieces.push(encoder.encode(`${Papa.unparse(piece, { escapeFormulae: FORMULA })}\r\n`));
         await pace.breathe();
       }
     }
-
-    write([Object.keys({ sessions: SESSIONS, tasks: TASKS, completions: COMPLETIONS }[table])]);
-    const entries = [...(await history.shelvedTasks()), ...state.tasks.values()];
-    if (table === 'tasks') {
-      await writeRows(
-        TASKS,
-        entries.sort((a, b) => a.task.createdAt - b.task.createdAt),
-      );
-    } else {
-      const titles = new Map<string | null, string>();
-      for (const { task } of entries) titles.set(task.id, task.title);
-      const titleOf = (fact: Session | Completion): string | undefined => titles.get(fact.taskId);
-      const months = monthsWith(state.catalog, table === 'sessions' ? 'session' : 'completion');
-      for (const [i, month] of months.entries()) {
-        if (table === 'sessions') {
-          const rows = (await history.month('session', month)).filter(isLive);
-          await writeRows(
-            SESSIONS,
-            rows.sort((a, b) => a.startedAt - b.startedAt),
-            titleOf,
-          );
-        } else {
-          // A tick that another device made on a task deleted here belongs to nothing.
-          const rows = (await history.month('completion', month)).filter(
-            (each) => isLive(each) && titles.has(each.taskId),
-          );
-          await writeRows(
-            COMPLETIONS,
-            rows.sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day)),
-            titleOf,
-          );
-        }
-        pace.onProgress((i + 1) / months.length);
+    async function writeTasks(tasks: Task[]): Promise<void> {
+      const ids = tasks.sort((a, b) => a.createdAt - b.createdAt).map(({ id }) => id);
+      await write(TASKS, (await history.tasks(ids)) as TaskEntry[]);
+    }
+    async function writeMonth(month: Month): Promise<void> {
+      if (table === 'sessions') {
+        const sessions = (await history.month('session', month)).filter(isLive);
+        return write(
+          SESSIONS,
+          sessions.sort((a, b) => a.startedAt - b.startedAt),
+        );
       }
+      const completions = (await history.month('completion', month)).filter(isLive);
+      // A tick that another device made on a task deleted here belongs to nothing.
+      return write(COMPLETIONS, completions.filter(({ taskId }) => titles.has(taskId)).sort(byDay));
+    }
+
+    const open: Task[] = [];
+    const taskPages = Object.keys(catalog.pages).filter(isTaskPage).sort();
+    const months =
+      table === 'tasks' ? [] : monthsWith(catalog, table === 'sessions' ? 'session' : 'completion');
+    const steps = taskPages.length + months.length;
+    for (const [i, page] of taskPages.entries()) {
+      const tasks = await tasksOn(history, page);
+      if (table !== 'tasks') for (const { id, title } of tasks) titles.set(id, title);
+      else if (OPEN_PAGES.includes(page)) for (const task of tasks) open.push(task);
+      else await writeTasks(tasks);
+      pace.onProgress((i + 1) / steps);
+    }
+    await writeTasks(open);
+    for (const [i, month] of months.entries()) {
+      await writeMonth(month);
+      pace.onProgress((taskPages.length + i + 1) / steps);
     }
     return {
       name: `${FILE_PREFIX}-${table}-${date}.csv`,
