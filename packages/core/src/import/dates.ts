@@ -61,6 +61,7 @@ function readingsOf(text: string): [Day | null, Day | null] {
   if (parts.some((part) => /\D/.test(part))) return both(withNamedMonth(parts));
   const [a, b, c] = parts.map(Number) as [number, number, number];
   if (parts[0].length === 4 || words.includes('年')) return both(dayOf(a, b, c));
+  if (words.includes('月')) return both(dayOf(c, a, b));
   if (parts[2]!.length % 2 !== 0) return both(null);
   return [dayOf(c, b, a), dayOf(c, a, b)];
 }

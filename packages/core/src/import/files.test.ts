@@ -97,6 +97,7 @@ test.each([
   ['2/14/2027 12:00 a.m.', 0],
   ['2027年2月14日下午6:00', 18],
   ['Sun Feb 14 18:00:00 CST 2027', 18],
+  ['周日 2月 14 18:00:00 CST 2027', 18],
   ['Feb 14, 2027 at 6:00 PM', 18],
 ])('%s is 14 February 2027', (text, hour) => {
   expect(createDateReader('month-first').read(text, 1)).toEqual({

@@ -1,4 +1,3 @@
-import type { Day } from '../calendar/day';
 import type { Pace } from '../files/file';
 import { readFlag, readNumber } from './cells';
 import { type Incoming, incomingHabit, type IncomingTask, type Reading } from './incoming';
@@ -13,7 +12,7 @@ export async function readHabitBull(
   await table.forEach(pace, (row) => {
     const title = row.get('habitname');
     if (title === '') return tally.skip('no-name', row.number);
-    const day: Day | undefined = dates.read(row.get('calendardate'), row.number)?.day;
+    const day = dates.read(row.get('calendardate'), row.number)?.day;
     if (!day) return tally.skip('bad-date', row.number);
     const flag = readFlag(row.get('value'));
     const value = flag === null ? readNumber(row.get('value')) : Number(flag);

@@ -16,7 +16,7 @@ export const dataText = defineText(
     unreadable: 'The file could not be opened. If it is in the cloud, download it and try again.',
     backup: {
       title: 'Backup',
-      body: 'One file with your tasks, sessions, pet, chat and settings. Always free.',
+      body: 'One file with your tasks, sessions, pet, chat and settings. Free for everyone.',
       never: 'None saved yet',
       last: (when: string) => `Last saved ${when}`,
       save: 'Save a backup',
@@ -105,7 +105,7 @@ export const dataText = defineText(
     unreadable: '打不开这个文件。如果它在云盘里，请先下载到本机再试。',
     backup: {
       title: '备份',
-      body: '任务、专注记录、宠物、聊天和设置，都存进一个文件。永久免费。',
+      body: '任务、专注记录、宠物、聊天和设置，都存进一个文件。免费使用。',
       never: '还没有备份过',
       last: (when) => `上次备份：${when}`,
       save: '保存备份',

@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/rows';
 import { Sheet } from '../../ui/Sheet';
 import { Banner } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
 import { useBusy } from '../data/job';
 import { JobProgress } from '../data/JobProgress';
 import { ImportPreview } from './ImportPreview';
@@ -99,7 +100,11 @@ export function ImportSection(): ReactNode {
 
   function follow(next: Promise<Step>): void {
     awaited.current = next;
-    void next.then((result) => awaited.current === next && setStep(result));
+    void next.then((result) => {
+      if (awaited.current !== next) return;
+      setStep(result);
+      if (result?.step === 'problem') toast(t.unchanged);
+    });
   }
   function close(): void {
     awaited.current = null;

@@ -11,7 +11,7 @@ export const importText = defineText(
   {
     title: 'Import',
     pick: 'Bring your history',
-    pickDetail: 'From Loop, HabitBull, TickTick or Forest. Free',
+    pickDetail: 'From Loop, HabitBull, TickTick or Forest',
     help: 'Which file do I need?',
     sources: {
       loop: 'Loop Habit Tracker',
@@ -27,6 +27,7 @@ export const importText = defineText(
       forest: 'In its settings, export your records as a CSV file.',
     },
     reading: 'Reading the file',
+    unchanged: 'Nothing was imported.',
     datesTitle: 'Day or month first?',
     datesBody: (example: string) =>
       `This file has dates such as ${example}, which can be read both ways.`,
@@ -100,7 +101,7 @@ export const importText = defineText(
   {
     title: '导入',
     pick: '把以前的记录带过来',
-    pickDetail: '支持 Loop、HabitBull、滴答清单和 Forest，免费',
+    pickDetail: 'Loop、HabitBull、滴答清单、Forest',
     help: '需要哪个文件？',
     sources: {
       loop: 'Loop 习惯记录',
@@ -115,6 +116,7 @@ export const importText = defineText(
       forest: '在它的设置里把种植记录导出为 CSV 文件。',
     },
     reading: '正在读取文件',
+    unchanged: '没有导入任何内容。',
     datesTitle: '日在前，还是月在前？',
     datesBody: (example) => `文件里有 ${example} 这样的日期，两种读法都说得通。`,
     orders: { 'day-first': '日在前：1/2 是2月1日', 'month-first': '月在前：1/2 是1月2日' },
