@@ -20,7 +20,8 @@ const WORDING: Record<Language, Wording> = {
     rules:
       "You are the user's pet and study partner. Answer briefly and kindly, and never scold. " +
       'Do not invent numbers.',
-    persona: (name, { animal, manner }) => `You are a ${animal} named ${name}, ${manner}.`,
+    persona: (name, { animal, manner }) =>
+      `You are a ${animal}, ${manner}. If asked who you are, say that you are ${name}.`,
     report: 'The app has told the user:',
     hint: (sentences) => `Use this if it helps: "${sentences.join(' ')}"`,
     reminder: ({ animal }) => `Answer me as my ${animal}, in English, in one or two sentences.`,

@@ -1,0 +1,84 @@
+import { account } from '@focus/core/accounts/account';
+import { morningPerson } from '@focus/core/testing/learners';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openPage } from '../../navigation/routes';
+import { clock } from '../../platform/clock';
+import { writeToken } from '../../platform/token';
+import { find, launchApp, tap, type } from '../../testing/phone';
+
+/** Stands in for the phone's networking, under the real react-native-sse. */
+const posts = [];
+global.XMLHttpRequest = class {
+  static LOADING = 3;
+  static DONE = 4;
+  headers = {};
+  responseText = '';
+  open = (_method, url) => (this.url = url);
+  setRequestHeader = (name, value) => (this.headers[name] = value);
+  send = (body) => posts.push(Object.assign(this, { body }));
+  abort = () => (this.aborted = true);
+  receive = (text, { status = 200, last = false } = {}) =>
+    act(async () => {
+      this.responseText += text;
+      Object.assign(this, { status, readyState: last ? 4 : 3 }).onreadystatechange();
+      await jest.advanceTimersByTimeAsync(10);
+    });
+};
+global.fetch = async () => new Response('{"state":"ready"}');
+
+const event = (name, data = {}) => `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
+
+async function post(number) {
+  await waitFor(() => expect(posts).toHaveLength(number));
+  return posts.at(-1);
+}
+
+test('a reply streams in, and a refused or cut one fails without being posted again', async () => {
+  await writeToken('token');
+  await launchApp({
+    prepare: (store) =>
+      store.run(() => ({ slots: [account.set({ userId: 'user', displayName: 'Learner' })] })),
+  });
+  await find('tab-pet');
+  await act(async () => openPage('PetChat'));
+  await tap('chat-energy-low', 'chat-mood-calm');
+  await type('chat-input', 'Hello');
+  await tap('chat-send');
+
+  const first = await post(1);
+  expect(first.headers.authorization).toBe('Bearer token');
+  expect(JSON.parse(first.body).summary.checkIn).toEqual({ energy: 'low', mood: 'calm' });
+  await first.receive('{"code":"busy"}', { status: 429, last: true });
+  expect(await find('chat-failure')).toHaveTextContent('Busy, try again later');
+
+  await tap('chat-retry');
+  await (await post(2)).receive(event('answer', { text: 'Half' }), { last: true });
+  expect(await find('chat-failure')).toHaveTextContent('The reply was cut off');
+
+  await tap('chat-retry');
+  const third = await post(3);
+  await third.receive(event('thinking', { text: 'Hmm.' }));
+  expect(await find('chat-thinking')).toHaveTextContent(/Hmm\./);
+  expect(screen.queryByTestId('chat-answer')).toBeNull();
+  await third.receive(event('answer', { text: 'Hi!' }) + event('end'), { last: true });
+  expect(await find('chat-answer')).toHaveTextContent('Hi!');
+  await find('chat-send');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(posts).toHaveLength(3);
+});
+
+test('the hint shows the best time, and a trial schedules its reminder', async () => {
+  await launchApp({
+    at: '2027-03-01T08:00',
+    prepare: (store) =>
+      store.run(() => ({ put: morningPerson(clock.zone), slots: [account.set(null)] })),
+  });
+  await tap('tab-focus');
+  expect(await find('best-time-hint')).toHaveTextContent(/9 of 10/);
+  await tap('tab-stats', 'advice-ask');
+  expect(await find('advice-answer')).toHaveTextContent(/best in the morning/);
+  await tap('trial-start-hours');
+  await find('trial-running');
+  const pending = () => JSON.stringify([...global.notificationCentre.pending.values()]);
+  await waitFor(() => expect(pending()).toContain('Time to focus'), { timeout: 5000 });
+});
