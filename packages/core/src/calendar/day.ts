@@ -17,10 +17,9 @@ const midnight = (day: Day): number => Date.parse(day);
 
 export const utcDay = (at: number): Day => new Date(at).toISOString().slice(0, 10) as Day;
 
-export function isDay(text: string): text is Day {
-  const at = Date.parse(text);
-  return !Number.isNaN(at) && /^\d{4}-\d\d-\d\d$/.test(text) && utcDay(at) === text;
-}
+// Some engines parse 30 February as a day in March.
+export const isDay = (text: string): text is Day =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const addDays = (day: Day, count: number): Day => utcDay(midnight(day) + count * DAY);
 

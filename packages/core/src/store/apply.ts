@@ -3,7 +3,7 @@ import { type Catalog, EMPTY_CATALOG } from './catalog';
 import type { Change, Context } from './command';
 import { birthOf, progressEdits, updateCatalog, updateSummaries } from './derive';
 import type { Documents } from './documents';
-import { groupBy } from './grouping';
+import { addTo } from './grouping';
 import { pageOf } from './pages';
 import { editRows, type RowEdit } from './task-pages';
 
@@ -44,9 +44,7 @@ export async function applyChange(
   if (put.length > 0) stamp = Math.max(now, stamp + 1);
 
   const edits = new Map<string, RowEdit[]>(staleTasks.map((id) => [id, []]));
-  const editRow = (id: string, edit: RowEdit): void =>
-    void (edits.get(id) ?? edits.set(id, []).get(id)!).push(edit);
-  const paged: [string, Stored][] = [];
+  const paged = new Map<string, Stored[]>();
   for (let i = 0; i < write.length + put.length; i++) {
     const record = write[i] ?? {
       ...put[i - write.length]!,
@@ -54,17 +52,16 @@ export async function applyChange(
       deviceId,
       dirty: true,
     };
-    if (record.kind === 'task') editRow(record.id, (row) => ({ ...row, task: record }));
-    else paged.push([pageOf(record), record]);
+    if (record.kind === 'task') addTo(edits, record.id, (row) => ({ ...row, task: record }));
+    else addTo(paged, pageOf(record), record);
     if (i % 500 === 499) await breathe();
   }
 
   const bornAt = await birthOf(documents);
-  for (const [name, group] of groupBy(paged, ([page]) => page)) {
-    const records = group.map(([, record]) => record);
+  for (const [name, records] of paged) {
     const [page, touched] = merge((await documents.get<Stored[]>(name)) ?? [], records);
     documents.set(name, page);
-    for (const [taskId, edit] of progressEdits(name, page, touched)) editRow(taskId, edit);
+    for (const [taskId, edit] of progressEdits(name, page, touched)) addTo(edits, taskId, edit);
     await breathe();
   }
   await editRows(documents, edits, today, breathe);
@@ -77,5 +74,5 @@ export async function applyChange(
     reborn ? [...changed, ...Object.keys(catalog.pages)] : changed,
     breathe,
   );
-  await updateCatalog(documents, changed, stamp);
+  await updateCatalog(documents, changed, stamp, breathe);
 }

@@ -76,6 +76,7 @@ export async function updateCatalog(
   documents: Documents,
   names: readonly string[],
   stamp: number,
+  breathe: () => Promise<void>,
 ): Promise<void> {
   const pages = { ...((await documents.get<Catalog>('catalog')) ?? EMPTY_CATALOG).pages };
   for (const name of names.filter(isRecordPage)) {
@@ -85,6 +86,7 @@ export async function updateCatalog(
       if (record.dirty) dirty++;
     }
     pages[name] = [live, dirty];
+    await breathe();
   }
   documents.set('catalog', { stamp, pages } satisfies Catalog);
 }
@@ -103,6 +105,6 @@ export async function rebuild(
     }
     await breathe();
   }
-  await updateCatalog(documents, pages, stamp);
+  await updateCatalog(documents, pages, stamp, breathe);
   await updateSummaries(documents, pages, breathe);
 }

@@ -84,7 +84,7 @@ export async function begin(env: Environment, root: Root, held?: Snapshot): Prom
       if (documents.unreadable.size > 0) {
         await applyChange(documents, { slots: [damageNotice.set(true)] }, root.deviceId, context);
         const { stamp } = (await documents.get<Catalog>('catalog')) ?? EMPTY_CATALOG;
-        await updateCatalog(documents, [...documents.unreadable.keys()], stamp);
+        await updateCatalog(documents, [...documents.unreadable.keys()], stamp, breathe);
       }
       if (documents.changed.size === 0) return { snapshot, wrote: false };
       const writes = setAside(documents, newId());
