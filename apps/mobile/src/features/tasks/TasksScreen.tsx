@@ -27,6 +27,9 @@ const keyOf = (item: Item): string => item.key;
 const kindOf = (item: Item): string => item.kind;
 // The view stays put when a ticked row leaves for Done, and does not follow it.
 const STAY_PUT = { disabled: true };
+// The first screenful is laid out in one pass, with little drawn ahead, which shortens a cold start.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 200;
 
 function TaskList({ search, greet }: { search: string; greet: boolean }): ReactNode {
   const today = useToday();
@@ -62,6 +65,8 @@ function TaskList({ search, greet }: { search: string; greet: boolean }): ReactN
       getItemType={kindOf}
       renderItem={renderItem}
       maintainVisibleContentPosition={STAY_PUT}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={greet ? Greeting : null}

@@ -15,18 +15,25 @@ import { tasksText } from './text';
 export const offerUndo = (text: string, undo: () => Promise<unknown>): void =>
   toast(text, { label: currentText(commonText).undo, onPress: () => void undo() });
 
-/** What a tap on a row's checkbox does. */
-export async function toggleTask(entry: TaskEntry, today: Day): Promise<void> {
-  const { id, title, type } = entry.task;
-  haptic('tick');
-  if (standingOf(entry, today).group === 'done') return void (await performTick(id, reopen(id)));
-  if (!(await performTick(id, addTick(id, today))) || type !== 'goal') return;
-  // A goal's checkbox only counts up, so a slip needs another way back.
-  const { group, ticks, target } = standingOf(store.getState().tasks.get(id) ?? entry, today);
+/** A goal's checkbox only counts up, so a slip needs another way back. */
+function reportCount(id: string, today: Day): void {
+  const entry = store.getState().tasks.get(id);
+  if (!entry) return;
+  const { group, ticks, target } = standingOf(entry, today);
   if (group === 'done') return haptic('reward');
-  offerUndo(currentText(tasksText).counted(title, ticks, target), () =>
+  offerUndo(currentText(tasksText).counted(entry.task.title, ticks, target), () =>
     perform(addTick(id, today, -1)),
   );
+}
+
+/** What a tap on a row's checkbox does. False if it was refused. */
+export async function toggleTask(entry: TaskEntry, today: Day): Promise<boolean> {
+  const { id, type } = entry.task;
+  haptic('tick');
+  if (standingOf(entry, today).group === 'done') return performTick(id, reopen(id));
+  const stored = await performTick(id, addTick(id, today));
+  if (stored && type === 'goal') reportCount(id, today);
+  return stored;
 }
 
 /** False if the task is still there. */

@@ -36,7 +36,7 @@ import { SwitchRow } from '../../../ui/rows';
 import { FailedState } from '../../../ui/states';
 import { Stepper } from '../../../ui/Stepper';
 import { toast } from '../../../ui/toast';
-import { performTick } from '../../challenges/habit-guards';
+import { confirmUndoingCheckIn, performTick } from '../../challenges/habit-guards';
 import { offerUndo } from '../actions';
 import { INSET_SWITCH } from '../inset-switch';
 import { type CalendarDay, Legend, MonthView } from './MonthView';
@@ -72,6 +72,7 @@ async function tickDay(
 ): Promise<void> {
   const t = currentText(detailText);
   if (day > today) return toast(t.notYet);
+  if (!(await confirmUndoingCheckIn(task.id, day))) return;
   haptic('tick');
   if (day === today) await performTick(task.id, tick);
   else if ((await perform(tick)).refused) return;
@@ -79,6 +80,11 @@ async function tickDay(
   offerUndo(t.startMoved(currentText(dateText).day(day)), () =>
     perform(undoBackdating(task.id, task.startDate)),
   );
+}
+
+async function toggleRest(entry: TaskEntry, day: Day): Promise<void> {
+  const { id } = entry.task;
+  if (await confirmUndoingCheckIn(id, day)) await perform(setRest(id, day, !isRest(entry, day)));
 }
 
 /** For a habit or an ordinary task: one tap marks a day. */
@@ -95,7 +101,7 @@ export function TickCalendar(props: Props): ReactNode {
         onMonth={setMonth}
         onDay={(day) =>
           void (tool === 'rest'
-            ? perform(setRest(id, day, !isRest(entry, day)))
+            ? toggleRest(entry, day)
             : tickDay(props, day, setDone(id, day, !isDone(entry, day))))
         }
       />
@@ -153,7 +159,7 @@ export function CountCalendar(props: Props): ReactNode {
           title={t.rest}
           value={isRest(entry, day)}
           disabled={ticks > 0}
-          onChange={(rest) => void perform(setRest(id, day, rest))}
+          onChange={() => void toggleRest(entry, day)}
           style={INSET_SWITCH}
           testID="calendar-rest"
         />

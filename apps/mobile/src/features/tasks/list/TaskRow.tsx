@@ -9,17 +9,21 @@ import { commonText } from '../../../i18n/common';
 import { useText } from '../../../i18n/text';
 import { openPage } from '../../../navigation/routes';
 import { useStore } from '../../../state/store';
-import { Badge } from '../../../ui/Badge';
+import { Icon } from '../../../ui/Icon';
 import { Card } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { makeStyles } from '../../../ui/theme';
-import { space } from '../../../ui/tokens';
+import { radius, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { removeTask } from '../actions';
 import { tasksText } from '../text';
 import { RowFacts } from './RowFacts';
 import { SwipeToDelete } from './SwipeToDelete';
 import { TickButton } from './TickButton';
+
+// Made once, so that a tick does not draw them again.
+const FLAME = <Icon glyph={Flame} size={14} tone="gold" />;
+const EMBER = <Icon glyph={Flame} size={14} tone="muted" />;
 
 /** Leads to the detail, and shows a habit's streak. */
 function DetailButton({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
@@ -38,12 +42,12 @@ function DetailButton({ entry, today }: { entry: TaskEntry; today: Day }): React
       testID="task-detail"
     >
       {streak !== null && (
-        <Badge
-          tone={streak > 0 ? 'gold' : 'muted'}
-          glyph={Flame}
-          label={inWeeks ? t.weeks(streak) : String(streak)}
-          testID="task-streak"
-        />
+        <View style={[styles.streak, streak > 0 && styles.alight]}>
+          {streak > 0 ? FLAME : EMBER}
+          <Text variant="caption" tone={streak > 0 ? 'gold' : 'muted'} testID="task-streak">
+            {inWeeks ? t.weeks(streak) : streak}
+          </Text>
+        </View>
       )}
       <View style={styles.chevron} />
     </Touchable>
@@ -104,6 +108,16 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.sm,
     paddingRight: space.lg + 2,
   },
+  streak: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.sunken,
+  },
+  alight: { backgroundColor: colors.goldSoft },
   chevron: {
     width: 8,
     height: 8,

@@ -20,12 +20,15 @@ import { tasksText } from '../text';
 export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
   const styles = useStyles();
   const t = useText(tasksText);
-  // The entry that was tapped, so that only a fresh tick pops, and not a reused view.
-  const [tapped, setTapped] = useState<TaskEntry['task']>();
+  // The list reuses this view, so what was tapped is remembered by identity.
+  const [tapped, setTapped] = useState<{ entry: TaskEntry; failed?: true }>();
   const { task } = entry;
-  const { group, tickable, target } = standingOf(entry, today);
+  const { group, tickable, ticks, target } = standingOf(entry, today);
   const done = group === 'done';
-  const check = <View style={styles.check} />;
+  // The mark answers the finger at once. The row, and `aria-checked`, follow when the tick is stored.
+  const saving = tapped?.entry === entry && !tapped.failed;
+  const marked = saving ? !done && ticks + 1 >= target : done;
+  const check = <View style={styles.check} testID="task-mark" />;
 
   if (task.targetMinutes !== null) {
     return (
@@ -49,14 +52,19 @@ export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): 
       aria-label={task.title}
       disabled={!tickable}
       onPress={() => {
-        setTapped(task);
-        void toggleTask(entry, today);
+        setTapped({ entry });
+        void toggleTask(entry, today).then(
+          (stored) => stored || setTapped({ entry, failed: true }),
+        );
       }}
       style={styles.target}
       testID="task-tick"
     >
-      {done ? (
-        <Motion animation={tapped === task ? POP : null} style={[styles.disc, styles.done]}>
+      {marked ? (
+        <Motion
+          animation={tapped?.entry.task === task ? POP : null}
+          style={[styles.disc, styles.done]}
+        >
           {check}
         </Motion>
       ) : target > 1 ? (
