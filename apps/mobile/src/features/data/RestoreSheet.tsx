@@ -1,5 +1,5 @@
 import type { BackupContents } from '@focus/core/backup/inspect';
-import { syncEnabled } from '@focus/core/sync/enabled';
+import { isSyncOn } from '@focus/core/sync/link';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactNode } from 'react';
 import { commonText } from '../../i18n/common';
@@ -50,7 +50,7 @@ export function RestoreSheet({ contents, onConfirm, onClose }: Props): ReactNode
         </Text>
       </Card>
       <Text tone="muted">{t.consequence}</Text>
-      {useStore(syncEnabled.get) && <Banner glyph={RefreshCwOff} text={t.syncGoesOff} />}
+      {useStore(isSyncOn) && <Banner glyph={RefreshCwOff} text={t.syncGoesOff} />}
       <Button kind="danger" label={t.action} onPress={onConfirm} testID="confirm" />
       <Button kind="plain" label={useText(commonText).cancel} onPress={onClose} testID="cancel" />
     </Sheet>

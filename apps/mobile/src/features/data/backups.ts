@@ -3,7 +3,7 @@ import { BACKUP_LIMITS, type BackupRefusal } from '@focus/core/backup/format';
 import { type CheckedBackup, inspectBackup } from '@focus/core/backup/inspect';
 import { lastBackupAt, restoredProfile } from '@focus/core/backup/milestones';
 import { restoreBackup } from '@focus/core/backup/restore';
-import { syncEnabled } from '@focus/core/sync/enabled';
+import { isSyncOn } from '@focus/core/sync/link';
 import { commonText } from '../../i18n/common';
 import { pickFile } from '../../platform/files';
 import { currentText } from '../../state/language';
@@ -45,7 +45,7 @@ export async function switchBack(): Promise<void> {
 
 /** Null once it is done. */
 export async function restore(backup: CheckedBackup): Promise<RestoreRefusal | null> {
-  const wasSyncing = syncEnabled.get(store.getState());
+  const wasSyncing = isSyncOn(store.getState());
   try {
     await runJob(currentText(dataText).restore.working, (pace) =>
       restoreBackup(store, backup, pace),

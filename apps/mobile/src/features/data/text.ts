@@ -57,9 +57,9 @@ export const dataText = defineText(
     },
     back: {
       undoRestore: 'Undo the restore',
-      switchData: 'Switch to the replaced data',
-      detail: 'The data that was last replaced is still on this device',
-      question: 'Switch to the replaced data?',
+      switchData: 'Switch to the recovery copy',
+      detail: 'A recovery copy of the data that was last replaced is on this device',
+      question: 'Switch to the recovery copy?',
       consequence:
         'What you have now is put aside, and you can switch to it again until the next restore.',
       action: 'Switch',
@@ -144,9 +144,9 @@ export const dataText = defineText(
     },
     back: {
       undoRestore: '撤销恢复',
-      switchData: '换回被替换的数据',
-      detail: '上次被替换的数据还留在本机',
-      question: '要换回被替换的数据吗？',
+      switchData: '换回恢复副本',
+      detail: '上次被替换的数据，在本机留有一份恢复副本',
+      question: '要换回恢复副本吗？',
       consequence: '现在的数据会先收起来，下次恢复之前随时可以再换回来。',
       action: '换回去',
       done: '已换回之前的数据。',
