@@ -40,9 +40,9 @@ export function Prop({ drawing, size, animation, x = 0, y = 0, scale }: PropProp
 }
 
 const AROUND_HEAD: Point[] = [
-  [62, 4],
-  [-66, 26],
-  [80, 34],
+  [66, -12],
+  [-70, -2],
+  [92, 16],
 ];
 const FLOATS = AROUND_HEAD.map((_, i): Animation => ({
   duration: 2100,

@@ -1,4 +1,4 @@
-import { type Drawing, line, oval, pair, type Point, shaded } from './shapes';
+import { type Drawing, fill, line, oval, pair, type Point, shaded } from './shapes';
 
 /** 0 is a baby, 1 a youth and 2 an adult. */
 export type Age = 0 | 1 | 2;
@@ -52,7 +52,7 @@ export const pearBody = (fur: string, shade: string, belly: string): Drawing => 
 export const feet = (color: string, toes: string, x = 22): Drawing =>
   pair(oval(x, -5, 14, 8, color), line(`M${x - 3} 1.5v-4M${x + 4} 1.5v-4`, toes, 1.6));
 
-export const paw = (fur: string, tip: string): Drawing => [
-  line('M0 0V16', fur, 14),
-  oval(0, 16.5, 5.4, 5, tip),
+export const paw = (fur: string, toes: string): Drawing => [
+  fill('M-6 0C-6-8 6-8 6 0L8 15C8 26-8 26-8 15Z', fur),
+  line('M-2.6 21.5v-3.5M2.6 21.5v-3.5', toes, 1.5),
 ];

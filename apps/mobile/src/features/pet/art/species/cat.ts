@@ -1,13 +1,20 @@
 import { feet, HEAD_LIGHT, paw, pearBody, type SpeciesArt } from '../anatomy';
-import { fill, line, oval, pair, put, shaded, soft } from '../shapes';
+import { dot, fill, line, pair, put, shaded, soft } from '../shapes';
 
 const [FUR, SHADE, STRIPE, CREAM, PINK] = ['#f9b86e', '#ec9748', '#dd8138', '#fff4e2', '#f89c98'];
+
+const yarn = [
+  line('M-54 0Q-74 4-80-6', '#7fb2e5', 2.2),
+  dot(-54, -13, 15, '#7fb2e5'),
+  line('M-64-22Q-50-20-43-7M-67-14Q-55-12-50-1M-54-26Q-46-23-41-15', '#5b8fd0', 1.8),
+];
 
 export const cat: SpeciesArt = (age) => ({
   head: [
     pair(
       put(
-        { x: 42, y: -34, scale: 0.85 + age * 0.14 },
+        { x: 42, y: -34, scale: 0.76 + age * 0.17 },
+        age === 2 && soft('M10-40 21-55 19-36Z', STRIPE, 2),
         soft('M-22-8Q-6-32 14-40Q24-18 18 12Z', SHADE, 9),
         soft('M-9-9Q0-23 10-28Q15-16 12-1Z', PINK),
       ),
@@ -21,8 +28,8 @@ export const cat: SpeciesArt = (age) => ({
     ),
     fill(
       age === 2
-        ? 'M0-16C7 2 14 14 32 21C44 27 40 46 0 46S-44 27-32 21C-14 14-7 2 0-16Z'
-        : 'M0 8C16 8 28 18 28 29C28 41 14 45 0 45S-28 41-28 29C-28 18-16 8 0 8Z',
+        ? 'M0-16C7 2 14 14 32 21C44 27 38 42 0 42S-44 27-32 21C-14 14-7 2 0-16Z'
+        : 'M0 8C16 8 28 18 28 29C28 39 14 42 0 42S-28 39-28 29C-28 18-16 8 0 8Z',
       CREAM,
     ),
     line(
@@ -40,19 +47,24 @@ export const cat: SpeciesArt = (age) => ({
   body: [
     pearBody(FUR, SHADE, CREAM),
     age > 0 && pair(line('M37-25l-7 1M37-17l-6 0', STRIPE, 3.5)),
-    age === 2 && soft('M-20-60H20L17-45 10-48 6-38 0-42-6-38-10-48-17-45Z', CREAM),
+    age === 2 && soft('M-24-56H24L21-44 14-46 10-36H-10L-14-46-21-44Z', CREAM),
+    age === 0 && yarn,
     feet(CREAM, SHADE),
   ],
-  arm: paw(SHADE, CREAM),
+  arm: paw(SHADE, '#c4712f'),
   shoulder: [25, -42],
   armRest: 24,
   tail: [
     [line('M30-12Q60-10 60-34', SHADE, 14), line('M60-31v-3', CREAM, 14)],
     [line('M30-12C72-6 52-42 70-54', SHADE, 13), line('M67-51.5 70-54', CREAM, 13)],
     [
-      line('M30-11C84-4 44-58 66-70Q74-73 75-64', SHADE, 13),
-      line('M55-28l8 0M53-42l8 0M54-57l7 2', STRIPE, 4),
-      oval(75, -64, 6.6, 6.6, CREAM),
+      soft(
+        'M28-4C62 4 84-14 80-42C78-56 82-62 88-66C68-74 52-58 53-40C54-26 46-18 28-20Z',
+        SHADE,
+        3,
+      ),
+      line('M60-10q-1-8-6-12M74-22q-6-8-14-9M77-40q-9-5-18-3', STRIPE, 4),
+      soft('M88-66C82-62 79-57 79-51L72-55 67-50 64-57 57-55C63-66 75-71 88-66Z', CREAM, 3),
     ],
   ][age],
   tailRoot: [30, -12],

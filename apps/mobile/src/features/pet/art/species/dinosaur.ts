@@ -24,8 +24,8 @@ const eggshell = [
 ];
 
 export const dinosaur: SpeciesArt = (age) => {
-  const size = 0.75 + age * 0.27;
-  const snout = 68 + age * 9;
+  const size = 0.9 + age * 0.2;
+  const snout = 72 + age * 7;
   return {
     head: [
       [

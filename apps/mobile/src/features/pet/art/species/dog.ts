@@ -1,5 +1,5 @@
-import { feet, HEAD_LIGHT, paw, pearBody, type SpeciesArt } from '../anatomy';
-import { dots, fill, INK, oval, pair, put, shaded, soft, WHITE } from '../shapes';
+import { type Age, feet, HEAD_LIGHT, paw, pearBody, type SpeciesArt } from '../anatomy';
+import { dots, fill, flip, INK, line, oval, pair, put, shaded, soft, WHITE } from '../shapes';
 
 const [FUR, SHADE, EAR, EAR_SHADE, CREAM] = ['#e5b37e', '#d19860', '#93603f', '#7a4c32', '#fff5e6'];
 
@@ -8,6 +8,19 @@ const EARS = [
   'M30-50C60-60 82-34 87 2C90 26 70 34 62 20C54 6 56-26 30-50Z',
   'M30-50C64-62 82-28 92 18C99 52 68 62 61 38C55 18 60-24 30-50Z',
 ];
+
+const hangingEar = (age: Age) => shaded(EARS[age]!, EAR, EAR_SHADE, [50, -50]);
+
+const cockedEar = [
+  soft('M26-49Q32-72 48-80L70-62Q68-42 57-26Q46-44 26-49Z', EAR_SHADE, 3),
+  soft('M46-79C60-88 88-74 90-52C90-42 80-42 72-50C66-58 60-70 46-79Z', EAR, 3),
+];
+
+const bone = put(
+  { x: -57, y: -9, turn: 18 },
+  line('M-11 0H11', '#ecd7b0', 8),
+  pair(dots('#ecd7b0', [13, -4, 5.5, 13, 4, 5.5])),
+);
 
 export const dog: SpeciesArt = (age) => ({
   head: [
@@ -19,12 +32,13 @@ export const dog: SpeciesArt = (age) => ({
       HEAD_LIGHT,
     ),
     fill(
-      'M0-53C12-53 8-30 9-14C10 6 35 10 35 29C35 44 16 48 0 48S-35 44-35 29C-35 10-10 6-9-14C-8-30-12-53 0-53Z',
+      'M0-53C12-53 8-30 9-14C10 6 35 10 35 28C35 40 16 43 0 43S-35 40-35 28C-35 10-10 6-9-14C-8-30-12-53 0-53Z',
       CREAM,
     ),
     age > 0 &&
       pair(oval(26, -18, 6, 4, CREAM), dots(SHADE, [19, 24, 1.2, 24, 28, 1.2, 19, 31, 1.2])),
-    pair(shaded(EARS[age]!, EAR, EAR_SHADE, [50, -50])),
+    flip(hangingEar(age)),
+    age === 1 ? cockedEar : hangingEar(age),
   ],
   nose: [soft('M-7 12Q0 9 7 12Q6 18 0 19Q-6 18-7 12Z', INK, 4), oval(-2.5, 12, 3, 1.4, WHITE, 0.6)],
   eye: { x: 28, y: 2 },
@@ -33,11 +47,11 @@ export const dog: SpeciesArt = (age) => ({
   crown: -54,
   body: [
     pearBody(FUR, SHADE, CREAM),
-    age > 0 && pair(fill('M32-46C40-34 42-22 39-13C28-14 24-34 32-46Z', EAR)),
-    age === 2 && soft('M-17-60H17L14-44 6-46 0-38-6-46-14-44Z', CREAM),
+    age > 0 && pair(fill('M38-32Q41-21 39-13Q38-8 33-5C26-12 28-28 38-32Z', EAR)),
+    age === 2 && bone,
     feet(CREAM, SHADE, 23),
   ],
-  arm: paw(SHADE, CREAM),
+  arm: paw(SHADE, EAR),
   shoulder: [24, -42],
   armRest: 20,
   tail: put(

@@ -1,7 +1,7 @@
 import { BODY_LIGHT, chinShadow, feet, paw, type SpeciesArt } from '../anatomy';
 import { fill, flip, INK, oval, pair, put, shaded, soft } from '../shapes';
 
-const [FUR, SHADE, CREAM, DARK] = ['#f4844a', '#df6636', '#fff3e3', '#6b4238'];
+const [FUR, SHADE, CREAM, DARK] = ['#f4844a', '#df6636', '#ffecd4', '#6b4238'];
 
 const brush = (turn: number, scale: number) =>
   put(
@@ -33,7 +33,8 @@ export const fox: SpeciesArt = (age) => {
         SHADE,
         [-24, -40],
       ),
-      pair(fill(`M-1 47V20C10 20 14 12 28 11C44 10 54 17 ${cheek} 12C62 34 30 47-1 47Z`, CREAM)),
+      pair(soft(`M0 47V30L${cheek} 12C62 34 30 47 0 47Z`, '#f3d2ae', 1.5)),
+      pair(fill(`M-1 43V20C10 20 14 12 28 11C44 10 54 17 ${cheek} 12C60 31 30 43-1 43Z`, CREAM)),
       pair(put({ x: 24, y: -19, turn: -14 }, oval(0, 0, 5.5, 3.4, CREAM))),
       age === 2 && fill('M0-42Q8-30 0-20Q-8-30 0-42Z', CREAM),
     ],
@@ -53,10 +54,14 @@ export const fox: SpeciesArt = (age) => {
       soft('M-16-58H16Q20-40 12-28L9-31Q6-18 0-11Q-6-18-9-31L-12-28Q-20-40-16-58Z', CREAM, 3),
       feet(DARK, '#8d5d4f', 20),
     ],
-    arm: put({ scale: 0.92 }, paw(SHADE, DARK)),
+    arm: put(
+      { scale: 0.92 },
+      paw(SHADE, DARK),
+      soft('M-7 11Q0 8 7 11C10 26-10 26-7 11Z', DARK, 1.5),
+    ),
     shoulder: [23, -41],
     armRest: 16,
-    tail: [brush(22, 0.76), brush(8, 0.95), [flip(brush(4, 0.86)), brush(-2, 0.98)]][age],
+    tail: [brush(22, 0.76), brush(8, 0.95), [flip(brush(14, 0.82)), brush(10, 0.9)]][age],
     tailRoot: age === 2 ? [0, -10] : [24, -12],
   };
 };

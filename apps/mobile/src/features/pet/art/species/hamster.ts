@@ -11,27 +11,27 @@ const seed = (scale: number) =>
   );
 
 export const hamster: SpeciesArt = (age) => {
-  const pouch = 76 + age * 6;
+  const pouch = 74 + age * 4;
   return {
     head: [
       pair(dot(34, -47, 12, STRIPE), dot(34, -47, 7, PINK)),
       age === 2 && soft('M-9-46Q-10-58-2-61Q-2-55 2-54Q6-60 12-58L9-46Z', SHADE, 3),
       shaded(
-        `M0-49C30-49 49-34 54-10C${pouch} -4 ${pouch + 4} 36 48 44Q24 49 0 47Q-24 49-48 44C${-pouch - 4} 36 ${-pouch} -4-54-10C-49-34-30-49 0-49Z`,
+        `M0-49C30-49 48-35 53-13C${pouch + 2} -6 ${pouch + 2} 30 50 40Q28 49 0 49T-50 40C${-pouch - 2} 30 ${-pouch - 2} -6-53-13C-48-35-30-49 0-49Z`,
         FUR,
         SHADE,
         [-20, -40],
       ),
       pair(
         fill(
-          `M-1-10C8-8 8 12 26 12C40 12 50 2 ${pouch - 9} 10C${pouch - 4} 28 60 41 46 43Q22 48-1 46Z`,
+          `M-1-10C8-8 8 12 26 12C40 12 48 0 ${pouch - 12} 6C${pouch - 8} 20 60 32 48 37Q26 45-1 45Z`,
           CREAM,
         ),
       ),
       line(age > 0 ? 'M0-45v19M-11-43v8M11-43v8' : 'M0-45v13', STRIPE, 4.5),
       pair(line(`M${pouch - 14} 19l17-3M${pouch - 15} 26l16 4`, STRIPE, 1.6)),
     ],
-    nose: [oval(0, 12, 4, 3, '#ee8a8c')],
+    nose: oval(0, 12, 4, 3, '#ee8a8c'),
     eye: { x: 25, y: -1 },
     cheek: [43, 25],
     mouth: { y: 17, kind: 'split' },
@@ -46,7 +46,7 @@ export const hamster: SpeciesArt = (age) => {
       ),
       oval(0, -28, 32, 26, CREAM),
       oval(0, -52, 30, 9, '#f3dfbd'),
-      age > 0 && seed(0.6 + age * 0.25),
+      seed(0.6 + age * 0.25),
       pair(oval(24, -2, 10, 5, PINK), line('M22 2v-3M27 2v-3', '#e58b88', 1.3)),
     ],
     arm: [line('M0 0V11', SHADE, 12), oval(0, 16, 5, 4.5, PINK)],

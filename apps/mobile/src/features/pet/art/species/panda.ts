@@ -18,7 +18,7 @@ const bamboo = (height: number) =>
 export const panda: SpeciesArt = (age) => ({
   head: [
     pair(dot(47, -41, 17 + age * 2, DARK), dot(47, -41, 9 + age, DARKER)),
-    age === 2 && pair(soft('M62 2 76 14 68 18 73 27 52 34Z', SHADE)),
+
     shaded(
       'M0-53C42-53 68-26 69 6C70 34 40 46 0 46S-70 34-69 6C-68-26-42-53 0-53Z',
       FUR,
@@ -33,7 +33,7 @@ export const panda: SpeciesArt = (age) => ({
   mouth: { y: 22, kind: 'split' },
   crown: -53,
   body: [
-    bamboo([22, 46, 92][age]!),
+    bamboo([28, 50, 92][age]!),
     shaded(
       'M-26-68H26C42-52 48-28 43-13C39 0 18 0 0 0S-39 0-43-13C-48-28-42-52-26-68Z',
       FUR,

@@ -9,7 +9,14 @@ export const penguin: SpeciesArt = (age) => {
   return {
     head: [
       age < 2 && line('M0-52Q-2-64-9-66M2-52Q4-64 11-64', age === 0 ? coat : '#a3b0c4', 5),
-      age === 2 && pair(soft('M40-38 76-52 66-38 82-34 66-27 76-16 52-20Z', CREST, 3)),
+      age === 2 &&
+        pair(
+          soft(
+            'M42-36Q62-48 78-42Q70-38 67-34Q80-32 85-22Q74-25 68-23Q74-16 73-7Q64-18 52-20Z',
+            CREST,
+            3,
+          ),
+        ),
       shaded(
         'M0-55C38-55 60-28 62 4C63 32 40 47 0 47S-63 32-62 4C-60-28-38-55 0-55Z',
         coat,
@@ -17,7 +24,7 @@ export const penguin: SpeciesArt = (age) => {
         HEAD_LIGHT,
       ),
       fill('M0-8C6-34 48-34 51 4C53 32 30 48 0 48S-53 32-51 4C-48-34-6-34 0-8Z', SNOW),
-      age === 2 && pair(line('M14-24Q30-38 50-30', CREST, 5)),
+      age === 2 && pair(line('M20-31Q36-37 52-28', CREST, 5)),
     ],
     eye: { x: 25, y: 4 },
     cheek: [38, 21],

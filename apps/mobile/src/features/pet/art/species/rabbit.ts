@@ -28,7 +28,7 @@ const carrot = put(
 export const rabbit: SpeciesArt = (age) => ({
   head: [
     [pair(ear(22, 0.88)), [flip(ear(10, 1)), foldedEar], pair(ear(9, 1))][age],
-    age === 2 && pair(soft('M58 4 72 15 65 19 69 27 50 34Z', SHADE)),
+    age === 2 && pair(dots(SHADE, [62, 12, 9, 60, 25, 9])),
     shaded(
       'M0-50C34-50 54-30 60-4C72 28 44 46 0 46S-72 28-60-4C-54-30-34-50 0-50Z',
       FUR,
@@ -57,7 +57,7 @@ export const rabbit: SpeciesArt = (age) => ({
       ),
     ),
   ],
-  arm: put({ scale: 0.85 }, paw(SHADE, FUR)),
+  arm: put({ scale: 0.85 }, paw(SHADE, '#b199b6')),
   shoulder: [22, -43],
   armRest: 38,
   tail: [

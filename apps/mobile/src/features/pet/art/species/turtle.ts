@@ -42,7 +42,7 @@ export const turtle: SpeciesArt = (age) => {
     body: [
       put(
         { x: 18 - age * 2, scale: shell },
-        [leg(-38, SHADE), leg(22, SHADE), oval(4, -17, 46, 10, '#e8c87c'), leg(42, SKIN)],
+        [leg(-36, SHADE), leg(22, SHADE), oval(4, -17, 46, 10, '#e8c87c'), leg(42, SKIN)],
         age === 1 && [leaf(16, -68, 0.7, -30, SHADE), leaf(16, -68, 0.85, 36, SKIN)],
         age === 2 && [
           line('M24-66q3-10 0-20', '#8a6244', 5),
@@ -58,7 +58,7 @@ export const turtle: SpeciesArt = (age) => {
         ),
         line('M-44-22Q8-12 58-21', RIM, 8),
         leg(-12, SKIN),
-        line('M-44-36Q-42-24-34-22', SHADE, 22),
+        oval(-40, -36, 17, 16, SHADE),
       ),
     ],
     arm: false,
