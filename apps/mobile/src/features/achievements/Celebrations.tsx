@@ -1,7 +1,7 @@
 import { newlyEarned, unlockEarned } from '@focus/core/achievements/unlocks';
 import { dayAt } from '@focus/core/calendar/zone';
 import { runningSession } from '@focus/core/focus/timer';
-import { announcedLevel, claimLevel, levelIn } from '@focus/core/pet/milestones';
+import { announcedLevel, claimLevel, levelIn, stagedLevel } from '@focus/core/pet/milestones';
 import { petStatus } from '@focus/core/pet/status';
 import { type ReactNode, useEffect, useState } from 'react';
 import { clock } from '../../platform/clock';
@@ -24,7 +24,9 @@ async function claimNews(): Promise<News | null> {
     store.run(claimLevel(announcedLevel));
   const [unlocked, levelled] = await Promise.all([unlocking, levelling]);
   const badges = unlocked && !unlocked.refused ? unlocked.earned : [];
-  const levelUp = levelled && !levelled.refused ? levelled.levelUp : null;
+  const gained = levelled && !levelled.refused ? levelled.levelUp : null;
+// A user who is on the Pet tab has just seen it.
+const levelUp = gained?.level === levelIn(stagedLevel, store.getState()) ? null : gained;
   return levelUp || badges.length > 0 ? { badges, levelUp } : null;
 }
 

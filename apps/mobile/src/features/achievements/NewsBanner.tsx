@@ -10,7 +10,7 @@ import { haptic } from '../../state/perform';
 import { useStore } from '../../state/store';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useTheme } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useAppearance } from '../pet/own-pet';
 import { Likeness } from '../pet/Puppet';
@@ -54,7 +54,8 @@ function wordsFor(
 /** All the news in one card. Taps pass through it, and it leaves by itself. */
 export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): void }): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { scale } = useTheme();
+const { top } = useSafeAreaInsets();
   const { species, stage, wearing } = useAppearance();
   const name = useStore((state) => state.pet?.name ?? '');
   const [title, detail] = wordsFor(news, useText(achievementsText), name);
@@ -89,7 +90,7 @@ export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): v
           </Motion>
           <Column style={styles.words}>
             <Text variant="label">{title}</Text>
-            {detail ? (
+            {detail && scale <= 1.25 ? (
               <Text variant="caption" tone="muted">
                 {detail}
               </Text>

@@ -5,7 +5,7 @@ export const onboardingText = defineText(
     titles: ['Welcome', 'Choose your study buddy', 'Give them a name'],
     welcome: 'Focus, keep your habits, and raise a small friend along the way.',
     returning:
-      'Been here before? Pick any buddy for now, then restore a backup or sign in from the Me tab to get yours back.',
+      'Been here before? Pick any buddy for now, then restore a backup or sign in and sync from the Me tab to get yours back.',
     characters: {
       cat: 'Calm, curious and fond of warm notes.',
       dog: 'Thrilled to see you, every single time.',
@@ -32,7 +32,7 @@ export const onboardingText = defineText(
   {
     titles: ['欢迎', '选一位学习伙伴', '给它起个名字'],
     welcome: '专注做事，坚持习惯，顺便养大一位小伙伴。',
-    returning: '以前用过？先随便选一位，再到“我的”里恢复备份或登录，原来的伙伴就会回来。',
+    returning: '以前用过？先随便选一位，再到“我的”里恢复备份或登录同步，原来的伙伴就会回来。',
     characters: {
       cat: '安静又好奇，最爱趴在笔记上。',
       dog: '每次见到你，都像过节一样。',

@@ -42,7 +42,7 @@ export function ItemTile({ id, standing, shown, onPress }: Props): ReactNode {
   const t = useText(wardrobeText);
   const common = useText(commonText);
   const { place, cost } = id === 'home' ? { place: 'room', cost: 0 } : ITEMS[id];
-  const width = useTileWidth(place === 'room' ? 140 : 100);
+  const width = useTileWidth(place === 'room' ? 140 : 92);
   const inner = width - 2 * TILE_INSET;
   const label = id === 'home' ? t.home : t.items[id];
   return (

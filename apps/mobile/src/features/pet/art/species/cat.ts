@@ -13,8 +13,7 @@ export const cat: SpeciesArt = (age) => ({
   head: [
     pair(
       put(
-        { x: 42, y: -34, scale: 0.76 + age * 0.17 },
-        age === 2 && soft('M10-40 21-55 19-36Z', STRIPE, 2),
+        { x: 42, y: -34, scale: 0.76 + age * 0.13 },
         soft('M-22-8Q-6-32 14-40Q24-18 18 12Z', SHADE, 9),
         soft('M-9-9Q0-23 10-28Q15-16 12-1Z', PINK),
       ),
@@ -58,14 +57,7 @@ export const cat: SpeciesArt = (age) => ({
     [line('M30-12Q60-10 60-34', SHADE, 14), line('M60-31v-3', CREAM, 14)],
     [line('M30-12C72-6 52-42 70-54', SHADE, 13), line('M67-51.5 70-54', CREAM, 13)],
     [
-      soft(
-        'M28-4C62 4 84-14 80-42C78-56 82-62 88-66C68-74 52-58 53-40C54-26 46-18 28-20Z',
-        SHADE,
-        3,
-      ),
-      line('M60-10q-1-8-6-12M74-22q-6-8-14-9M77-40q-9-5-18-3', STRIPE, 4),
-      soft('M88-66C82-62 79-57 79-51L72-55 67-50 64-57 57-55C63-66 75-71 88-66Z', CREAM, 3),
-    ],
+line('M30-10C88-2 52-56 68-72Q78-78 81-67', SHADE, 12), line('M58-24l8 2M59-38h8M58-52h8', STRIPE, 3.5), dot(81, -67, 6.1, CREAM),],
   ][age],
   tailRoot: [30, -12],
 });

@@ -28,7 +28,7 @@ const carrot = put(
 export const rabbit: SpeciesArt = (age) => ({
   head: [
     [pair(ear(22, 0.88)), [flip(ear(10, 1)), foldedEar], pair(ear(9, 1))][age],
-    age === 2 && pair(dots(SHADE, [62, 12, 9, 60, 25, 9])),
+    age === 2 && soft('M-8-47Q-9-59-1-62Q0-56 3-55Q7-60 11-58L8-47Z', SHADE, 3),
     shaded(
       'M0-50C34-50 54-30 60-4C72 28 44 46 0 46S-72 28-60-4C-54-30-34-50 0-50Z',
       FUR,
