@@ -25,8 +25,8 @@ async function claimNews(): Promise<News | null> {
   const [unlocked, levelled] = await Promise.all([unlocking, levelling]);
   const badges = unlocked && !unlocked.refused ? unlocked.earned : [];
   const gained = levelled && !levelled.refused ? levelled.levelUp : null;
-// A user who is on the Pet tab has just seen it.
-const levelUp = gained?.level === levelIn(stagedLevel, store.getState()) ? null : gained;
+  // A user who is on the Pet tab has just seen it.
+  const levelUp = gained?.level === levelIn(stagedLevel, store.getState()) ? null : gained;
   return levelUp || badges.length > 0 ? { badges, levelUp } : null;
 }
 

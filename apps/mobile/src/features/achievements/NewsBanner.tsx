@@ -55,7 +55,7 @@ function wordsFor(
 export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): void }): ReactNode {
   const styles = useStyles();
   const { scale } = useTheme();
-const { top } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { species, stage, wearing } = useAppearance();
   const name = useStore((state) => state.pet?.name ?? '');
   const [title, detail] = wordsFor(news, useText(achievementsText), name);

@@ -55,7 +55,7 @@ export function WardrobeScreen(): ReactNode {
     if (outcome.refused === 'not-enough-coins') toast(shortage(outcome.missing));
     if (outcome.refused) return;
     haptic('reward');
-setTrying((current) => (current === id ? null : current));
+    setTrying((current) => (current === id ? null : current));
     setBought(id);
   }
 

@@ -57,7 +57,10 @@ export const cat: SpeciesArt = (age) => ({
     [line('M30-12Q60-10 60-34', SHADE, 14), line('M60-31v-3', CREAM, 14)],
     [line('M30-12C72-6 52-42 70-54', SHADE, 13), line('M67-51.5 70-54', CREAM, 13)],
     [
-line('M30-10C88-2 52-56 68-72Q78-78 81-67', SHADE, 12), line('M58-24l8 2M59-38h8M58-52h8', STRIPE, 3.5), dot(81, -67, 6.1, CREAM),],
+      line('M30-10C88-2 52-56 68-72Q78-78 81-67', SHADE, 12),
+      line('M58-24l8 2M59-38h8M58-52h8', STRIPE, 3.5),
+      dot(81, -67, 6.1, CREAM),
+    ],
   ][age],
   tailRoot: [30, -12],
 });
