@@ -2,6 +2,7 @@ import { DAY } from '@focus/core/calendar/day';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Refused } from '../http/errors';
 import { digest, newToken } from './secrets';
 
@@ -38,6 +39,14 @@ export async function revokeOtherTokens(db: Database, account: SignedIn): Promis
     .execute();
 }
 
+const findToken = prepared((db, hash: string) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
+    .select(['id', 'display_name', 'expires_at'])
+    .where('hash', '=', hash),
+);
+
 const guards = new WeakSet<object>();
 
 export const needsToken = (hook: object | undefined): boolean => !!hook && guards.has(hook);
@@ -46,12 +55,7 @@ export const needsToken = (hook: object | undefined): boolean => !!hook && guard
 export function signedIn({ db, now }: Context): (request: FastifyRequest) => Promise<void> {
   const guard = async (request: FastifyRequest): Promise<void> => {
     const hash = digest(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
-    const found = await db
-      .selectFrom('tokens')
-      .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
-      .select(['id', 'display_name', 'expires_at'])
-      .where('hash', '=', hash)
-      .executeTakeFirst();
+    const [found] = await findToken(db, hash);
     if (!found || found.expires_at <= now()) throw new Refused(401, 'signed-out');
     const renewed = now() + TOKEN_LIFE;
     if (renewed - found.expires_at > DAY) {

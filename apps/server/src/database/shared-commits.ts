@@ -1,9 +1,13 @@
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from './database';
 
 /** Runs work atomically, and resolves once it is durable. */
 export type Atomically = <T>(work: (trx: Database) => Promise<T>) => Promise<T>;
+
+const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const ROLLBACK = CompiledQuery.raw('rollback to job');
+const RELEASE = CompiledQuery.raw('release job');
 
 interface Job {
   work(trx: Database): Promise<unknown>;
@@ -26,16 +30,16 @@ export function sharedCommits({ db, settings }: Pick<Context, 'db' | 'settings'>
     try {
       await db.transaction().execute(async (trx) => {
         for (const { work, resolve, reject } of jobs) {
-          await sql`savepoint job`.execute(trx);
+          await trx.executeQuery(SAVEPOINT);
           try {
             const value = await work(trx);
             answers.push(() => resolve(value));
           } catch (error) {
             // A full disk ends the whole transaction, and leaves no savepoint to go back to.
-            await sql`rollback to job`.execute(trx).catch(() => Promise.reject(error));
+            await trx.executeQuery(ROLLBACK).catch(() => Promise.reject(error));
             answers.push(() => reject(error));
           }
-          await sql`release job`.execute(trx);
+          await trx.executeQuery(RELEASE);
         }
       });
     } catch (error) {

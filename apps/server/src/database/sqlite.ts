@@ -3,7 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type SqliteDatabase, SqliteDialect } from 'kysely';
 
-const STATEMENTS_KEPT = 200;
+const STATEMENTS_KEPT = 300;
 
 export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'data.sqlite');
 

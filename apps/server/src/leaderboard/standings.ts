@@ -12,7 +12,7 @@ const MOST_SESSIONS = 5000;
 
 /** Works an account's minutes out again. A push only marks them as due, which keeps it quick. */
 export async function tally(trx: Database, account_id: string, now: number): Promise<void> {
-  const head = await lockHead(trx, account_id);
+  const [head] = await lockHead(trx, account_id);
   if (!head) return;
   const rows = await trx
     .selectFrom('records')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Lineage } from '@focus/core/sync/schema';
 import type { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Refused } from '../http/errors';
 import type { SyncTables } from './migration';
 
@@ -8,36 +9,62 @@ export type Head = SyncTables['sync_heads'];
 
 export const EMPTY = { seq: 0, bytes: 0, latest_stamp: 0 };
 
+const findHead = prepared((db, id: string) =>
+  db.selectFrom('sync_heads').selectAll().where('account_id', '=', id),
+);
+
 /** Makes the head when the account first syncs. */
 export async function readHead(db: Database, account_id: string): Promise<Head> {
-  const query = db.selectFrom('sync_heads').selectAll().where('account_id', '=', account_id);
-  const head = await query.executeTakeFirst();
+  const [head] = await findHead(db, account_id);
   if (head) return head;
   await db
     .insertInto('sync_heads')
     .values({ account_id, epoch: 0, log_id: randomUUID(), tally_at: null, ...EMPTY })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return query.executeTakeFirstOrThrow();
+  return (await findHead(db, account_id))[0]!;
 }
 
 /** Holds the account's other writers until the transaction ends, so its changes commit in order. */
-export const lockHead = (trx: Database, accountId: string): Promise<Head | undefined> =>
+export const lockHead = prepared((trx, id: string) =>
   trx
     .updateTable('sync_heads')
     .set((eb) => ({ epoch: eb.ref('epoch') }))
-    .where('account_id', '=', accountId)
-    .returningAll()
-    .executeTakeFirst();
+    .where('account_id', '=', id)
+    .returningAll(),
+);
 
 /** Like `lockHead`, for a device that must be following the account's present history. */
 export async function lockLineage(trx: Database, accountId: string, given: Lineage): Promise<Head> {
-  const head = await lockHead(trx, accountId);
+  const [head] = await lockHead(trx, accountId);
   if (head?.epoch !== given.epoch || head.log_id !== given.logId)
     throw new Refused(409, 'stale-epoch');
   return head;
 }
 
-export async function saveHead(trx: Database, { account_id, ...head }: Head): Promise<void> {
-  await trx.updateTable('sync_heads').set(head).where('account_id', '=', account_id).execute();
-}
+const updateHead = prepared(
+  (
+    db,
+    id: string,
+    epoch: number,
+    seq: number,
+    bytes: number,
+    latest_stamp: number,
+    tally_at: number | null,
+  ) =>
+    db
+      .updateTable('sync_heads')
+      .set({ epoch, seq, bytes, latest_stamp, tally_at })
+      .where('account_id', '=', id),
+);
+
+export const saveHead = (trx: Database, head: Head): Promise<unknown> =>
+  updateHead(
+    trx,
+    head.account_id,
+    head.epoch,
+    head.seq,
+    head.bytes,
+    head.latest_stamp,
+    head.tally_at,
+  );

@@ -1,9 +1,26 @@
 import type { Pet } from '@focus/core/pet/schema';
 import type { AccountHoldings, Pulled } from '@focus/core/sync/schema';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { readHead } from './heads';
 
 const PAGE_BYTES = 512 * 1024;
+
+const selectPage = prepared((db, userId: string, after: number, limit: number) => {
+  const later = db
+    .selectFrom('records')
+    .where('account_id', '=', userId)
+    .where('seq', '>', after)
+    .orderBy('seq');
+  const bound = later.select((eb) => eb('seq', '+', PAGE_BYTES).as('seq')).limit(1);
+  return db
+    .selectFrom(later.select(['seq', 'body']).where('seq', '<=', bound).limit(limit).as('page'))
+    .select([
+      sql<number | null>`max(seq)`.as('last'),
+      sql<string | null>`string_agg(body, ',')`.as('bodies'),
+    ]);
+});
 
 /** A page as JSON text. The records go out as they were stored, without being parsed. */
 export async function readPage(
@@ -12,29 +29,19 @@ export async function readPage(
   after: number,
   limit: number,
 ): Promise<string> {
-  const later = db.selectFrom('records').where('account_id', '=', userId).where('seq', '>', after);
-  const last = later
-    .select((eb) => eb('seq', '+', PAGE_BYTES).as('seq'))
-    .orderBy('seq')
-    .limit(1);
-  const rows = await later
-    .select(['seq', 'body'])
-    .where('seq', '<=', last)
-    .orderBy('seq')
-    .limit(limit)
-    .execute();
+  const [found] = await selectPage(db, userId, after, limit);
   // Read second: a replacement in between then shows as a new epoch, and a write as more to come.
   const head = await readHead(db, userId);
-  const cursor = rows.at(-1)?.seq ?? after;
+  const cursor = found!.last ?? after;
   const page: Omit<Pulled, 'records'> = {
     userId,
     epoch: head.epoch,
     logId: head.log_id,
     cursor,
     end: head.seq,
-    more: rows.length > 0 && cursor < head.seq,
+    more: cursor > after && cursor < head.seq,
   };
-  return `${JSON.stringify(page).slice(0, -1)},"records":[${rows.map((row) => row.body).join()}]}`;
+  return `${JSON.stringify(page).slice(0, -1)},"records":[${found!.bodies ?? ''}]}`;
 }
 
 export async function readHoldings(

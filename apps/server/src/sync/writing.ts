@@ -4,6 +4,7 @@ import type { AnyRecord } from '@focus/core/records/schema';
 import { RECORD_BYTES, STAMP_LEEWAY } from '@focus/core/sync/limits';
 import { isSound, type Lineage, type Push, type Receipt } from '@focus/core/sync/schema';
 import type { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { RANKED_FOR } from '../leaderboard/standings';
 import { EMPTY, lockLineage, saveHead } from './heads';
 import type { SyncTables } from './migration';
@@ -20,44 +21,69 @@ export interface Writer {
 
 /** A full account still takes edits and deletes, up to this share of its quota. */
 const EDIT_ROOM = 1.1;
-/** Few enough that SQLite keeps a prepared statement for every length. */
-const ROWS_PER_INSERT = 50;
+/** Few enough that a prepared statement can be kept for every length. */
+const ROWS_PER_QUERY = 50;
+
+const chunksOf = <T>(items: T[], size: number): T[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
+  );
 
 const keyOf = ({ kind, id }: AnyRecord): string => `${kind} ${id}`;
 const stampOf = (held: Held): Stamp => ({ updatedAt: held.updated_at, deviceId: held.device_id });
+
+const selectHeld = prepared((db, accountId: string, ...keys: string[]) =>
+  db
+    .selectFrom('records')
+    .select(['key', 'updated_at', 'device_id', 'size', 'ranked_at'])
+    .where('account_id', '=', accountId)
+    .where('key', 'in', keys),
+);
+
+const CHANGING = [
+  'seq',
+  'updated_at',
+  'device_id',
+  'deleted',
+  'size',
+  'ranked_at',
+  'body',
+] as const;
+const COLUMNS = ['account_id', 'key', ...CHANGING] as const;
+
+/** Takes the cells of several rows, in the order of `COLUMNS`. */
+const upsertRows = prepared((db, ...cells: unknown[]) => {
+  const rowOf = (own: unknown[]) =>
+    Object.fromEntries(COLUMNS.map((name, i) => [name, own[i]])) as Row;
+  return db
+    .insertInto('records')
+    .values(chunksOf(cells, COLUMNS.length).map(rowOf))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['account_id', 'key'])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(CHANGING.map((name) => [name, ref(`excluded.${name}`)])),
+        ),
+    );
+});
 
 async function findHeld(
   trx: Database,
   accountId: string,
   keys: string[],
 ): Promise<Map<string, Held>> {
-  if (keys.length === 0) return new Map();
-  const rows = await trx
-    .selectFrom('records')
-    .select(['key', 'updated_at', 'device_id', 'size', 'ranked_at'])
-    .where('account_id', '=', accountId)
-    .where('key', 'in', keys)
-    .execute();
-  return new Map(rows.map((row) => [row.key, row]));
+  const held = new Map<string, Held>();
+  for (const chunk of chunksOf(keys, ROWS_PER_QUERY)) {
+    for (const row of await selectHeld(trx, accountId, ...chunk)) held.set(row.key, row);
+  }
+  return held;
 }
 
 async function saveRows(trx: Database, rows: Row[]): Promise<void> {
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    await trx
-      .insertInto('records')
-      .values(rows.slice(from, from + ROWS_PER_INSERT))
-      .onConflict((conflict) =>
-        conflict.columns(['account_id', 'key']).doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          updated_at: ref('excluded.updated_at'),
-          device_id: ref('excluded.device_id'),
-          deleted: ref('excluded.deleted'),
-          size: ref('excluded.size'),
-          ranked_at: ref('excluded.ranked_at'),
-          body: ref('excluded.body'),
-        })),
-      )
-      .execute();
+  for (const chunk of chunksOf(rows, ROWS_PER_QUERY)) {
+    const cells = [];
+    for (const row of chunk) for (const name of COLUMNS) cells.push(row[name]);
+    await upsertRows(trx, ...cells);
   }
 }
 

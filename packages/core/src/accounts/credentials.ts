@@ -1,6 +1,6 @@
 import { lengthOf } from '../records/text';
 
-export const NAME_LENGTH = { min: 1, max: 24 };
+export const NAME_LENGTH = { min: 1, max: 32 };
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 export type NameProblem = 'name-empty' | 'name-too-long' | 'name-not-allowed';

@@ -1,4 +1,4 @@
-import { daysBetween, isoWeekOf, MINUTE, utcDay } from '../calendar/day';
+import { DAY, isoWeekOf, MINUTE } from '../calendar/day';
 import type { Session } from '../focus/schema';
 
 export interface Tally {
@@ -12,7 +12,7 @@ export const isRanked = (session: Session): boolean =>
   session.source === 'timer' &&
   session.xp > 0 &&
   !session.deleted &&
-  Math.abs(daysBetween(session.day, utcDay(session.startedAt))) <= 1;
+  Math.abs(Date.parse(session.day) / DAY - Math.floor(session.startedAt / DAY)) <= 1;
 
 /** The two ends of a session are read from the clock a moment apart. */
 const SLACK_MS = 1000;
