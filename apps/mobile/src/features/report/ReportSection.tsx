@@ -6,8 +6,6 @@ import { useText } from '../../i18n/text';
 import { offerPdf } from '../../platform/pdf';
 import { requireMember } from '../../state/paywall';
 import { store } from '../../state/store';
-import { useMember } from '../../state/time';
-import { MembersBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/Icon';
 import { Card, Column, Row } from '../../ui/layout';
@@ -18,7 +16,6 @@ import { reportText } from './text';
 
 export function ReportSection(): ReactNode {
   const t = useText(reportText);
-  const member = useMember();
   const [period, setPeriod] = useState<Period>({ kind: 'month', back: 0 });
   const [status, setStatus] = useState<'idle' | 'working' | 'failed'>('idle');
 
@@ -40,12 +37,9 @@ export function ReportSection(): ReactNode {
       <Row gap="md">
         <IconTile glyph={FileChartColumn} />
         <Column grow>
-          <Row spread wrap>
-            <Text variant="label" level={3}>
-              {t.section}
-            </Text>
-            {!member && <MembersBadge />}
-          </Row>
+          <Text variant="label" level={3}>
+            {t.section}
+          </Text>
           <Text variant="caption" tone="muted">
             {t.sectionDetail}
           </Text>

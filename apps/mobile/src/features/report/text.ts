@@ -14,7 +14,7 @@ export const reportText = defineText(
   },
   {
     section: 'PDF 报告',
-    sectionDetail: '汇总数据、图表、习惯和宠物，方便打印或分享。',
+    sectionDetail: '数据、图表、习惯和宠物，可打印可分享',
     create: '生成 PDF',
     printHint: '在打印窗口中选择“另存为 PDF”即可。',
     failed: '报告没能生成，请确认设备还有存储空间后重试。',

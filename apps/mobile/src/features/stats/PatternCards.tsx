@@ -9,6 +9,7 @@ import { showPaywall } from '../../state/paywall';
 import { MembersBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { HeatGrid } from '../../ui/charts/HeatGrid';
+import { useAfterCharts } from '../../ui/charts/turns';
 import { FailedState, LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { heatmapGrid, weekdayHoursGrid } from './chart-models';
@@ -21,7 +22,8 @@ export function HeatmapCard({ stats }: { stats: PeriodStats }): ReactNode {
   const { period, range, today } = stats;
   const last = monthOf(period.kind === 'year' || range.to < today ? range.to : today);
   const query = useMemo(() => yearHeatmap(last), [last]);
-  const { data, failed, retry } = useHistory(useIsFocused() ? query : null);
+  const ready = useAfterCharts();
+  const { data, failed, retry } = useHistory(useIsFocused() && ready ? query : null);
   const grid = useMemo(() => data && heatmapGrid(data, language), [data, language]);
   return (
     <StatCard title={t.heatmap} testID="stats-heatmap">

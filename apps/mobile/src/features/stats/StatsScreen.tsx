@@ -12,6 +12,7 @@ import { useHistory } from '../../state/history';
 import { requireMember } from '../../state/paywall';
 import { useMember, useToday } from '../../state/time';
 import { Button } from '../../ui/Button';
+import { useAfterCharts } from '../../ui/charts/turns';
 import { deferred } from '../../ui/deferred';
 import { Screen } from '../../ui/Screen';
 import { FailedState, LoadingState } from '../../ui/states';
@@ -23,6 +24,10 @@ import { CompletionCard, HabitsCard, TimeByTaskCard } from './TaskCards';
 import { statsText } from './text';
 
 const AdviceCard = deferred(async () => (await import('../coach/AdviceCard')).AdviceCard);
+
+function Advice(): ReactNode {
+  return useAfterCharts() ? <AdviceCard /> : null;
+}
 
 interface Figures {
   stats: PeriodStats;
@@ -41,7 +46,7 @@ const LowerCards = memo(function LowerCards({ stats, efficiency }: Figures): Rea
   return (
     <>
       <EfficiencyCard efficiency={efficiency} />
-      <AdviceCard />
+      <Advice />
       <TrendCard stats={stats} />
       <TimeByTaskCard stats={stats} />
       <CompletionCard stats={stats} />

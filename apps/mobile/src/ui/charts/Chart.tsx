@@ -9,7 +9,7 @@ import { radius, space } from '../tokens';
 import { type ChartData, widestLabel } from './chart-data';
 import { Label, Ticks, useLabelSize } from './labels';
 import { Readout } from './Readout';
-import { usePlot } from './use-plot';
+import { usePlot } from './turns';
 
 const HEIGHT = 132;
 const INSET = 5;

@@ -4,6 +4,8 @@ import type { Plot } from './Plot';
 
 /** Skia draws a few frames after it is mounted. */
 const FRAMES_APART = 6;
+/** On a slow network, nothing waits for the chart code longer than this. */
+const LONGEST_WAIT_MS = 2000;
 
 let turn: Promise<unknown> = Promise.resolve();
 
@@ -32,4 +34,15 @@ export function usePlot(): { Loaded?: typeof Plot; failed?: true } {
       .then(pause);
   }, []);
   return result;
+}
+
+/** True once the charts above the caller have had their turn. For costly parts that are out of view. */
+export function useAfterCharts(): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), LONGEST_WAIT_MS);
+    void turn.then(() => setReady(true));
+    return () => clearTimeout(timer);
+  }, []);
+  return ready;
 }
