@@ -6,9 +6,9 @@ import { clearest, type Contrast, type Standard, type Tally, tallyOf } from './t
 
 type On<T> = Extract<Finding, { topic: T }> | undefined;
 
-// Hours and weekdays both name a best time, so their risks add up to less than 5%.
-const HOURS: Standard = { size: 5, gap: 0.2, risk: 0.035 };
-const WEEKDAYS: Standard = { size: 4, gap: 0.3, risk: 0.01 };
+// Hours and weekdays both name a best time, so their risks add up to 5%.
+const HOURS: Standard = { size: 5, gap: 0.2, risk: 0.045 };
+const WEEKDAYS: Standard = { size: 4, gap: 0.3, risk: 0.005 };
 const LENGTH: Standard = { size: 5, gap: 0.2, risk: 0.035 };
 
 /** A length is recommended only once it has been finished this often. */

@@ -57,7 +57,7 @@ const en: Wording = {
     weekends: 'Weekend days',
   },
   energy: { high: 'Full of energy', okay: 'So-so', low: 'Tired' },
-  mood: { happy: 'Happy', calm: 'Calm', stressed: 'Stressed', down: 'A bit down' },
+  mood: { happy: 'Happy', calm: 'Calm', stressed: 'Stressed', down: 'Down' },
   verdict: {
     better: 'It looks like the trial helped',
     worse: 'The trial did not seem to suit you',
