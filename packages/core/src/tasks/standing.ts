@@ -3,8 +3,7 @@ import { finishedOn, isDone, isRest, oneOffTickDays, type TaskEntry, ticksOn } f
 import { isScheduled, latestRepeat, nextRepeat, repeats, scheduleOn, termsOf } from './schedule';
 import { weekProgress } from './weekly-quota';
 
-export const GROUPS = ['today', 'upcoming', 'done'] as const;
-export type Group = (typeof GROUPS)[number];
+export type Group = 'today' | 'upcoming' | 'done';
 
 /** Where a task stands on one day. */
 export interface Standing {

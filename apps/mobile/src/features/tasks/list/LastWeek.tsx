@@ -26,8 +26,14 @@ export function LastWeek({ entry, today }: { entry: TaskEntry; today: Day }): Re
 const SIZE = 12;
 
 const useStyles = makeStyles(({ colors }) => ({
-  week: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: 3 },
-  day: { width: SIZE, height: SIZE, borderRadius: space.xs },
+  week: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 3,
+  },
+  day: { flexShrink: 1, width: SIZE, height: SIZE, borderRadius: space.xs },
   done: { backgroundColor: colors.accent },
   missed: { backgroundColor: colors.line },
   due: { borderWidth: 1.5, borderColor: colors.accent },

@@ -96,7 +96,7 @@ export const TaskRow = memo(function TaskRow({
   );
 });
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, scale }) => ({
   card: { flexDirection: 'row', gap: 0, minHeight: 60, padding: 0 },
   body: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: space.md },
   struck: { textDecorationLine: 'line-through' },
@@ -108,11 +108,12 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.sm,
     paddingRight: space.lg + 2,
   },
+  // With large text the flame goes above the number, which leaves the title its room.
   streak: {
-    flexDirection: 'row',
+    flexDirection: scale > 1.2 ? 'column' : 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm + 2,
+    columnGap: space.xs,
+    paddingHorizontal: scale > 1.2 ? space.xs + 2 : space.sm + 2,
     paddingVertical: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
