@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/day';
 import type { Draft } from '../records/record';
 import { defineSlot } from '../store/slot';
+import type { State } from '../store/state';
 import type { Presence } from './lock';
 import type { FocusMode, Session } from './schema';
 import type { Stopwatch } from './stopwatch';
@@ -45,3 +46,7 @@ export const runningSession = defineSlot<RunningSession | null>('runningSession'
 export const runningBreak = defineSlot<RunningBreak | null>('runningBreak', null, 'device');
 
 export const unseenResult = defineSlot<SessionResult | null>('unseenResult', null);
+
+/** Whether a session, its result or a break takes up the whole screen. */
+export const isCovered = (state: Pick<State, 'slots'>): boolean =>
+  [runningSession, unseenResult, runningBreak].some((slot) => slot.get(state) !== null);

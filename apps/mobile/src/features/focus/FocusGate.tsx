@@ -1,4 +1,4 @@
-import { runningBreak, runningSession, unseenResult } from '@focus/core/focus/timer';
+import { isCovered } from '@focus/core/focus/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONCEALED } from '../../platform/shell';
@@ -9,9 +9,7 @@ const FocusCover = deferred(async () => (await import('./FocusCover')).FocusCove
 
 /** Covers the whole navigator during a session, its unseen result and a break, so no link leads out. */
 export function FocusGate({ children }: { children: ReactNode }): ReactNode {
-  const covered = useStore((state) =>
-    [runningSession, unseenResult, runningBreak].some((slot) => slot.get(state) !== null),
-  );
+  const covered = useStore(isCovered);
   return (
     <>
       <View aria-hidden={covered} style={[{ flex: 1 }, covered && CONCEALED]}>

@@ -1,6 +1,6 @@
 import { type FocusChoices, focusChoices } from '@focus/core/focus/choices';
 import type { PlanProblem } from '@focus/core/focus/commands';
-import { runningSession } from '@focus/core/focus/timer';
+import { isCovered } from '@focus/core/focus/timer';
 import { finishedOn } from '@focus/core/tasks/progress';
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -56,7 +56,7 @@ export function FocusScreen(): ReactNode {
   const sounds = useText(soundText);
   const { params } = useRoute<RouteProp<TabParams, 'Focus'>>();
   const stored = useStore(focusChoices.get);
-  const covered = useStore((state) => runningSession.get(state) !== null);
+  const covered = useStore(isCovered);
   const inView = useIsFocused() && !covered;
   const [draft, setDraft] = useState<Draft>({});
   const [problem, setProblem] = useState<PlanProblem | null>(null);
