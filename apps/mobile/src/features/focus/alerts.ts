@@ -38,22 +38,23 @@ function alert(id: string, kind: Alarm['kind'] | 'away' | 'left'): Notice {
   return { id, topic: 'focus', ...t[kind], channel: { id: 'focus-alerts', name: t.alertChannel } };
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-/** In order. The timer itself never depends on a notification, so a failure is let go. */
-const send = (call: () => Promise<unknown>): void =>
-  void (queue = queue.then(call).catch(() => undefined));
+/** Rises when permission is given, so that everything is sent again. */
+let round = 0;
 
-/** Returns a function that sends a call only when what it describes has changed. */
+/** Returns a function that sends one notification's calls in order, and only when it has changed. */
 function onChange(): (description: string, at: number, call: () => Promise<unknown>) => void {
-  let last: { description: string; at: number } | undefined;
+  let last: { description: string; at: number; round: number } | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
   return (description, at, call) => {
-    if (last?.description === description && Math.abs(last.at - at) < JITTER_MS) return;
-    last = { description, at };
-    send(call);
+    const same = last?.round === round && last.description === description;
+    if (same && Math.abs(last!.at - at) < JITTER_MS) return;
+    last = { description, at, round };
+    // The timer itself never depends on a notification, so a failure is let go.
+    queue = queue.then(call).catch(() => undefined);
   };
 }
 
-let [setEnd, setAway, setOngoing] = [onChange(), onChange(), onChange()];
+const [setEnd, setAway, setOngoing] = [onChange(), onChange(), onChange()];
 let lastAlarm: Alarm | null = null;
 
 function alarmOf({ running, rest }: LiveTimer): Alarm | null {
@@ -138,6 +139,6 @@ export function syncAlerts(live: LiveTimer): void {
 export async function allowAlerts(): Promise<void> {
   const access = await askForNotifications().catch(() => null);
   if (access?.permission !== 'granted') return;
-  [setEnd, setAway, setOngoing] = [onChange(), onChange(), onChange()];
+  round++;
   syncAlerts(useLiveTimer.getState());
 }
