@@ -30,7 +30,7 @@
         display: flex;
         flex-direction: column;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: 1px;
       }

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { linking, navigationRef, type StackParams, type TabParams } from '../navigation/routes';
-import { CONCEALED } from '../platform/shell';
+import { CONCEALED, PAGE_PRESENTATION } from '../platform/shell';
 import { useTheme } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { PAGES, TABS } from './screens';
@@ -14,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
 const NO_HEADER = { headerShown: false };
+const PAGE_OPTIONS = { ...NO_HEADER, presentation: PAGE_PRESENTATION };
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -57,7 +58,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inScene}>
+      <Stack.Navigator screenOptions={PAGE_OPTIONS} screenLayout={inScene}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(PAGES).map(([name, component]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={component} />

@@ -16,3 +16,5 @@ export function dressShell({ dark }: ShellLook): void {
 
 /** For a view that another covers completely. A phone needs no more than the cover. */
 export const CONCEALED: object = {};
+
+export const PAGE_PRESENTATION: 'card' | 'transparentModal' = 'card';
