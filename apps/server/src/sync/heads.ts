@@ -5,7 +5,7 @@ import { prepared } from '../database/prepared';
 import { Refused } from '../http/errors';
 import type { SyncTables } from './migration';
 
-export type Head = SyncTables['sync_heads'];
+type Head = SyncTables['sync_heads'];
 
 export const EMPTY = { seq: 0, bytes: 0, latest_stamp: 0 };
 

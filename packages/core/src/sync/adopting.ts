@@ -1,6 +1,6 @@
 import { chatHistory } from '../ai/chat-history';
 import { focusChoices } from '../focus/choices';
-import { runningSession, unseenResult } from '../focus/timer';
+import { unseenResult } from '../focus/timer';
 import type { AnyRecord } from '../records/schema';
 import { snoozes } from '../reminders/snooze';
 import { backgroundImage, backgroundSetAt } from '../settings/background';
@@ -13,13 +13,7 @@ import { pullPage, type Sides } from './pull';
 import { heldBack, sortOut } from './receive';
 
 /** What never syncs, and so has to be carried over to the new profile. */
-const CARRIED: Slot<unknown>[] = [
-  runningSession,
-  unseenResult,
-  focusChoices,
-  snoozes,
-  backgroundSetAt,
-];
+const CARRIED: Slot<unknown>[] = [unseenResult, focusChoices, snoozes, backgroundSetAt];
 
 const largeValues: Query<SlotWrite[]> = async (_state, { history }) => [
   backgroundImage.set(await history.large(backgroundImage)),

@@ -4,15 +4,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
 /** The name's first character on a disc. It is decoration: the name stands beside it. */
-export function Avatar({
-  name,
-  size,
-  tone = 'accent',
-}: {
-  name: string;
-  size: number;
-  tone?: 'accent' | 'gold';
-}): ReactNode {
+export function Avatar({ name, size }: { name: string; size: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -23,12 +15,12 @@ export function Avatar({
         borderRadius: size / 2,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: colors[`${tone}Soft`],
+        backgroundColor: colors.accentSoft,
       }}
     >
       <Text
         variant="heading"
-        tone={tone}
+        tone="accent"
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >

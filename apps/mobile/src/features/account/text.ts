@@ -54,7 +54,7 @@ export const accountText = defineText(
   {
     title: '账号',
     welcome: '让每一份努力都有归处',
-    welcomeBody: '注册免费，无需邮箱。登录不会上传或改动你的数据。',
+    welcomeBody: '注册免费，无需邮箱。登录不会改动数据。',
     name: '昵称',
     nameHint: '会显示在排行榜上。',
     password: '密码',

@@ -55,13 +55,12 @@ export function EntryRow({ entry, most, onPress }: Props): ReactNode {
       </Column>
     </>
   );
-  const label = { 'aria-label': t.entry(rank, name, time), testID: 'leaderboard-row' };
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...label}>
+    <Touchable onPress={onPress} style={styles.row} testID="leaderboard-row">
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" style={[styles.row, styles.own]} {...label}>
+    <View accessible style={[styles.row, styles.own]} testID="leaderboard-row">
       {content}
     </View>
   );

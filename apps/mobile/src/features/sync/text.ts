@@ -48,7 +48,7 @@ export const syncText = defineText(
   },
   {
     sync: '云同步',
-    offDetail: '任务、记录和宠物，在每台设备上都一样',
+    offDetail: '多台设备共用任务、记录和宠物',
     onDetail: '聊天记录和背景图片只保存在本机',
     synced: '已同步',
     syncedAt: (time) => `上次同步 ${time}`,
@@ -78,7 +78,7 @@ export const syncText = defineText(
       'replace-account': ['覆盖云端数据', '删除云端数据，其他设备也将以本机为准。'],
     },
     actions: {
-      merge: '合并并同步',
+      merge: '合并两边的记录',
       'use-account': '使用云端数据',
       'replace-account': '删除并覆盖',
     },
