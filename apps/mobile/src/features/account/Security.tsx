@@ -87,7 +87,7 @@ export function Security(): ReactNode {
           <ListRow
             glyph={MonitorSmartphone}
             title={t.signOutOthers}
-            onPress={() => attempt.run(leaveOthers)}
+            onPress={() => void attempt.run(leaveOthers)}
             testID="account-sign-out-others"
           />
         </Card>
@@ -97,7 +97,7 @@ export function Security(): ReactNode {
         <ListRow
           glyph={LogOut}
           title={t.signOut}
-          onPress={() => attempt.run(leave)}
+          onPress={() => void attempt.run(leave)}
           testID="account-sign-out"
         />
         <ListRow
