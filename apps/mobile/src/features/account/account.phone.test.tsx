@@ -70,5 +70,6 @@ test('a phone chooses a server, registers, syncs and ranks, with its token in th
   await act(() => openPage('Account'));
   await tap('account-sign-out', 'confirm');
   await find('account-register');
-  await waitFor(async () => expect(await keychain()).toBe(false));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await keychain()).toBe(false);
 });
