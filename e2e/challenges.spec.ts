@@ -1,7 +1,7 @@
 import { HOUR } from '@focus/core/calendar/day';
 import { openSignedIn } from './support/accounts';
 import { expect, test } from './support/app';
-import { tickHabit, withHabit, withRun } from './support/challenges';
+import { passDays, tickHabit, withHabit, withRun } from './support/challenges';
 
 const API = '**/api/v1/**';
 
@@ -74,4 +74,33 @@ test('with the backend down on day 21 the reward counts at once, and is claimed 
     .toBe(true);
   await expect(app.id('reward-unclaimed')).toBeHidden();
   await expect(app.id('member-detail')).toContainText('30 days left');
+});
+
+test('a device that has not synced since a day looks missed offers no restart until it has', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openSignedIn(app, server, '/account', {
+    member: true,
+    prepare: withRun(server, { daysAgo: 2, done: 3 }),
+  });
+  await app.tap('sync-switch');
+  await expect(app.id('sync-switch')).toBeChecked();
+  await page.route(API, (route) => route.abort());
+  await passDays(app, server, 2);
+  await app.goto('/challenges');
+  await expect(app.id('challenge-unsure')).toBeVisible();
+  await expect(app.id('challenge-restart')).toBeHidden();
+  await page.unroute(API);
+  await page.reload();
+  await expect(app.id('challenge-restart')).toBeVisible();
+});
+
+test('unticking a past check-in on the calendar warns first', async ({ app, server }) => {
+  await app.open('/tasks/detail/habit', { prepare: withRun(server, { daysAgo: 3 }) });
+  await app.tap('calendar-2027-03-15');
+  await expect(app.page.getByText('cannot be checked in again')).toBeVisible();
+  await app.tap('cancel', 'back', 'tab-me', 'me-challenges');
+  await expect(app.id('challenge-progress')).toHaveText('3 of 21 days done');
 });

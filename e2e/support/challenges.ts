@@ -4,7 +4,7 @@ import { completionOf } from '@focus/core/tasks/commands';
 import { taskDraft } from '@focus/core/testing/drafts';
 import { expect } from './app';
 
-export const HABIT = 'habit';
+const HABIT = 'habit';
 
 /** For `prepare`: a daily habit that began `daysAgo`. */
 export const withHabit =

@@ -22,10 +22,12 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Halo } from '../membership/Halo';
+import { useSyncStatus } from '../sync/status';
 import { type Joining, JoinSheet } from './JoinSheet';
 import { PastRuns } from './PastRuns';
 import { fairTime } from './referee';
 import { RunCard } from './RunCard';
+import { awaitsSync } from './sync-lag';
 import { challengeText } from './text';
 
 function Offer({ days, onPress }: { days: ChallengeLength; onPress(): void }): ReactNode {
@@ -81,15 +83,22 @@ export function ChallengesScreen(): ReactNode {
   useTimed((_state, now) => focused && now);
   const at = fairTime(state);
   const progress = currentRun(state, at, clock.zone);
+  const syncedAt = useSyncStatus((status) => status.syncedAt);
+  const unsure = progress !== undefined && awaitsSync(state, progress, syncedAt);
   const [joining, setJoining] = useState<Joining>();
   return (
     <Screen title={t.title} testID="challenges">
       {progress ? (
-        <RunCard progress={progress} at={at} onRestart={() => setJoining(progress.run)} />
+        <RunCard
+          progress={progress}
+          at={at}
+          unsure={unsure}
+          onRestart={() => setJoining(progress.run)}
+        />
       ) : (
         <Invitation />
       )}
-      {(!progress || isBroken(progress)) && (
+      {(!progress || (isBroken(progress) && !unsure)) && (
         <Column gap="md">
           {CHALLENGE_LENGTHS.map((days) => (
             <Offer key={days} days={days} onPress={() => setJoining({ days })} />

@@ -31,10 +31,12 @@ interface Props {
   progress: RunProgress;
   /** Fair time. */
   at: number;
+  /** A day looks missed, but sync may still bring its check-in. */
+  unsure: boolean;
   onRestart(): void;
 }
 
-function Due({ progress: { run, deadline }, at }: Omit<Props, 'onRestart'>): ReactNode {
+function Due({ progress: { run, deadline }, at }: Pick<Props, 'progress' | 'at'>): ReactNode {
   const t = useText(challengeText);
   const dayStart = useStore((state) => state.settings.dayStart);
   const left = useText(dateText).duration(Math.ceil((deadline - at) / MINUTE));
@@ -62,10 +64,11 @@ function Due({ progress: { run, deadline }, at }: Omit<Props, 'onRestart'>): Rea
   );
 }
 
-function Standing({ progress, at, onRestart }: Props): ReactNode {
+function Standing({ progress, at, unsure, onRestart }: Props): ReactNode {
   const t = useText(challengeText);
   const dates = useText(dateText);
   const { run, status, steps, progressDays } = progress;
+  if (unsure) return <Banner glyph={Clock} text={t.waitsForSync} testID="challenge-unsure" />;
   if (status === 'due') return <Due progress={progress} at={at} />;
   if (status === 'kept') return <Banner tone="accent" glyph={CircleCheck} text={t.kept} />;
   if (status === 'all-done') {
@@ -82,10 +85,10 @@ function Standing({ progress, at, onRestart }: Props): ReactNode {
   );
 }
 
-export function RunCard({ progress, at, onRestart }: Props): ReactNode {
+export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
   const t = useText(challengeText);
   const { run, habit, status, dayNumber, progressDays } = progress;
-  const broken = isBroken(progress);
+  const broken = isBroken(progress) && !unsure;
   const wrongClock = clockProblem(clock.now(), at);
   async function end(): Promise<void> {
     if (broken || (await confirmGivingUp(progress))) await perform(endRun(run.id));
@@ -115,7 +118,7 @@ export function RunCard({ progress, at, onRestart }: Props): ReactNode {
         {wrongClock && (
           <Banner tone="danger" text={explainClock(wrongClock.offBy)} testID="clock-off" />
         )}
-        <Standing progress={progress} at={at} onRestart={onRestart} />
+        <Standing progress={progress} at={at} unsure={unsure} onRestart={onRestart} />
       </Card>
       <Button
         small

@@ -11,8 +11,10 @@ import { store, useStore } from '../../state/store';
 import { useTimed } from '../../state/time';
 import { toast } from '../../ui/toast';
 import { keepFresh } from '../membership/keep-fresh';
+import { useSyncStatus } from '../sync/status';
 import { checkIn } from './challenge-guards';
 import { referee, runNow } from './referee';
+import { awaitsSync } from './sync-lag';
 import { challengeText } from './text';
 
 const hasUnverifiedRun = (state: State): boolean =>
@@ -24,6 +26,7 @@ const finishingMinute = (state: State, now: number): number | null =>
 
 function newsOf(state: State): 'missed' | 'ticked-only' | null {
   const progress = runNow(state);
+  if (progress && awaitsSync(state, progress, useSyncStatus.getState().syncedAt)) return null;
   if (progress?.status === 'missed' && progress.run.id !== missTold.get(state)) return 'missed';
   return progress?.status === 'due' && progress.tickedOnly ? 'ticked-only' : null;
 }
@@ -40,7 +43,7 @@ function tell(): void {
   else toast(t.tickedOnly, { label: t.checkIn, onPress: () => checkIn(taskId, tickToday(taskId)) });
 }
 
-/** Long enough for network time and a first sync, either of which can show that no day was missed. */
+/** Long enough for network time, which can show that no day was missed. */
 const NEWS_DELAY_MS = 4000;
 
 export function RunWatcher(): ReactNode {

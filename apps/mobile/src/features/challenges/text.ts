@@ -36,6 +36,8 @@ export const challengeText = defineText(
       `Every day is checked in. The run completes at ${when}, when its last day begins where you joined.`,
     waitsForServer:
       'Every day is checked in. Connect once, so that the server can confirm this run.',
+    waitsForSync:
+      'A day’s check-in is not on this device. If you made it on another, it appears after the next sync.',
     broken: 'A fresh start?',
     missed: (day: string) => `${day} had no check-in, so this run is over. `,
     habitGone: 'Its habit is no longer a daily one on your list, so this run is over. ',
@@ -106,6 +108,7 @@ export const challengeText = defineText(
     kept: '今天已打卡，明天见。',
     waitsForDay: (when) => `每天都已打卡。等到 ${when}，加入地也进入最后一天，挑战就完成了。`,
     waitsForServer: '每天都已打卡。请联网一次，让服务器确认这轮挑战。',
+    waitsForSync: '本机少了一天的打卡记录。如果你是在别的设备上打的卡，同步后就会补上。',
     broken: '重新出发吧',
     missed: (day) => `${day}没有打卡，本轮挑战结束了。`,
     habitGone: '这个习惯已不在每日列表里，本轮挑战结束了。',
