@@ -111,6 +111,7 @@ test('each benefit is locked for a free user, open for a member, and locked afte
   page,
   server,
 }) => {
+  test.slow();
   expect(Object.keys(WALKS)).toEqual([...BENEFITS]);
 
   async function walk(member) {

@@ -2,20 +2,24 @@ import { randomUUID } from 'node:crypto';
 import { isRunning, termOf } from '@focus/core/membership/grants';
 import type { Membership } from '@focus/core/membership/schema';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 
 type Books = Pick<Context, 'db' | 'now'>;
 
-/** Adds up the account's grants, leaving out those whose payment was refunded or is disputed. */
-export async function membershipOf({ db, now }: Books, accountId: string): Promise<Membership> {
-  const grants = await db
+/** An account's grants, without those whose payment was refunded or is disputed. */
+const selectGrants = prepared((db, accountId: string) =>
+  db
     .selectFrom('grants')
     .leftJoin('payment_reversals', (join) =>
       join.onRef('payment_reversals.payment_id', '=', 'grants.payment_id').on('lifted', '=', 0),
     )
     .select(['grants.id', 'source', 'days', 'granted_at as at'])
     .where('account_id', '=', accountId)
-    .where('payment_reversals.id', 'is', null)
-    .execute();
+    .where('payment_reversals.id', 'is', null),
+);
+
+export async function membershipOf({ db, now }: Books, accountId: string): Promise<Membership> {
+  const grants = await selectGrants(db, accountId);
   const term = termOf(grants);
   const rewardedRuns = grants.filter(({ source }) => source === 'challenge').map(({ id }) => id);
   return { isMember: isRunning(term, now()), ...term, rewardedRuns };
