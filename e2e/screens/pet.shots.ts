@@ -1,4 +1,3 @@
-import { unlockEarned } from '@focus/core/achievements/unlocks';
 import { DAY, HOUR } from '@focus/core/calendar/day';
 import { sessionDraft } from '@focus/core/testing/drafts';
 import { tour } from '../support/shots';
@@ -18,7 +17,6 @@ tour('the pet, its wardrobe and its badges', async ({ app, open, shot }) => {
   await open('/tasks', {
     history: 'light',
     prepare: async ({ store, clock }) => {
-      await store.run(unlockEarned);
       await store.run(() => ({
         put: [sessionDraft('s', clock.now() - HOUR, clock.zone, { locked: true })],
       }));

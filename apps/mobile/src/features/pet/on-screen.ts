@@ -1,9 +1,7 @@
-import { runningBreak, runningSession, unseenResult } from '@focus/core/focus/timer';
+import { isCovered } from '@focus/core/focus/timer';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from '../../state/store';
-
-const COVERS = [runningSession, runningBreak, unseenResult];
 
 /** False in a screen that is behind another, or under a session. What is outside the navigator is always in view. */
 export function useOnScreen(): boolean {
@@ -19,8 +17,6 @@ export function useOnScreen(): boolean {
     [navigation],
   );
   const focused = useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-  const covered = useStore(
-    (state) => navigation !== undefined && COVERS.some((slot) => slot.get(state)),
-  );
+  const covered = useStore((state) => navigation !== undefined && isCovered(state));
   return focused && !covered;
 }
