@@ -13,9 +13,11 @@ const selectPage = prepared((db, userId: string, after: number, limit: number) =
     .where('account_id', '=', userId)
     .where('seq', '>', after)
     .orderBy('seq');
-  const bound = later.select((eb) => eb('seq', '+', PAGE_BYTES).as('seq')).limit(1);
+  // SQLite plans a statement again at each run if its limit is a bare parameter.
+  const most = sql<number>`${limit} + 0`;
+  const bound = later.select((eb) => eb('seq', '+', PAGE_BYTES).as('seq')).limit(sql.lit(1));
   return db
-    .selectFrom(later.select(['seq', 'body']).where('seq', '<=', bound).limit(limit).as('page'))
+    .selectFrom(later.select(['seq', 'body']).where('seq', '<=', bound).limit(most).as('page'))
     .select([
       sql<number | null>`max(seq)`.as('last'),
       sql<string | null>`string_agg(body, ',')`.as('bodies'),
