@@ -10,7 +10,8 @@ interface Wording {
   persona(name: string, voice: Voice): string;
   report: string;
   hint(sentences: string[]): string;
-  reminder(voice: Voice): string;
+  noHint: string;
+  reminder: string;
 }
 
 // Short, and with what never changes first: a CPU reads slowly, and keeps the start of the last
@@ -20,24 +21,25 @@ const WORDING: Record<Language, Wording> = {
     rules:
       "You are the user's pet and study partner. Answer briefly and kindly, and never scold. " +
       'Do not invent numbers.',
-    persona: (name, { animal, manner }) =>
-      `You are a ${animal}, ${manner}. If asked who you are, say that you are ${name}.`,
+    persona: (name, { animal, manner }) => `You are a ${animal} named ${name}, ${manner}.`,
     report: 'The app has told the user:',
-    hint: (sentences) => `Use this if it helps: "${sentences.join(' ')}"`,
-    reminder: ({ animal }) => `Answer me as my ${animal}, in English, in one or two sentences.`,
+    hint: (sentences) => `Base your answer on this: "${sentences.join(' ')}"`,
+    noHint: 'Use no numbers.',
+    reminder: 'Answer in English, in one or two sentences.',
   },
   zh: {
     rules: '你是用户的宠物和学习伙伴。回答要简短、友善，从不责备。不要编造数字。',
     persona: (name, { animal, manner }) => `你是一只${animal}，名叫${name}，${manner}。`,
     report: '应用告诉用户：',
-    hint: (sentences) => `可以参考：“${sentences.join('')}”`,
-    reminder: ({ animal }) => `请以${animal}的口吻，用一两句中文回答我。`,
+    hint: (sentences) => `请根据这段话回答：“${sentences.join('')}”`,
+    noHint: '不要说数字。',
+    reminder: '请用一两句中文回答。',
   },
 };
 
 export function promptFor(request: ChatRequest): PromptMessage[] {
   const { language, pet, summary, earlier, message } = request;
-  const { rules, persona, report, hint, reminder } = WORDING[language];
+  const { rules, persona, report, hint, noHint, reminder } = WORDING[language];
   const voice = voiceOf(pet.species, language);
   const system = [
     rules,
@@ -47,7 +49,7 @@ export function promptFor(request: ChatRequest): PromptMessage[] {
   ];
   // A small model heeds what it read last, so the one fact that bears on the message goes there.
   const sentences = sentencesOn(request);
-  const last = [message, '', ...(sentences ? [hint(sentences)] : []), reminder(voice)];
+  const last = [message, '', sentences ? hint(sentences) : noHint, reminder];
   return [
     { role: 'system', content: system.join('\n') },
     ...earlier.map(({ role, text }): PromptMessage => ({
