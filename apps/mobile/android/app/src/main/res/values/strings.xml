@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FocusTimerHabit</string>
+    <string name="app_name">Focus Timer Habit</string>
 </resources>
