@@ -95,6 +95,7 @@ test('a device that has not synced since a day looks missed offers no restart un
   await page.unroute(API);
   await page.reload();
   await expect(app.id('challenge-restart')).toBeVisible();
+  await expect(app.id('challenge-missed')).toContainText('let that one sync first');
 });
 
 test('unticking a past check-in on the calendar warns first', async ({ app, server }) => {

@@ -365,6 +365,24 @@ describe('backups and other devices', () => {
     expect([me.daysLeft(), other.daysLeft(), await serverDaysLeft(user)]).toEqual([3, 3, 3]);
   });
 
+  test.each([
+    ['ticks made on their day count', 0, 3, 'kept'],
+    ['a backfill does not', 1, 1, 'missed'],
+  ])('on a device that hears of a run late, %s', async (_case, late, progressDays, status) => {
+    const me = await joined(7);
+    await me.tick();
+    const other = await createChallenger(server, { at: me.device.clock.now() });
+    other.pass(DAY * (1 + late));
+    await put(other, completionOf(HABIT, addDays(runOf(me).startDate, 1)));
+    other.pass(DAY * (1 - late));
+    await other.tick();
+
+    const write = await me.backUp();
+    await other.store.run(() => ({ write }));
+    await other.referee.review();
+    expect(other.progress()).toMatchObject({ progressDays, status });
+  });
+
   test('a finished run that arrives in a backup is paid by the backend alone', async () => {
     const me = await joined(7);
     await me.tickDays(7);

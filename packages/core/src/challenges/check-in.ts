@@ -5,8 +5,9 @@ import type { Change, Command, Refusal } from '../store/command';
 import { completionOf } from '../tasks/commands';
 import { isCheckedIn } from '../tasks/progress';
 import { activeRuns } from './active';
-import { type ClockOff, clockProblem, fairNow, type Steady } from './fair-time';
+import { CLOCK_TOLERANCE, type ClockOff, clockProblem, fairNow, type Steady } from './fair-time';
 import { daysOfRun, skippedDays } from './progress';
+import { type Ticket, vouchFor } from './ticket';
 
 /**
  * Makes a check-in of the tick that `tick` puts for today, or rejects it when the clock is off.
@@ -46,6 +47,27 @@ export const asCheckIn =
       }));
     const checkIn = { ...completionOf(taskId, day), checkedInAt: fair };
     return { ...outcome, put: [...put.filter((record) => !isTick(record)), checkIn, ...moved] };
+  };
+
+/**
+ * Takes up a run that was joined on another device. Until now this one could make only plain
+ * ticks, so those that it made on their own day count as check-ins.
+ */
+export const takeUpRun =
+  (ticket: Ticket, networkAt: number): Command =>
+  async (state, { zone, history }) => {
+    const run = activeRuns(state).find(({ id }) => id === ticket.id);
+    const facts = run ? await history.completions(daysOfRun(run)) : [];
+    const put = facts
+      .filter(({ taskId, deviceId }) => taskId === run?.taskId && deviceId === state.deviceId)
+      .filter(({ count, checkedInAt, imported }) => count > 0 && !checkedInAt && !imported)
+      .filter(
+        ({ day, updatedAt }) =>
+          updatedAt <= networkAt + CLOCK_TOLERANCE &&
+          dayAt(updatedAt, zone, state.settings.dayStart) === day,
+      )
+      .map((tick) => ({ ...tick, checkedInAt: tick.updatedAt }));
+    return { put, slots: [vouchFor(state, ticket)] };
   };
 
 /** A plain tick of today, for a screen that has only the check-in to offer. */

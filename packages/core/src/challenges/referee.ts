@@ -5,7 +5,7 @@ import { unanswered } from '../membership/refresh';
 import type { Command, Outcome, Refusal } from '../store/command';
 import type { Store, WriteFailed } from '../store/store';
 import { activeRuns } from './active';
-import { asCheckIn } from './check-in';
+import { asCheckIn, takeUpRun } from './check-in';
 import { type ClockOff, fairNow, isFresh, lastReading, type Steady } from './fair-time';
 import type { ChallengeLength } from './lengths';
 import { progressOf } from './progress';
@@ -17,7 +17,7 @@ import {
   startRun,
   undoFutureProgress,
 } from './runs';
-import { isVerified, isVouchedFor, type Ticket, ticketOf, vouchFor } from './ticket';
+import { isVerified, isVouchedFor, type Ticket, ticketOf } from './ticket';
 
 export interface RefereeOptions {
   store: Store;
@@ -67,7 +67,7 @@ export function createReferee(options: RefereeOptions): Referee {
     return { body, at };
   }
 
-  const readTime = (): Promise<unknown> => timed(() => api.request('GET', '/time'));
+  const readTime = (): Promise<{ at: number } | null> => timed(() => api.request('GET', '/time'));
 
   async function readTimeBriefly(): Promise<void> {
     const reading = lastReading.get(store.getState());
@@ -75,10 +75,10 @@ export function createReferee(options: RefereeOptions): Referee {
     await Promise.race([readTime(), options.patience()]);
   }
 
-  async function verify(id: string, ticket: Ticket | null): Promise<void> {
+  async function verify(id: string, ticket: Ticket | null, networkAt: number): Promise<void> {
     try {
       if (ticket) await api.request('POST', '/challenges/verifications', { ticket });
-      await store.run(ticket ? (state) => ({ slots: [vouchFor(state, ticket)] }) : endRun(id));
+      await store.run(ticket ? takeUpRun(ticket, networkAt) : endRun(id));
     } catch (error) {
       if (error instanceof ApiError && error.code === 'invalid-ticket') await store.run(endRun(id));
       else unanswered(error);
@@ -99,9 +99,10 @@ export function createReferee(options: RefereeOptions): Referee {
     },
 
     async review() {
-      if (!(await readTime())) return false;
+      const time = await readTime();
+      if (!time) return false;
       for (const run of activeRuns(store.getState())) {
-        if (!isVerified(store.getState(), run)) await verify(run.id, ticketOf(run));
+        if (!isVerified(store.getState(), run)) await verify(run.id, ticketOf(run), time.at);
       }
       return activeRuns(store.getState()).every((run) => isVerified(store.getState(), run));
     },

@@ -1,8 +1,10 @@
 import { newlyEarned, unlockEarned } from '@focus/core/achievements/unlocks';
 import { dayAt } from '@focus/core/calendar/zone';
 import { runningSession } from '@focus/core/focus/timer';
+import { isMember } from '@focus/core/membership/member-state';
 import { announcedLevel, claimLevel, levelIn, stagedLevel } from '@focus/core/pet/milestones';
 import { petStatus } from '@focus/core/pet/status';
+import { isCatchingUp } from '@focus/core/sync/link';
 import { type ReactNode, useEffect, useState } from 'react';
 import { clock } from '../../platform/clock';
 import { store, useStore } from '../../state/store';
@@ -17,6 +19,8 @@ const SETTLE_MS = 500;
 async function claimNews(): Promise<News | null> {
   const [state, now] = [store.getState(), clock.now()];
   if (runningSession.get(state)) return null;
+  // Half a download would show old levels and badges as news. A lapse can pause one for good.
+  if (isCatchingUp(state) && isMember(state, now)) return null;
   const today = dayAt(now, clock.zone, state.settings.dayStart);
   const unlocking = newlyEarned({ state, now, today }).length > 0 && store.run(unlockEarned);
   const levelling =

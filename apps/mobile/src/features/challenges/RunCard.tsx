@@ -5,6 +5,7 @@ import { clockProblem } from '@focus/core/challenges/fair-time';
 import { REWARD_DAYS } from '@focus/core/challenges/lengths';
 import { isBroken, type RunProgress } from '@focus/core/challenges/progress';
 import { endRun } from '@focus/core/challenges/runs';
+import { syncLink } from '@focus/core/sync/link';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -67,6 +68,7 @@ function Due({ progress: { run, deadline }, at }: Pick<Props, 'progress' | 'at'>
 function Standing({ progress, at, unsure, onRestart }: Props): ReactNode {
   const t = useText(challengeText);
   const dates = useText(dateText);
+  const hasSynced = useStore((state) => syncLink.get(state) !== null);
   const { run, status, steps, progressDays } = progress;
   if (unsure) return <Banner glyph={Clock} text={t.waitsForSync} testID="challenge-unsure" />;
   if (status === 'due') return <Due progress={progress} at={at} />;
@@ -76,10 +78,13 @@ function Standing({ progress, at, unsure, onRestart }: Props): ReactNode {
     const when = `${dates.day(dayAt(from, clock.zone))} ${clockTime(minuteOfDay(from, clock.zone))}`;
     return <Banner glyph={Clock} text={from > at ? t.waitsForDay(when) : t.waitsForServer} />;
   }
-  const why = status === 'missed' ? t.missed(dates.day(steps[progressDays]!.day)) : t.habitGone;
+  const day = dates.day(steps[progressDays]!.day);
+  const over = (status === 'missed' ? t.missed(day) : t.habitGone) + t.comfort(progressDays);
+  // Another device may be offline with the check-in, and starting again would end the run for good.
+  const why = status === 'missed' && hasSynced ? t.maybeElsewhere(day) : over;
   return (
     <>
-      <Banner glyph={Sprout} text={why + t.comfort(progressDays)} />
+      <Banner glyph={Sprout} text={why} />
       <Button glyph={RotateCcw} label={t.restart} onPress={onRestart} testID="challenge-restart" />
     </>
   );

@@ -4,6 +4,7 @@ import { tickToday } from '@focus/core/challenges/check-in';
 import { isVerified } from '@focus/core/challenges/ticket';
 import { missTold } from '@focus/core/membership/notices';
 import type { State } from '@focus/core/store/state';
+import { syncLink } from '@focus/core/sync/link';
 import { type ReactNode, useEffect } from 'react';
 import { navigationRef, openPage } from '../../navigation/routes';
 import { currentText } from '../../state/language';
@@ -38,8 +39,8 @@ function tell(): void {
   const { id, taskId } = runNow(store.getState())!.run;
   if (news === 'missed') void store.run(() => ({ slots: [missTold.set(id)] }));
   if (navigationRef.getCurrentRoute()?.name === 'Challenges') return;
-  if (news === 'missed')
-    toast(t.missedNews, { label: t.see, onPress: () => openPage('Challenges') });
+  const missed = syncLink.get(store.getState()) ? t.unheardNews : t.missedNews;
+  if (news === 'missed') toast(missed, { label: t.see, onPress: () => openPage('Challenges') });
   else toast(t.tickedOnly, { label: t.checkIn, onPress: () => checkIn(taskId, tickToday(taskId)) });
 }
 

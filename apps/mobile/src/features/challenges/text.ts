@@ -38,6 +38,8 @@ export const challengeText = defineText(
       'Every day is checked in. Connect once, so that the server can confirm this run.',
     waitsForSync:
       'A day’s check-in is not on this device. If you made it on another, it appears after the next sync.',
+    maybeElsewhere: (day: string) =>
+      `No check-in for ${day} has reached this device. If you made it on another, let that one sync first, and the run goes on.`,
     broken: 'A fresh start?',
     missed: (day: string) => `${day} had no check-in, so this run is over. `,
     habitGone: 'Its habit is no longer a daily one on your list, so this run is over. ',
@@ -46,6 +48,7 @@ export const challengeText = defineText(
         ? `You showed up for ${counted(done, 'day')}, and that stays yours.`
         : 'Any day is a good day to begin.',
     missedNews: 'Your challenge missed a day. You can start again whenever you like.',
+    unheardNews: 'A day of your challenge has no check-in on this device.',
     see: 'See',
     restart: 'Start again today',
     putAway: 'Not now',
@@ -109,11 +112,14 @@ export const challengeText = defineText(
     waitsForDay: (when) => `每天都已打卡。等到 ${when}，加入地也进入最后一天，挑战就完成了。`,
     waitsForServer: '每天都已打卡。请联网一次，让服务器确认这轮挑战。',
     waitsForSync: '本机少了一天的打卡记录。如果你是在别的设备上打的卡，同步后就会补上。',
+    maybeElsewhere: (day) =>
+      `本机还没收到${day}的打卡。如果你是在别的设备上打的卡，请先让那台设备完成同步，挑战就能继续。`,
     broken: '重新出发吧',
     missed: (day) => `${day}没有打卡，本轮挑战结束了。`,
     habitGone: '这个习惯已不在每日列表里，本轮挑战结束了。',
     comfort: (done) => (done > 0 ? `你坚持过的 ${done} 天，都不会白费。` : '想开始，哪天都不晚。'),
     missedNews: '挑战漏了一天，随时都可以重新开始。',
+    unheardNews: '本机少了一天的挑战打卡记录。',
     see: '查看',
     restart: '今天重新开始',
     putAway: '以后再说',
