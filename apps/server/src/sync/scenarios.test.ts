@@ -6,7 +6,7 @@ import { changeSettings } from '@focus/core/settings/settings';
 import { turnSyncOff, turnSyncOn, answerJoin } from '@focus/core/sync/joining';
 import { isCatchingUp, isSyncOn, replacedNotice } from '@focus/core/sync/link';
 import { createTask, deleteTask, undoDelete } from '@focus/core/tasks/commands';
-import { setDone } from '@focus/core/tasks/ticks';
+import { completionOf, setDone } from '@focus/core/tasks/ticks';
 import { localTime } from '@focus/core/testing/device';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { generateHistory, HISTORIES } from '@focus/core/testing/histories';
@@ -85,6 +85,35 @@ describe.each(ENGINES)('on %s', (engine) => {
       expect(
         (await recordsOf(account)).filter((each) => each.taskId === id && !each.deleted),
       ).toEqual([]);
+    },
+  );
+
+  test.each(['earlier', 'later'])(
+    'a check-in, a finished run and a badge’s date outlast a device that had not heard of them, the %s syncing first',
+    async (first) => {
+      const taskId = await addHabit(a);
+      const tick = completionOf(taskId, a.today());
+      const run = {
+        kind: 'challenge',
+        id: 'run',
+        taskId,
+        days: 7,
+        startDate: a.today(),
+        joinedAt: NOW,
+      };
+      const badge = { kind: 'unlock', id: 'badge', at: NOW };
+      await join();
+      await put(a, { ...tick, checkedInAt: NOW }, { ...run, state: 'completed' }, badge);
+      b.passMinutes(1);
+      await put(b, tick, { ...run, state: 'failed' }, { ...badge, at: NOW + MINUTE });
+      await (first === 'earlier' ? a : b).sync();
+      await settle();
+      expect(await b.live('completion')).toMatchObject([{ checkedInAt: NOW }]);
+      expect(state(b)).toMatchObject({ challenges: [{ state: 'completed' }], unlocks: [badge] });
+
+      await b.store.run(setDone(taskId, a.today(), false));
+      await settle();
+      expect(await a.live('completion')).toEqual([]);
     },
   );
 

@@ -1,4 +1,4 @@
-import { type Draft, isLater, type Stored } from '../records/record';
+import { type Draft, isLater, isLive, type Stored } from '../records/record';
 import type { AnyRecord } from '../records/schema';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import type { Change, Context } from '../store/command';
@@ -30,7 +30,19 @@ export const isDefault = (settings: object): boolean =>
     ([name, value]) => name === 'language' || settings[name as keyof object] === value,
   );
 
-/** The later stamp wins, except that what onboarding made never takes the place of what was lived with. */
+/** Whether `a` holds something earned that `b`, made without knowing of it, would erase. */
+function outranks(a: AnyRecord, b: AnyRecord): boolean {
+  if (!isLive(a) || !isLive(b)) return false;
+  if (a.kind === 'completion' && b.kind === 'completion') {
+    return a.checkedInAt !== undefined && b.checkedInAt === undefined && b.count > 0;
+  }
+  if (a.kind === 'challenge' && b.kind === 'challenge') {
+    return a.state === 'completed' && b.state === 'failed';
+  }
+  return a.kind === 'unlock' && b.kind === 'unlock' && a.at < b.at;
+}
+
+/** The later stamp wins, except over what was earned, and what onboarding made never replaces what was lived with. */
 function winner(incoming: AnyRecord, held: Stored, link: Link): 'incoming' | 'held' | 'restate' {
   if (held.dirty && held.kind === 'pet' && incoming.kind === 'pet') {
     if (held.bornAt !== incoming.bornAt) return link.ownPetWins ? 'restate' : 'incoming';
@@ -39,6 +51,8 @@ function winner(incoming: AnyRecord, held: Stored, link: Link): 'incoming' | 'he
     if (link.ownPetWins && isDefault(incoming)) return 'restate';
     if (isDefault(held)) return 'incoming';
   }
+  if (held.dirty && outranks(incoming, held)) return 'incoming';
+  if (held.dirty && outranks(held, incoming)) return 'restate';
   if (isLater(incoming, held)) return 'incoming';
   // The same version: taking it clears the mark, and saves sending it.
   return held.dirty && !isLater(held, incoming) ? 'incoming' : 'held';
