@@ -35,6 +35,7 @@ test('the time is in an uncached Date header, and an unknown route is a 404', as
     status: 404,
     body: { code: 'not-found' },
   });
+  expect((await server.call('POST', '/tokens', '{')).body.message).toMatch(/not valid JSON/);
   expect(await server.call('GET', '/%E0%A4%A')).toMatchObject({
     status: 400,
     body: { code: 'invalid-request' },

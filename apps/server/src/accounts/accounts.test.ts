@@ -28,7 +28,7 @@ describe.each(ENGINES)('on %s', (engine) => {
 
   test.each([
     [' ', PASSWORD, 'name-empty'],
-    ['\u200b\u3164', PASSWORD, 'name-empty'],
+    ['\u200b\u3164\u2800', PASSWORD, 'name-empty'],
     ['x'.repeat(33), PASSWORD, 'name-too-long'],
     ['a\0b', PASSWORD, 'name-not-allowed'],
     ['a\ud800', PASSWORD, 'name-not-allowed'],

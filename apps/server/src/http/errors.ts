@@ -25,6 +25,9 @@ function refusalOf(error: FastifyError): Refused | null {
     const field = `${error.validationContext}${instancePath}`.slice(0, 200);
     return new Refused(400, 'invalid-request', { field, message: message?.slice(0, 200) });
   }
+  if (/^FST_ERR_CTP_(INVALID|EMPTY)_JSON_BODY$/.test(error.code)) {
+    return new Refused(400, 'invalid-request', { field: 'body', message: error.message });
+  }
   // An outside service's error may carry a status too, and that one is not the caller's fault.
   const status = error.statusCode ?? 500;
   const isOurs =

@@ -19,7 +19,8 @@ export const nameKey = (name: string): string =>
     .toUpperCase()
     .toLowerCase()
     .normalize('NFKC')
-    .replace(/\s+/g, ' ')
+    // The empty Braille cell is drawn as a space.
+    .replace(/[\s\u2800]+/g, ' ')
     .trim();
 
 export function nameProblem(name: string): NameProblem | null {
