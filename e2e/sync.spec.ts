@@ -192,3 +192,12 @@ test('a member turns sync on from the leaderboard, reports a name and hides', as
   await app.tap('leaderboard-last-week');
   await expect(app.id('leaderboard-empty')).toBeVisible();
 });
+
+test('someone who has turned sync off can still leave the leaderboard', async ({ app, server }) => {
+  const account = await openSyncing(app, server, '/account', { prepare: withHabits(['Read']) });
+  await expectSynced(app);
+  await app.tap('sync-switch', 'back', 'tab-me');
+  await app.tap('me-leaderboard', 'leaderboard-hide-anyway');
+  await expect(app.id('toast')).toContainText('You are hidden');
+  expect((await account.call('GET', '/leaderboard')).body.entries).toEqual([]);
+});

@@ -1,6 +1,7 @@
+import { account } from '@focus/core/accounts/account';
 import { memberStateOf } from '@focus/core/membership/member-state';
 import { problemOf } from '@focus/core/sync/commit';
-import { isSyncOn } from '@focus/core/sync/link';
+import { isSyncOn, syncLink } from '@focus/core/sync/link';
 import Cloud from 'lucide-react-native/icons/cloud';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
@@ -13,11 +14,14 @@ import { Button } from '../../ui/Button';
 import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/Screen';
 import { Banner, EmptyState, FailedState, LoadingState } from '../../ui/states';
+import { toast } from '../../ui/toast';
+import { useAttempt } from '../account/attempt';
+import { Problem } from '../account/fields';
 import { useExplain } from '../account/problems';
 import { useTurningOn } from '../sync/turning-on';
 import { Board } from './Board';
 import { Podium } from './Podium';
-import { useLeaderboard, type Week } from './queries';
+import { setHidden, useLeaderboard, type Week } from './queries';
 import { leaderboardText } from './text';
 
 const WEEKS: Week[] = ['this', 'last'];
@@ -56,6 +60,30 @@ function Paused({ unverified }: { unverified: boolean }): ReactNode {
     >
       <Button label={t.seeMembership} onPress={() => showPaywall('leaderboard')} />
     </EmptyState>
+  );
+}
+
+/** Minutes that were synced stay in view for two weeks, also when their owner can no longer see the board. */
+function HideAnyway(): ReactNode {
+  const t = useText(leaderboardText);
+  const attempt = useAttempt();
+  const hasSynced = useStore((state) => {
+    const user = account.get(state);
+    return user !== null && syncLink.get(state)?.userId === user.userId;
+  });
+  if (!hasSynced) return null;
+  return (
+    <>
+      <Button
+        kind="plain"
+        small
+        label={t.hideAnyway}
+        busy={attempt.busy}
+        onPress={() => void attempt.run(() => setHidden(true).then(() => void toast(t.hidden)))}
+        testID="leaderboard-hide-anyway"
+      />
+      <Problem text={attempt.error()} />
+    </>
   );
 }
 
@@ -103,6 +131,7 @@ export function LeaderboardScreen(): ReactNode {
     <Screen title={useText(leaderboardText).title}>
       {!on && <SyncPrompt />}
       {on && (status === 'member' ? <Ranking /> : <Paused unverified={status === 'unverified'} />)}
+      {!(on && status === 'member') && <HideAnyway />}
     </Screen>
   );
 }

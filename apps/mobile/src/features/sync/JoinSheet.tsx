@@ -1,3 +1,4 @@
+import { restoredProfile } from '@focus/core/backup/milestones';
 import { answerJoin, type JoinQuestion } from '@focus/core/sync/joining';
 import type { Progress } from '@focus/core/sync/pull';
 import type { Holdings } from '@focus/core/sync/schema';
@@ -8,6 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '../../i18n/text';
+import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Card, Row } from '../../ui/layout';
@@ -52,6 +54,7 @@ export function JoinSheet({
   const [choice, setChoice] = useState(question.choices[0]!);
   const [progress, onProgress] = useState<Progress | null>(null);
   const foreign = !question.choices.includes('merge');
+  const restored = useStore(restoredProfile.get) === question.profile;
   const answer = (): Promise<void> =>
     attempt.run(() => answerJoin({ ...sides, onProgress }, question, choice).then(onClose));
 
@@ -62,6 +65,7 @@ export function JoinSheet({
       testID="sync-join"
     >
       {foreign && <Text tone="muted">{t.foreignBody}</Text>}
+      {restored && !foreign && <Banner text={t.restored} testID="sync-restored" />}
       {question.unsent > 0 && <Banner text={t.unsent(question.unsent)} />}
       <Row wrap style={styles.sides}>
         <Side title={t.device} glyph={Smartphone} held={question.device} />

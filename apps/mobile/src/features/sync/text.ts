@@ -19,7 +19,10 @@ export const syncText = defineText(
     syncNow: 'Sync now',
     joinTitle: 'Both sides have history',
     foreignTitle: 'This data is another account’s',
-    foreignBody: 'It is never uploaded to the account that you are now signed in to.',
+    foreignBody:
+      'It is never uploaded to the account that you are now signed in to. If it is yours and you want it there, save a backup and restore it first.',
+    restored:
+      'This device holds a restored backup. Merging applies the account’s later edits and deletes to it. To keep the backup as it is, replace the account’s data.',
     unsent: (count: number) => `That account has not received ${counted(count, 'change')} yet.`,
     device: 'This device',
     account: 'The account',
@@ -64,7 +67,10 @@ export const syncText = defineText(
     syncNow: '立即同步',
     joinTitle: '本机和云端都有记录',
     foreignTitle: '本机数据属于另一个账号',
-    foreignBody: '这些数据不会上传到当前账号。',
+    foreignBody:
+      '这些数据不会上传到当前账号。如果是你自己的数据，想转到这个账号，请先保存一份备份，再从备份恢复。',
+    restored:
+      '本机数据来自备份。合并后，云端较新的修改和删除仍会生效；想保持备份原样，请选择覆盖云端数据。',
     unsent: (count) => `还有 ${count} 项更改没有同步到原账号。`,
     device: '本机',
     account: '云端',
