@@ -39,10 +39,15 @@ function dayOf(year: number, month: number, date: number): Day | null {
   return full >= YEARS.first && full <= YEARS.last && isDay(day) ? day : null;
 }
 
+/** date-fns's own is an arrow function, which some builds of Hermes make it mistake for a constructor. */
+function localDate(value: Date | number | string): Date {
+  return new Date(value);
+}
+
 function withNamedMonth(parts: readonly string[]): Day | null {
   const text = parts.map((part) => part.slice(0, /^\d/.test(part) ? 4 : 3)).join(' ');
   for (const format of NAMED_MONTH) {
-    const date = parse(text, format, 0);
+    const date = parse(text, format, 0, { in: localDate });
     const day = dayOf(date.getFullYear(), date.getMonth() + 1, date.getDate());
     if (day) return day;
   }

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { type Day, HOUR, MINUTE, utcDay } from '../calendar/day';
+import { namedZone } from '../calendar/named-zone';
 import { dayAt, minuteOfDay, type Zone } from '../calendar/zone';
 import type { Pace } from '../files/file';
 import { readFlag, readNumber } from './cells';
@@ -15,10 +15,7 @@ const [OPEN, ABANDONED] = [0, -1];
 function createZones(): (name: string) => Zone | null {
   const zones = new Map<string, Zone | null>();
   return (name) => {
-    if (!zones.has(name)) {
-      const zone: Zone = (at) => tzOffset(name, new Date(at));
-      zones.set(name, name !== '' && Math.abs(zone(0)) < 1440 ? zone : null);
-    }
+    if (!zones.has(name)) zones.set(name, namedZone(name));
     return zones.get(name)!;
   };
 }
