@@ -48,7 +48,9 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
       testID={testID}
       onPress={() => DateTimePickerAndroid.open({ mode, value, onValueChange })}
     >
-      <Text style={[props.style, { textAlignVertical: 'center' }]}>{props.shown}</Text>
+      <Text allowFontScaling={false} style={[props.style, { textAlignVertical: 'center' }]}>
+        {props.shown}
+      </Text>
     </Pressable>
   );
 }

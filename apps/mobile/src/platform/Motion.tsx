@@ -12,6 +12,8 @@ export const useReducedMotion = create<boolean>((set) => {
 // The native driver cannot ease between frames, so each stretch is sampled from the curve.
 const SAMPLES = [1, 2, 3, 4, 5, 6].map((n) => [n / 6, Easing.inOut(Easing.ease)(n / 6)] as const);
 
+const AT_REST: Animation = { frames: [{}, {}], duration: 0 };
+
 function styleOf(animation: Animation, progress: Animated.Value): object {
   const frames = fullFrames(animation);
   const track = (key: keyof typeof REST | 'at'): number[] =>
@@ -42,7 +44,13 @@ function styleOf(animation: Animation, progress: Animated.Value): object {
 export function Motion({ animation: wanted, style, children }: MotionProps): ReactNode {
   const animation = useReducedMotion() ? null : wanted;
   const [progress] = useState(() => new Animated.Value(0));
-  const moving = useMemo(() => animation && styleOf(animation, progress), [animation, progress]);
+  // Android leaves a view where the native driver last put it, so the driver also brings it to rest.
+  const [moved, setMoved] = useState(animation !== null);
+  if (animation && !moved) setMoved(true);
+  const moving = useMemo(
+    () => moved && styleOf(animation ?? AT_REST, progress),
+    [animation, moved, progress],
+  );
 
   useEffect(() => {
     if (!animation) return;

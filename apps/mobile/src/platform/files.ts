@@ -1,5 +1,12 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import type { NamedFile } from '@focus/core/files/file';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { nextTurn } from './turns';
@@ -49,26 +56,36 @@ async function share(path: string, type: string): Promise<boolean> {
   return success;
 }
 
-/** Opens the share sheet, or downloads in a browser. False if the user closed the sheet. Keep names ASCII. */
+function nullIfCancelled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+  throw error;
+}
+
+/** Android's share sheet cannot save to a folder, and calls most finished shares cancelled. */
+async function saveAs(path: string, fileName: string, mimeType: string): Promise<boolean> {
+  const options = { sourceUris: [`file://${path}`], fileName, mimeType };
+  const saved = await saveDocuments(options).catch(nullIfCancelled);
+  if (saved?.[0].error) throw new Error(saved[0].error);
+  return saved !== null;
+}
+
+/** Opens iOS's share sheet or Android's save dialog, or downloads in a browser. False if the user closed it. Keep names ASCII. */
 export async function saveFile({ name, type, bytes }: NamedFile): Promise<boolean> {
   const path = await outboxPath(name);
   await writeBytes(path, bytes);
-  return share(path, type);
+  return Platform.OS === 'android' ? saveAs(path, name, type) : share(path, type);
 }
 
-/** `saveFile` for a file that a native library has written, which it moves. Phones only. */
-export async function saveFileAt(source: string, name: string, type: string): Promise<boolean> {
+/** Shares a file that a native library has written, which it moves. Phones only. */
+export async function shareFileAt(source: string, name: string, type: string): Promise<void> {
   const path = await outboxPath(name);
   await fs.mv(source, path);
-  return share(path, type);
+  await share(path, type);
 }
 
 /** Null if the user chose nothing. A browser needs this called straight from the press. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const picked = await pick().catch((error: unknown) => {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
-    throw error;
-  });
+  const picked = await pick().catch(nullIfCancelled);
   if (!picked) return null;
   const [{ uri, size }] = picked;
   return {

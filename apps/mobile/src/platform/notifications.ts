@@ -143,6 +143,8 @@ async function prepare(notice: PhoneNotice): Promise<Notification> {
     data: dataOf(notice),
     android: {
       channelId: channel.id,
+      // The default is the launcher's icon, which the status bar shows as a blank shape.
+      smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       ...(actions && {
         actions: actions.map((action) => ({ title: action.label, pressAction: { id: action.id } })),

@@ -1,5 +1,5 @@
 import { generatePDF } from 'react-native-html-to-pdf';
-import { saveFileAt } from './files';
+import { shareFileAt } from './files';
 
 /** In points. */
 const A4 = { width: 595, height: 842 };
@@ -15,5 +15,5 @@ export async function offerPdf(html: string, name: string): Promise<void> {
     bgColor: '#ffffff',
     shouldPrintBackgrounds: true,
   });
-  await saveFileAt(filePath, `${name}.pdf`, 'application/pdf');
+  await shareFileAt(filePath, `${name}.pdf`, 'application/pdf');
 }

@@ -8,7 +8,7 @@ const POLL_MS = 1000;
 const ios = Platform.OS === 'ios';
 
 let looping = 0;
-/** Releasing a player makes the library stop watching for calls and unplugged headphones, so the next sound waits. */
+/** Releasing a player makes the library stop watching for calls, so the next sound waits. */
 let released: Promise<unknown> = Promise.resolve();
 
 function open(name: SoundId | 'chime'): Promise<Sound> {
@@ -49,9 +49,11 @@ export function startLoop(
     clearTimeout(timer);
     timer = setTimeout(watch, POLL_MS);
     // Where the system has stopped the timers, the end of the file starts the next turn.
+    const startedAt = performance.now();
     player.play((finished) => {
       if (!isCurrent()) return;
-      if (finished) takeTurn();
+      // Android reports a broken player as finished too, and at once.
+      if (finished && performance.now() - startedAt > POLL_MS) takeTurn();
       else report('failed');
     });
   }

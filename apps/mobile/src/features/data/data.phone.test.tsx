@@ -1,3 +1,4 @@
+import { lastBackupAt } from '@focus/core/backup/milestones';
 import { autoExport, setExportSchedule } from '@focus/core/export/schedule';
 import { createLocalMembershipService } from '@focus/core/membership/membership-service';
 import { LOOP, zipOf } from '@focus/core/testing/exports';
@@ -7,7 +8,7 @@ import { unzipSync } from 'fflate';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { wake } from 'react-native-background-fetch';
 import { disk } from 'react-native-blob-util';
-import { shared } from 'react-native-share';
+import { shared, user } from 'react-native-share';
 import { store } from '../../state/store';
 import { find, launchApp, tap } from '../../testing/phone';
 import { registerExportBackground } from './background';
@@ -21,10 +22,20 @@ beforeEach(() => {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
 });
 
-test('a backup goes to the share sheet, and restoring it takes back an import', async () => {
+test('a backup leaves the app, and restoring it takes back an import', async () => {
   await launchApp();
+  user.cancels = true;
   await tap('tab-me', 'me-data', 'backup-save');
-  await waitFor(() => expect(shared).toHaveLength(1));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(lastBackupAt.get(store.getState())).toBeNull();
+  expect(screen.queryByTestId('toast')).toBeNull();
+
+  user.cancels = false;
+  await tap('backup-save');
+  expect(await find('toast')).toHaveTextContent(/Backup saved/);
+  expect(shared).toMatchObject([
+    { through: Platform.OS === 'ios' ? 'share sheet' : 'save dialog' },
+  ]);
   expect(shared[0].url).toBe('file:///cache/outbox/focus-timer-habit-backup-2027-03-01.jsonl.gz');
 
   choose(zipOf(LOOP));

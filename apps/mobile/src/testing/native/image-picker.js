@@ -1,3 +1,0 @@
-jest.mock('react-native-image-picker', () => ({
-  launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
-}));

@@ -1,5 +1,0 @@
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-require('@shopify/flash-list/jestSetup');
