@@ -5,7 +5,7 @@ import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { LanguageContext, LOCALES } from '../i18n/text';
 import { dressShell } from '../platform/shell';
-import { createTheme, ThemeContext } from '../ui/theme';
+import { createTheme, ThemeContext, useFontSize } from '../ui/theme';
 
 interface Props {
   settings: Draft<Settings>;
@@ -15,7 +15,8 @@ interface Props {
 
 /** Gives everything inside it the theme and language of these settings. */
 export function Look({ settings, member, children }: Props): ReactNode {
-  const { appearance, fontSize, lineSpacing, language } = settings;
+  const { appearance, lineSpacing, language } = settings;
+  const fontSize = useFontSize(settings.fontSize);
   const system = useColorScheme();
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
   const accent = accentOf(settings, member);

@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={[styles.pill, index === state.index && styles.chosen]}>
                 <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
               </View>
-              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.2} style={styles.label}>
+              <Text variant="caption" tone={tone} style={styles.label}>
                 {tabs[name]}
               </Text>
             </Touchable>

@@ -36,7 +36,7 @@ export function Field({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={1.6}
+        allowFontScaling={false}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

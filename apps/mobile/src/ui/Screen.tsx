@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/text';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -61,6 +62,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so that inset is not needed on top of it.
+      keyboardVerticalOffset={-insets.paddingBottom}
       role="main"
       testID={testID}
       style={[styles.fill, { backgroundColor: colors.ground }]}
@@ -82,12 +85,9 @@ export function Screen({
           </Row>
         )}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, gutter, styles.content]}
-          >
+          <FormScroll contentContainerStyle={[styles.column, gutter, styles.content]}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}

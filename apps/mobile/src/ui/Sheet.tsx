@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/text';
 import { Motion } from '../platform/Motion';
 import { RISE } from './animations';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row } from './layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { CONTENT_WIDTH, radius, space } from './tokens';
@@ -19,27 +21,22 @@ interface Props {
   testID?: string;
 }
 
-/** Open while it is rendered. iOS shows one at a time, so close a sheet before opening the next. */
+/** Open while it is rendered. */
 export function Sheet({ title, onClose, children, testID }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
         style={[styles.scrim, { paddingTop: top + space.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Motion animation={RISE} style={styles.sheet}>
-          <ScrollView
+          <FormScroll
             testID={testID}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
           >
             <Row spread>
@@ -55,10 +52,10 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactNode {
               />
             </Row>
             {children}
-          </ScrollView>
+          </FormScroll>
         </Motion>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -26,7 +26,7 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1 : 1.6}
+      allowFontScaling={false}
       style={[
         styles.base,
         styles[variant],

@@ -22,8 +22,9 @@ export function ProgressBar({ label, value, max = 100, color, testID }: BarProps
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      // Native code takes only whole numbers.
+      aria-valuemax={Math.round(max)}
+      aria-valuenow={Math.round(value)}
       testID={testID}
       style={[styles.bar, { backgroundColor: colors.sunken }]}
     >

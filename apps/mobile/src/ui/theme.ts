@@ -1,8 +1,14 @@
 import { createContext, use } from 'react';
-import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
 import { FONT_FAMILY } from '../platform/shell';
 import { type Palette, paletteFor } from './palette';
-import { TYPE_SCALE, type Variant } from './tokens';
+import { CONTENT_WIDTH, TYPE_SCALE, type Variant } from './tokens';
 
 export interface ThemeChoice {
   accent: string;
@@ -37,6 +43,19 @@ export function createTheme({ accent, dark, fontSize, lineSpacing }: ThemeChoice
     ];
   });
   return { dark, scale, colors: paletteFor(accent, dark), type: Object.fromEntries(type) };
+}
+
+/** Screens are built to hold font size 24 at a width of 320. */
+const LARGEST_PER_POINT = 24 / 320;
+
+/**
+ * The chosen size times the system's text size, as far as the screen has room. The theme does this
+ * rather than each text, so that layouts that follow `scale` follow the system too.
+ */
+export function useFontSize(chosen: number): number {
+  const { fontScale, width, height } = useWindowDimensions();
+  const largest = Math.min(width, height, CONTENT_WIDTH) * LARGEST_PER_POINT;
+  return Math.min(chosen * fontScale, Math.max(chosen, largest));
 }
 
 export const ThemeContext = createContext<Theme | null>(null);

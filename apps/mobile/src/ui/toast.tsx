@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -25,21 +25,39 @@ export const toast = (text: string, action?: Action): void =>
 /** Clears the tab bar, and a footer's button or the floating one above it. */
 const ABOVE_CONTROLS = 148;
 
-export function ToastHost(): ReactNode {
+/** A modal hides the app's toast, so each has a host of its own, and the newest draws it. */
+const useHosts = create<string[]>(() => []);
+
+export function ToastHost({ inOverlay = false }: { inOverlay?: boolean }): ReactNode {
   const styles = useStyles();
   const shown = useToast();
-  const { text, action } = shown;
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const id = useId();
+  const newest = useHosts((hosts) => hosts.at(-1) === (inOverlay ? id : undefined));
+  const text = newest ? shown.text : undefined;
+  const { action } = shown;
+
+  useLayoutEffect(() => {
+    if (!inOverlay) return;
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((each) => each !== id), true);
+  }, [id, inOverlay]);
 
   useEffect(() => {
-    if (!shown.text) return;
+    if (!shown.text || inOverlay) return;
     AccessibilityInfo.announceForAccessibility(shown.text);
     const timer = setTimeout(hide, shown.action ? 8000 : 5000);
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [shown, inOverlay]);
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + ABOVE_CONTROLS }]}>
+    <View
+      role="status"
+      style={[
+        styles.place,
+        inOverlay ? { top: top + space.sm } : { bottom: bottom + ABOVE_CONTROLS },
+      ]}
+    >
       {text ? (
         <Motion key={text} animation={RISE} style={styles.through}>
           <Row spread testID="toast" style={[styles.toast, styles.through]}>

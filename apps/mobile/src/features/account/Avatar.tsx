@@ -21,7 +21,6 @@ export function Avatar({ name, size }: { name: string; size: number }): ReactNod
       <Text
         variant="heading"
         tone="accent"
-        allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
         {Array.from(name.toUpperCase())[0]}

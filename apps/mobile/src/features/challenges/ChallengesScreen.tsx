@@ -41,7 +41,7 @@ function Offer({ days, onPress }: { days: ChallengeLength; onPress(): void }): R
         <Row gap="md">
           {roomy && (
             <View aria-hidden style={styles.medal}>
-              <Text variant="title" tone="accent" maxFontSizeMultiplier={1}>
+              <Text variant="title" tone="accent">
                 {days}
               </Text>
             </View>

@@ -1,6 +1,6 @@
 import { isCovered } from '@focus/core/focus/timer';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CONCEALED } from '../../platform/shell';
 import { useStore } from '../../state/store';
 import { deferred } from '../../ui/deferred';
@@ -10,6 +10,10 @@ const FocusCover = deferred(async () => (await import('./FocusCover')).FocusCove
 /** Covers the whole navigator during a session, its unseen result and a break, so no link leads out. */
 export function FocusGate({ children }: { children: ReactNode }): ReactNode {
   const covered = useStore(isCovered);
+  // A field under the cover would keep its keyboard up.
+  useEffect(() => {
+    if (covered) Keyboard.dismiss();
+  }, [covered]);
   return (
     <>
       <View aria-hidden={covered} style={[{ flex: 1 }, covered && CONCEALED]}>

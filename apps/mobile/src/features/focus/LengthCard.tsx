@@ -67,7 +67,6 @@ function LengthControl({
             label={label}
             inputMode="numeric"
             selectTextOnFocus
-            maxFontSizeMultiplier={1}
             placeholder="–"
             value={text}
             onChangeText={onChange}

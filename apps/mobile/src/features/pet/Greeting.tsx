@@ -15,15 +15,15 @@ const LETTER = 0.56;
 export const Greeting = memo(function Greeting() {
   const styles = useStyles();
   const { type, scale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const line = useSpeech();
 
   const [size, variant] = scale > 1.15 ? ([68, 'caption'] as const) : ([104, 'body'] as const);
   const { fontSize, lineHeight } = type[variant];
   const room = Math.min(width, CONTENT_WIDTH) - 2 * space.lg - size - space.sm - 2 * space.md;
-  const rows = Math.ceil((LINE_WIDTH * LETTER * fontSize * fontScale) / room);
+  const rows = Math.ceil((LINE_WIDTH * LETTER * fontSize) / room);
   return (
-    <Row style={{ minHeight: rows * lineHeight * fontScale + 2 * space.md }}>
+    <Row style={{ minHeight: rows * lineHeight + 2 * space.md }}>
       <PetFigure size={size} />
       {line !== '' && (
         <View style={styles.bubble}>

@@ -7,7 +7,7 @@ import { useMember } from '../../state/time';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { createTheme, type ThemeChoice, ThemeContext, useTheme } from '../../ui/theme';
+import { createTheme, type ThemeChoice, ThemeContext, useFontSize, useTheme } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { settingsText } from './text';
 
@@ -16,7 +16,8 @@ export function Preview(choices: Partial<ThemeChoice>): ReactNode {
   const t = useText(settingsText);
   const settings = useStore((state) => state.settings);
   const accent = accentOf(settings, useMember());
-  const theme = createTheme({ ...settings, accent, dark: useTheme().dark, ...choices });
+  const fontSize = useFontSize(choices.fontSize ?? settings.fontSize);
+  const theme = createTheme({ ...settings, accent, dark: useTheme().dark, ...choices, fontSize });
   return (
     <ThemeContext value={theme}>
       <Column

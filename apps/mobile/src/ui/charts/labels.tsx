@@ -26,7 +26,6 @@ export function Label({ children, x, y, width, align = 'center' }: LabelProps): 
       variant="caption"
       tone="muted"
       numberOfLines={1}
-      allowFontScaling={false}
       style={[styles.label, box, { fontSize, lineHeight: 2 * fontSize, textAlign: align }]}
     >
       {children}

@@ -98,7 +98,7 @@ export function MonthView({
             testID={`calendar-${day}`}
           >
             <View style={[styles.day, styles[state]]}>
-              <Text variant="caption" tone={TONES[state]} maxFontSizeMultiplier={1.2}>
+              <Text variant="caption" tone={TONES[state]}>
                 {dayOfMonth(day)}
               </Text>
             </View>

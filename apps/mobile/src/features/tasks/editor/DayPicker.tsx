@@ -42,7 +42,7 @@ export function DayPicker({
             testID={`${testID}-${day}`}
           >
             <View style={[styles.day, on && styles.chosen]}>
-              <Text variant="caption" tone={on ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.2}>
+              <Text variant="caption" tone={on ? 'onAccent' : 'ink'}>
                 {shown(day)}
               </Text>
             </View>
