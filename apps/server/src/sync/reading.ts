@@ -3,6 +3,7 @@ import type { AccountHoldings, Pulled } from '@focus/core/sync/schema';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { prepared } from '../database/prepared';
+import { utf8Of } from '../database/utf8';
 import { readHead } from './heads';
 
 const PAGE_BYTES = 512 * 1024;
@@ -15,22 +16,23 @@ const selectPage = prepared((db, userId: string, after: number, limit: number) =
     .orderBy('seq');
   // SQLite plans a statement again at each run if its limit is a bare parameter.
   const most = sql<number>`${limit} + 0`;
-  const bound = later.select((eb) => eb('seq', '+', PAGE_BYTES).as('seq')).limit(sql.lit(1));
+  // Named `seq`, this sum would be what is ordered by, and every page would sort the whole account.
+  const bound = later.select((eb) => eb('seq', '+', PAGE_BYTES).as('bound')).limit(sql.lit(1));
   return db
     .selectFrom(later.select(['seq', 'body']).where('seq', '<=', bound).limit(most).as('page'))
     .select([
       sql<number | null>`max(seq)`.as('last'),
-      sql<string | null>`string_agg(body, ',')`.as('bodies'),
+      utf8Of(db, sql`coalesce(string_agg(body, ','), '')`).as('bodies'),
     ]);
 });
 
-/** A page as JSON text. The records go out as they were stored, without being parsed. */
+/** A page as JSON. The records go out as they were stored, without being decoded or parsed. */
 export async function readPage(
   db: Database,
   userId: string,
   after: number,
   limit: number,
-): Promise<string> {
+): Promise<Buffer> {
   const [found] = await selectPage(db, userId, after, limit);
   // Read second: a replacement in between then shows as a new epoch, and a write as more to come.
   const head = await readHead(db, userId);
@@ -43,7 +45,8 @@ export async function readPage(
     end: head.seq,
     more: cursor > after && cursor < head.seq,
   };
-  return `${JSON.stringify(page).slice(0, -1)},"records":[${found!.bodies ?? ''}]}`;
+  const opening = `${JSON.stringify(page).slice(0, -1)},"records":[`;
+  return Buffer.concat([Buffer.from(opening), found!.bodies, Buffer.from(']}')]);
 }
 
 export async function readHoldings(

@@ -41,8 +41,7 @@ export function syncRoutes(api: Routes, context: Context): void {
     },
     async ({ account, query }, reply) => {
       const page = await readPage(db, account.id, query.cursor, query.limit);
-      // Fastify sends text of this type as it is.
-      return reply.type('application/json').send(page as never);
+      return reply.type('application/json; charset=utf-8').send(page as never);
     },
   );
 
