@@ -74,7 +74,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   });
   sweepExpired(app, context);
 
-  await sendSecurityHeaders(app, settings);
+  sendSecurityHeaders(app, settings);
   const store = settings.DATABASE_URL ? sharedCounts(context) : undefined;
   await app.register(rateLimits, { global: false, store });
   await describeRoutes(app);

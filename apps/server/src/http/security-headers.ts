@@ -1,32 +1,44 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 
-const OWN_OR_LOCAL = ["'self'", 'data:', 'blob:'];
+const POLICY = [
+  "default-src 'self'",
+  // The charts draw with WebAssembly.
+  "script-src 'self' 'wasm-unsafe-eval'",
+  // React Native for the web writes its styles into the page.
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' data: blob:",
+  "media-src 'self' data: blob:",
+  "font-src 'self' data: blob:",
+  "connect-src 'self' data: blob:",
+  "frame-src 'self' blob:",
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'self'",
+  "frame-ancestors 'none'",
+];
 
-export async function sendSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
-  const secure = settings.PUBLIC_URL?.startsWith('https:') ?? false;
-  await app.register(helmet, {
-    strictTransportSecurity: secure && { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // The charts draw with WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // React Native for the web writes its styles into the page.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: OWN_OR_LOCAL,
-        mediaSrc: OWN_OR_LOCAL,
-        fontSrc: OWN_OR_LOCAL,
-        connectSrc: OWN_OR_LOCAL,
-        frameSrc: ["'self'", 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
+const HEADERS = {
+  'content-security-policy': POLICY.join(';'),
+  'cross-origin-opener-policy': 'same-origin',
+  'cross-origin-resource-policy': 'same-origin',
+  'origin-agent-cluster': '?1',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  'x-dns-prefetch-control': 'off',
+  'x-download-options': 'noopen',
+  'x-frame-options': 'DENY',
+  'x-permitted-cross-domain-policies': 'none',
+  'x-xss-protection': '0',
+};
+
+/** A fixed list, because @fastify/helmet works its headers out again for each request. */
+export function sendSecurityHeaders(app: FastifyInstance, settings: Settings): void {
+  const headers = settings.PUBLIC_URL?.startsWith('https:')
+    ? { ...HEADERS, 'strict-transport-security': 'max-age=31536000' }
+    : HEADERS;
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }

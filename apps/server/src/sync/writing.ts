@@ -2,7 +2,7 @@ import { isRanked } from '@focus/core/leaderboard/minutes';
 import { isLater, type Stamp } from '@focus/core/records/record';
 import type { AnyRecord } from '@focus/core/records/schema';
 import { RECORD_BYTES, STAMP_LEEWAY } from '@focus/core/sync/limits';
-import { isSound, type Lineage, type Push, type Receipt } from '@focus/core/sync/schema';
+import { compileIsSound, type Lineage, type Push, type Receipt } from '@focus/core/sync/schema';
 import type { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 import { RANKED_FOR } from '../leaderboard/standings';
@@ -23,6 +23,8 @@ export interface Writer {
 const EDIT_ROOM = 1.1;
 /** Few enough that a prepared statement can be kept for every length. */
 const ROWS_PER_QUERY = 50;
+
+const isSound = compileIsSound();
 
 const chunksOf = <T>(items: T[], size: number): T[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>

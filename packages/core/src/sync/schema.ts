@@ -6,13 +6,20 @@ import { PAGE_RECORDS } from './limits';
 const foreignSchema = z.object({ ...stampFields, kind: z.string().regex(/^[\w.-]{1,40}$/) });
 const KINDS = new Set<unknown>(recordSchema.options.map((option) => option.shape.kind.value));
 
+const fits = (known: z.ZodType, record: unknown): boolean =>
+  (KINDS.has((record as AnyRecord | null)?.kind) ? known : foreignSchema).validate(record);
+
 /**
  * A record of a known kind must fit its schema, and one from a newer app needs only a stamp.
  * It only checks: parsing would drop the fields that a newer app has added.
  */
-export const isSound = (record: unknown): record is AnyRecord =>
-  (KINDS.has((record as AnyRecord | null)?.kind) ? recordSchema : foreignSchema).safeParse(record)
-    .success;
+export const isSound = (record: unknown): record is AnyRecord => fits(recordSchema, record);
+
+/** A quicker `isSound` for the server. It generates code, which the app's security policy forbids. */
+export function compileIsSound(): typeof isSound {
+  const compiled = z.compile(recordSchema, { strict: true });
+  return (record): record is AnyRecord => fits(compiled, record);
+}
 
 const counter = z.int().min(0);
 
