@@ -86,7 +86,7 @@ export default defineConfig(async ({ mode }) => ({
       },
       workbox: {
         clientsClaim: true,
-        importScripts: ['notification-clicks.js'],
+        importScripts: ['notification-clicks.js', 'take-over.js'],
         globPatterns: ['**/*.{js,css,html,svg,png,woff2,wasm,ogg,m4a,mp3}'],
         maximumFileSizeToCacheInBytes: 12 * 2 ** 20,
         navigateFallbackDenylist: [/^\/api\//],

@@ -14,6 +14,8 @@ export const PASSWORD = 'correct horse battery';
 export interface TestServerOptions {
   engine?: Engine;
   env?: Env;
+  /** Serves this folder in place of the built web app. */
+  webRoot?: string;
 }
 
 export interface Answer {
@@ -74,7 +76,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     const settings = readSettings(env);
     context = { db: await openDatabase(settings), now: () => Date.now() + ahead, settings, env };
     app = await buildApp(context, {
-      webRoot: fileURLToPath(new URL('../../../../dist/web', import.meta.url)),
+      webRoot: options.webRoot ?? fileURLToPath(new URL('../../../../dist/web', import.meta.url)),
       log: { write: (line) => void log.push(line) },
     });
   } catch (error) {

@@ -1,0 +1,45 @@
+import { HOUR } from '@focus/core/calendar/day';
+import { isCovered } from '@focus/core/focus/timer';
+import { navigationRef } from '../navigation/routes';
+import { store } from '../state/store';
+
+/** Edits live on pages, in sheets and in onboarding, which has no navigator. */
+const isUnattended = (): boolean =>
+  document.hidden &&
+  navigationRef.isReady() &&
+  navigationRef.getRootState()?.routes.length === 1 &&
+  !document.querySelector('[aria-modal="true"]');
+
+/** Reloads into the version that is waiting, if public/take-over.js agrees. */
+function switchVersion({ waiting }: ServiceWorkerRegistration): void {
+  if (!waiting || isCovered(store.getState())) return;
+  // Nothing may be typed or started between the question and the reload.
+  document.body.inert = true;
+  waiting.onstatechange = () => location.reload();
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = function refused() {
+    document.body.inert = false;
+    waiting.onstatechange = null;
+  };
+  waiting.postMessage('take-over', [port2]);
+}
+
+/**
+ * Keeps the app for use offline. Left to the browser, a new version would wait until every tab had
+ * closed, so it is also taken where nothing can be lost: as the app starts, and in an unattended tab.
+ */
+export async function followVersions(): Promise<void> {
+  let isTouched = false;
+  for (const type of ['pointerdown', 'keydown']) {
+    addEventListener(type, () => (isTouched = true), { capture: true, once: true });
+  }
+  await new Promise((resolve) => addEventListener('load', resolve));
+  const registration = await navigator.serviceWorker.register('/sw.js');
+  await store.refresh();
+  if (!isTouched) switchVersion(registration);
+  setInterval(() => {
+    if (isUnattended()) switchVersion(registration);
+    // It fails offline, and is tried again in an hour.
+    registration.update().catch(() => undefined);
+  }, HOUR);
+}
