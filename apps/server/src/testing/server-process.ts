@@ -42,8 +42,8 @@ const settings = (env: Env): Env => ({
 });
 
 /** The server's command as a process of its own. */
-export async function startServerProcess(env: Env): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [command()], {
+export async function startServerProcess(env: Env, file = command()): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [file], {
     env: settings(env),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
