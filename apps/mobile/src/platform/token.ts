@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,7 +9,11 @@ import {
 const service = 'app.focustimerhabit.session';
 
 export async function readToken(): Promise<string | null> {
-  const stored = await getGenericPassword({ service });
+  const stored = await getGenericPassword({ service }).catch((error: unknown) => {
+    // Android's keystore can lose its key for good, and then only a new sign-in helps.
+    if (Platform.OS === 'android') return null;
+    throw error;
+  });
   return stored ? stored.password : null;
 }
 
