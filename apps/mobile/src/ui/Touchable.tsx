@@ -21,12 +21,6 @@ export function Touchable({
   disabled,
   ...rest
 }: TouchableProps): ReactNode {
-  // react-native-web presses only buttons with the space bar.
-  const onKeyDown = (event: { nativeEvent: { key: string }; preventDefault(): void }): void => {
-    if (event.nativeEvent.key !== ' ' || disabled) return;
-    event.preventDefault();
-    onPress();
-  };
   return (
     <Pressable
       role={role}
@@ -38,7 +32,6 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...(role !== 'button' && { onKeyDown })}
       {...rest}
     />
   );
