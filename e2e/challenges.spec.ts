@@ -96,6 +96,8 @@ test('a device that has not synced since a day looks missed offers no restart un
   await page.reload();
   await expect(app.id('challenge-restart')).toBeVisible();
   await expect(app.id('challenge-missed')).toContainText('let that one sync first');
+  await app.tap('challenge-end');
+  await expect(page.getByText('End your 21-day challenge?')).toBeVisible();
 });
 
 test('unticking a past check-in on the calendar warns first', async ({ app, server }) => {

@@ -37,6 +37,10 @@ interface Props {
   onRestart(): void;
 }
 
+/** Another device may be offline with the missing check-in, and ending the run here would be final. */
+const useMaybeElsewhere = ({ status }: RunProgress): boolean =>
+  useStore((state) => status === 'missed' && syncLink.get(state) !== null);
+
 function Due({ progress: { run, deadline }, at }: Pick<Props, 'progress' | 'at'>): ReactNode {
   const t = useText(challengeText);
   const dayStart = useStore((state) => state.settings.dayStart);
@@ -68,7 +72,7 @@ function Due({ progress: { run, deadline }, at }: Pick<Props, 'progress' | 'at'>
 function Standing({ progress, at, unsure, onRestart }: Props): ReactNode {
   const t = useText(challengeText);
   const dates = useText(dateText);
-  const hasSynced = useStore((state) => syncLink.get(state) !== null);
+  const maybeElsewhere = useMaybeElsewhere(progress);
   const { run, status, steps, progressDays } = progress;
   if (unsure) return <Banner glyph={Clock} text={t.waitsForSync} testID="challenge-unsure" />;
   if (status === 'due') return <Due progress={progress} at={at} />;
@@ -80,8 +84,7 @@ function Standing({ progress, at, unsure, onRestart }: Props): ReactNode {
   }
   const day = dates.day(steps[progressDays]!.day);
   const over = (status === 'missed' ? t.missed(day) : t.habitGone) + t.comfort(progressDays);
-  // Another device may be offline with the check-in, and starting again would end the run for good.
-  const why = status === 'missed' && hasSynced ? t.maybeElsewhere(day) : over;
+  const why = maybeElsewhere ? t.maybeElsewhere(day) : over;
   return (
     <>
       <Banner glyph={Sprout} text={why} />
@@ -94,9 +97,10 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
   const t = useText(challengeText);
   const { run, habit, status, dayNumber, progressDays } = progress;
   const broken = isBroken(progress) && !unsure;
+  const over = !useMaybeElsewhere(progress) && broken;
   const wrongClock = clockProblem(clock.now(), at);
   async function end(): Promise<void> {
-    if (broken || (await confirmGivingUp(progress))) await perform(endRun(run.id));
+    if (over || (await confirmGivingUp(progress))) await perform(endRun(run.id));
   }
   return (
     <Column gap="xs">
@@ -128,7 +132,7 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
       <Button
         small
         kind="plain"
-        label={broken ? t.putAway : t.giveUp}
+        label={over ? t.putAway : t.giveUp}
         onPress={end}
         testID="challenge-end"
       />
