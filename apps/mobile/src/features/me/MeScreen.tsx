@@ -40,17 +40,19 @@ function Totals(): ReactNode {
   const t = useText(meText);
   const summaries = useStore((state) => state.summaries);
   const totals = [
-    [t.streak, focusStreak(summaries, useToday())],
-    [t.sessions, Object.values(summaries).reduce((sum, month) => sum + month.sessions, 0)],
-    [t.badges, useStore((state) => state.unlocks.length)],
+    ['streak', focusStreak(summaries, useToday())],
+    ['sessions', Object.values(summaries).reduce((sum, month) => sum + month.sessions, 0)],
+    ['badges', useStore((state) => state.unlocks.length)],
   ] as const;
   return (
     <Row wrap style={{ padding: space.md }}>
-      {totals.map(([label, value]) => (
-        <Column key={label} center accessible style={{ flexGrow: 1 }}>
-          <Text variant="title">{value}</Text>
+      {totals.map(([name, value]) => (
+        <Column key={name} center accessible style={{ flexGrow: 1 }}>
+          <Text variant="title" testID={`me-${name}`}>
+            {value}
+          </Text>
           <Text variant="caption" tone="muted" center>
-            {label}
+            {t[name]}
           </Text>
         </Column>
       ))}

@@ -1,0 +1,22 @@
+/** Every screen's address. The task is one of `everyKindOfTask`. */
+export const PATHS = [
+  '/tasks',
+  '/tasks/edit',
+  '/tasks/edit/cards',
+  '/tasks/detail/cards',
+  '/tasks/archive',
+  '/focus',
+  '/history',
+  '/pet',
+  '/pet/chat',
+  '/pet/wardrobe',
+  '/stats',
+  '/me',
+  '/challenges',
+  '/achievements',
+  '/leaderboard',
+  '/membership',
+  '/account',
+  '/settings',
+  '/data',
+];

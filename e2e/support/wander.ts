@@ -1,0 +1,77 @@
+/**
+ * Runs in the page, so that a step costs one frame. Each pair of `draws` picks a control that a user
+ * could reach, and what to type if it is a field. Returns a line for each step taken.
+ */
+export async function wander(draws) {
+  const TEXTS = {
+    text: [
+      '',
+      ' ',
+      'Read',
+      '背单词 📚',
+      '<b>&"\'</b>',
+      '=1+1',
+      '__proto__',
+      '长'.repeat(300),
+      '#e8799f',
+    ],
+    number: ['', '0', '5', '25', '25', '180', '181', '-3', '2.5', '1e9', '４５', 'abc'],
+    date: ['', '0001-01-01', '2026-12-31', '2027-03-16', '2027-03-18', '2028-02-29', '9999-12-31'],
+    time: ['', '00:00', '05:59', '09:30', '23:59'],
+  };
+  // Left to chance alone, a walk would seldom finish a form or leave a long page.
+  const FAVOURED = /^(confirm|back|task-(add|title|save)|session-save|focus-start|chat-send|tab-)/;
+  const CONTROLS = 'button, input, textarea, [tabindex="0"][role]:not([role="none"])';
+
+  const frame = () => new Promise(requestAnimationFrame);
+  const pick = (items, draw) => items[Math.floor(draw * items.length)];
+  const nameOf = (node) =>
+    node.dataset.testid ?? `"${(node.ariaLabel ?? node.textContent).slice(0, 30)}"`;
+
+  function reachable() {
+    const layer = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document;
+    return [...layer.querySelectorAll(CONTROLS)].filter(
+      (node) =>
+        !node.matches(':disabled, [aria-disabled="true"], [aria-hidden="true"]') &&
+        node.checkVisibility({ visibilityProperty: true }),
+    );
+  }
+
+  function type(field, draw) {
+    const kind = /numeric|decimal/.test(field.inputMode) ? 'number' : field.type;
+    const text =
+      kind === 'range'
+        ? String(Number(field.min) + draw * (field.max - field.min))
+        : pick(TEXTS[kind] ?? TEXTS.text, draw);
+    field.focus();
+    // React ignores a value that is set through the element's own property.
+    Reflect.set(Object.getPrototypeOf(field), 'value', text, field);
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+    field.dispatchEvent(new Event('change', { bubbles: true }));
+    return `type "${text.slice(0, 12)}" in ${nameOf(field)}`;
+  }
+
+  const steps = [];
+  for (const [which, what] of draws) {
+    let controls = reachable();
+    for (let waited = 0; controls.length === 0; waited++, controls = reachable()) {
+      if (waited > 900) throw new Error(`Nothing to tap after: ${steps.join(', ')}`);
+      await frame();
+    }
+    if (document.querySelector('[data-testid="crashed"]')) break;
+    const favoured = controls.filter((node) => FAVOURED.test(nameOf(node)));
+    const control = pick(what < 0.25 && favoured.length > 0 ? favoured : controls, which);
+    const place = location.pathname;
+    if (control.matches('input, textarea')) {
+      steps.push(`${place} ${type(control, (what * 100) % 1)}`);
+    } else {
+      steps.push(`${place} tap ${nameOf(control)}`);
+      control.focus();
+      control.click();
+    }
+    // Most taps wait for the store's turn to end. The rest land on a write in progress.
+    if (what < 0.9) await navigator.locks.request('focus-timer-habit', () => {});
+    await frame();
+  }
+  return steps;
+}
