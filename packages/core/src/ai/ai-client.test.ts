@@ -84,12 +84,18 @@ describe('built-in replies', () => {
     ],
   };
   test.each([
-    ['en', 'When should I study?', /^Mrrp\. You focus best in the morning.*9 of 10/],
+    ['en', 'When should I study?', /^Mrrp! You focus best in the morning.*9 of 10/],
     ['en', 'How is my week going?', /215 minutes/],
-    ['en', BUILT_IN_REPLIES.en.adviceQuestion, /^Mrrp\. You focus best/],
+    ['en', BUILT_IN_REPLIES.en.adviceQuestion, /^Mrrp! You focus best/],
     ['en', 'Explain entropy', /beyond my built-in replies.*9 of 10/],
     ['zh', '我什么时候学习最好？', /^喵～你在上午最专注.*10 次，完成 9 次/],
     ['zh', '这周学得怎么样？', /215 分钟/],
+    ['zh', '今天不想学', /最难的就是开头/],
+    ['zh', '今天心情不好', /抱抱你/],
+    ['zh', '下个月就要考试了', /截止日期定在考试那天/],
+    ['zh', '怎么赚金币', /每专注 5 分钟/],
+    ['zh', '晚安', /好好睡一觉/],
+    ['en', 'I keep procrastinating this week', /Starting is the hard part/],
     ['zh', BUILT_IN_REPLIES.zh.adviceQuestion, /^喵～你在上午最专注/],
   ])('in %s, to "%s", use real numbers and no thinking', async (language, message, text) => {
     expect(await reply(localAiClient, chatRequest(message, { language, summary }))).toEqual({

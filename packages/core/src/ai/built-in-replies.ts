@@ -19,6 +19,12 @@ interface Replies {
   remember: string;
   hello(name: string): string;
   thanks: string;
+  exam: string;
+  goodNight: string;
+  wellDone: string;
+  coins: string;
+  fond: string;
+  freshWeek: string;
   noTrial: string;
   stillLearning: string;
   other: string;
@@ -63,6 +69,13 @@ export const BUILT_IN_REPLIES: Record<Language, Replies> = {
     hello: (name) =>
       `${name} here! Ask me about your best time to study, or how your week is going.`,
     thanks: 'Any time. I like studying with you.',
+    exam: 'Make it a goal in focus time, with the exam as its deadline. I will work out what each day needs.',
+    goodNight: 'Sleep well. What you learned today settles in overnight.',
+    wellDone: 'Well done! Stretch, drink some water, and enjoy it for a moment.',
+    coins:
+      'Every five minutes of focus earns a coin, and a streak earns more. Each minute is 1 XP, and I grow at levels 5 and 15.',
+    fond: 'Snacks, naps and sitting beside you while you study: those are my favourite things.',
+    freshWeek: 'There is no focus time this week yet. Five minutes are enough to begin.',
     noTrial: 'No trial has finished lately. You can start one from my advice in Stats.',
     stillLearning: 'I see no clear pattern yet. Keep going and I will keep count.',
     other: 'That is beyond my built-in replies, but here is what I do know.',
@@ -75,7 +88,7 @@ export const BUILT_IN_REPLIES: Record<Language, Replies> = {
       weekdays: '大任务可以安排在这些日子。',
       length: '完成两轮短的，胜过放弃一轮长的。',
       habit: '这几天先把量减到最小，把节奏找回来就好。',
-      deadline: '把每天的第一轮专注留给它，或者调整一下截止日。',
+      deadline: '把每天的第一轮专注留给它，或者调整一下截止日期。',
     },
     nothing: {
       hours: '还看不出哪个时段特别好。换几个时段试试，我帮你记着。',
@@ -101,6 +114,12 @@ export const BUILT_IN_REPLIES: Record<Language, Replies> = {
     remember: '合上书，先回想，再对照。明天再来一遍，下周再来一遍。',
     hello: (name) => `${name}在呢！可以问我什么时候学习最好，或者这周学得怎么样。`,
     thanks: '不客气，我喜欢陪你学习。',
+    exam: '建一个按专注时长算的目标，把截止日期定在考试那天，我来算每天要学多久。',
+    goodNight: '晚安。好好睡一觉，今天学的会记得更牢。',
+    wellDone: '真棒！起来伸个懒腰，喝口水，好好得意一会儿。',
+    coins: '每专注 5 分钟得 1 金币，连续专注还有奖励。每分钟得 1 经验，我到 5 级和 15 级就会长大。',
+    fond: '吃零食、打个盹、陪你学习，就是我最喜欢的三件事。',
+    freshWeek: '这周还没开始专注呢，先来 5 分钟就好。',
     noTrial: '最近没有刚结束的尝试。可以去统计页，从我的建议里挑一个开始。',
     stillLearning: '暂时还看不出明显的规律。你继续学，我继续帮你记。',
     other: '内置回复还答不了这个问题，先说说我知道的吧。',

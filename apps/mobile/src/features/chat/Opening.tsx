@@ -1,7 +1,6 @@
-import { replyToCheckIn } from '@focus/core/ai/local-ai-client';
+import { inVoice, replyToCheckIn } from '@focus/core/ai/local-ai-client';
 import { personaOf } from '@focus/core/ai/request';
 import type { Summary } from '@focus/core/ai/request-schema';
-import { voiceOf } from '@focus/core/ai/voices';
 import { type CheckIn, ENERGIES, MOODS, recordCheckIn } from '@focus/core/coach/check-in';
 import { COACH_WORDING } from '@focus/core/coach/wording';
 import { type ReactNode, useState } from 'react';
@@ -36,7 +35,7 @@ export function Opening({ summary }: { summary: Summary }): ReactNode {
     <Column gap="md" testID="chat-opening">
       <PetFigure size={88} />
       <PetBubble>
-        <Text>{`${voiceOf(pet.species, language).sound} ${t.askEnergy}`}</Text>
+        <Text>{inVoice({ pet, language }, [t.askEnergy])}</Text>
       </PetBubble>
       <Row wrap role="radiogroup" aria-label={t.askEnergy} style={styles.answers}>
         {ENERGIES.map((each) => (

@@ -1,6 +1,7 @@
 import type { Voice } from './lines';
 
 export const chinese: Voice = {
+  language: 'zh',
   lines: {
     morning: [
       '早上好！今天先做哪一件？',
@@ -44,7 +45,7 @@ export const chinese: Voice = {
       '我已经喜欢上这儿了，我们学什么呀？',
     ],
     welcomeBack: [
-      '你回来啦！这是今天最好的事。',
+      '你回来啦！我可太开心了。',
       '欢迎回来，我们从一小步开始就好。',
       '{cry}你的位置我一直留着呢。',
       '歇一歇很正常，见到你真好！',
@@ -111,7 +112,6 @@ export const chinese: Voice = {
   },
   species: {
     cat: {
-      cry: '喵～',
       snack: '小鱼干',
       lines: [
         '我替你压着笔记，它们跑不掉。',
@@ -121,17 +121,15 @@ export const chinese: Voice = {
       ],
     },
     dog: {
-      cry: '汪！',
       snack: '肉骨头',
       lines: [
-        '你来啦！今天是最棒的一天！',
+        '你来啦！我尾巴都快摇断了！',
         '扔个任务过来，我们一起叼回来。',
         '我会“坐下”和“别动”，学习正好用上！',
         '谁来打扰你，我就小声汪它。',
       ],
     },
     rabbit: {
-      cry: '蹦！',
       snack: '胡萝卜',
       lines: [
         '耳朵竖好啦，今天什么安排？',
@@ -141,7 +139,6 @@ export const chinese: Voice = {
       ],
     },
     dinosaur: {
-      cry: '嗷呜！',
       snack: '嫩蕨叶',
       lines: [
         '手虽然短，志向可不小。',
@@ -151,7 +148,6 @@ export const chinese: Voice = {
       ],
     },
     panda: {
-      cry: '嗯嗯！',
       snack: '竹笋',
       lines: [
         '竹子先扎根再拔节，你也是。',
@@ -161,7 +157,6 @@ export const chinese: Voice = {
       ],
     },
     fox: {
-      cry: '嘤！',
       snack: '野莓',
       lines: [
         '教你个妙招：没准备好也先开始。',
@@ -171,7 +166,6 @@ export const chinese: Voice = {
       ],
     },
     penguin: {
-      cry: '嘎！',
       snack: '小磷虾',
       lines: [
         '为了陪你学习，我特意穿了礼服。',
@@ -181,7 +175,6 @@ export const chinese: Voice = {
       ],
     },
     hamster: {
-      cry: '吱吱！',
       snack: '葵花子',
       lines: [
         '学到的东西，我都囤在腮帮子里。',
@@ -191,7 +184,6 @@ export const chinese: Voice = {
       ],
     },
     owl: {
-      cry: '咕咕！',
       snack: '小肉干',
       lines: [
         '咕，今天想弄明白点什么？',
@@ -201,7 +193,6 @@ export const chinese: Voice = {
       ],
     },
     turtle: {
-      cry: '哦哟！',
       snack: '生菜叶',
       lines: [
         '慢慢来，我就是这么赢过兔子的。',
@@ -211,7 +202,6 @@ export const chinese: Voice = {
       ],
     },
     dragon: {
-      cry: '呼——',
       snack: '烤栗子',
       lines: [
         '你专注的每一分钟，都是我的宝藏。',
@@ -221,7 +211,6 @@ export const chinese: Voice = {
       ],
     },
     axolotl: {
-      cry: '咕噜！',
       snack: '小虾米',
       lines: [
         '我什么都能重新长出来，习惯也是。',

@@ -1,6 +1,7 @@
 import type { Voice } from './lines';
 
 export const english: Voice = {
+  language: 'en',
   lines: {
     morning: [
       'Good morning! What shall we start with?',
@@ -143,7 +144,6 @@ export const english: Voice = {
   },
   species: {
     cat: {
-      cry: 'Mrrp!',
       snack: 'little fish',
       lines: [
         'I will sit on your notes so they cannot escape.',
@@ -153,7 +153,6 @@ export const english: Voice = {
       ],
     },
     dog: {
-      cry: 'Woof!',
       snack: 'biscuits',
       lines: [
         'You opened the app! Best day ever!',
@@ -163,7 +162,6 @@ export const english: Voice = {
       ],
     },
     rabbit: {
-      cry: 'Boing!',
       snack: 'carrots',
       lines: [
         'I am all ears. What is the plan?',
@@ -173,7 +171,6 @@ export const english: Voice = {
       ],
     },
     dinosaur: {
-      cry: 'Rawr!',
       snack: 'ferns',
       lines: [
         'Tiny arms, enormous plans.',
@@ -183,7 +180,6 @@ export const english: Voice = {
       ],
     },
     panda: {
-      cry: 'Mm-hm!',
       snack: 'bamboo shoots',
       lines: [
         'Bamboo grows roots first. So do you.',
@@ -193,7 +189,6 @@ export const english: Voice = {
       ],
     },
     fox: {
-      cry: 'Yip!',
       snack: 'berries',
       lines: [
         'Here is a trick: start before you feel ready.',
@@ -203,7 +198,6 @@ export const english: Voice = {
       ],
     },
     penguin: {
-      cry: 'Honk!',
       snack: 'krill',
       lines: [
         'I dressed up for our study date.',
@@ -213,7 +207,6 @@ export const english: Voice = {
       ],
     },
     hamster: {
-      cry: 'Squeak!',
       snack: 'sunflower seeds',
       lines: [
         'I keep what we learn in my cheeks.',
@@ -223,7 +216,6 @@ export const english: Voice = {
       ],
     },
     owl: {
-      cry: 'Hoo!',
       snack: 'crunchy beetles',
       lines: [
         'Whoo is ready to learn something?',
@@ -233,7 +225,6 @@ export const english: Voice = {
       ],
     },
     turtle: {
-      cry: 'Oho!',
       snack: 'lettuce',
       lines: [
         'Slow and steady. I have won a race that way.',
@@ -243,7 +234,6 @@ export const english: Voice = {
       ],
     },
     dragon: {
-      cry: 'Fwoosh!',
       snack: 'roast chestnuts',
       lines: [
         'Your focused minutes are my treasure hoard.',
@@ -253,7 +243,6 @@ export const english: Voice = {
       ],
     },
     axolotl: {
-      cry: 'Blub!',
       snack: 'tiny shrimp',
       lines: [
         'I can regrow almost anything. Habits too.',
