@@ -44,6 +44,6 @@ export async function payOut(
   };
   return {
     put: [session],
-    slots: [runningSession.set(null), unseenResult.set({ session, ending, bonus, streak })],
+    slots: [runningSession.set(null), unseenResult.set({ session, ending, bonus })],
   };
 }

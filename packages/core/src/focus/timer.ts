@@ -31,9 +31,8 @@ export type Ending = 'time-up' | 'stopped' | 'gave-up' | 'left';
 export interface SessionResult {
   session: Draft<Session>;
   ending: Ending;
-  /** The coins that the streak added, and the streak that earned them. */
+  /** The coins that the streak added. */
   bonus: number;
-  streak: number;
 }
 
 export interface RunningBreak {

@@ -24,11 +24,7 @@ const IN_TURN = [0, 1, 2].map((place) => ({ ...POP, delay: 120 * place }));
 
 const signed = (value: number): string => (value < 0 ? `−${-value}` : `+${value}`);
 
-export function Earnings({
-  result: { session, bonus, streak },
-}: {
-  result: SessionResult;
-}): ReactNode {
+export function Earnings({ result: { session, bonus } }: { result: SessionResult }): ReactNode {
   const t = useText(resultText);
   const streakNow = useStore((state) => focusStreak(state.summaries, session.day));
   const figures = [
@@ -56,13 +52,9 @@ export function Earnings({
         ))}
       </Row>
       {session.xp > 0 && (
-        <Row center>
-          <Badge
-            tone="gold"
-            glyph={Flame}
-            label={bonus > 0 ? t.bonus(streak, bonus) : t.streak(streakNow)}
-            testID="result-streak"
-          />
+        <Row center wrap>
+          <Badge tone="gold" glyph={Flame} label={t.streak(streakNow)} testID="result-streak" />
+          {bonus > 0 && <Badge tone="gold" label={t.bonus(bonus)} testID="result-bonus" />}
         </Row>
       )}
     </Card>
@@ -71,7 +63,7 @@ export function Earnings({
 
 export function PetChange({ effect }: { effect: Effect }): ReactNode {
   const t = useText(resultText);
-  const { attributes } = useText(petText);
+  const pet = useText(petText);
   const name = useStore((state) => state.pet?.name);
   const xp = useTimed((state, now) => petStatus(state, now).xp);
   const level = levelOf(xp);
@@ -80,18 +72,18 @@ export function PetChange({ effect }: { effect: Effect }): ReactNode {
   return (
     <Card gap="sm" testID="result-pet">
       <Row spread wrap style={{ rowGap: 0 }}>
-        <Text variant="label">{`${name} · ${t.level(level)}`}</Text>
+        <Text variant="label">{`${name} · ${pet.level(level)}`}</Text>
         <Text variant="caption" tone="muted">
-          {t.toNextLevel(to - xp)}
+          {pet.toNextLevel(to - xp)}
         </Text>
       </Row>
-      <ProgressBar label={t.level(level)} value={xp - from} max={to - from} />
+      <ProgressBar label={pet.level(level)} value={xp - from} max={to - from} />
       <Row wrap>
         {changes.map((each) => (
           <Badge
             key={each}
             tone={effect[each]! > 0 ? 'accent' : 'muted'}
-            label={`${attributes[each]} ${signed(effect[each]!)}`}
+            label={`${pet.attributes[each]} ${signed(effect[each]!)}`}
           />
         ))}
         {changes.length === 0 && (

@@ -90,6 +90,7 @@ export function SessionControls({
   }
 
   const heldHint = left === 0 ? t.noGiveUps : setup.giveUpsLeft(left);
+  const hint = mode === 'countdown' ? t.paysFrom : t.openPaysFrom;
   return (
     <Column center gap="md">
       <Row center style={styles.row}>
@@ -138,7 +139,7 @@ export function SessionControls({
         )}
       </Row>
       <Text variant="caption" tone="muted" center>
-        {held ? heldHint : t.paysFrom}
+        {held ? heldHint : hint}
       </Text>
     </Column>
   );

@@ -97,7 +97,7 @@ export const petText = defineText(
     },
     stages: { baby: '幼年', youth: '少年', adult: '成年' },
     level: (level) => `${level} 级`,
-    toNextLevel: (xp) => `再得 ${xp} 经验就能升级`,
+    toNextLevel: (xp) => `还差 ${xp} 经验升级`,
     moods: {
       happy: '很开心',
       content: '很安心',
