@@ -30,11 +30,12 @@ function Main(): ReactNode {
   }, []);
   return (
     <>
+      {/* First, so that a ringing reminder stands above the screen and hides none of it. */}
+      <ErrorBoundary fallback={null}>{settled && <Services />}</ErrorBoundary>
       <FocusGate>
         <Navigator />
       </FocusGate>
       {benefit && <Paywall benefit={benefit} />}
-      <ErrorBoundary fallback={null}>{settled && <Services />}</ErrorBoundary>
     </>
   );
 }

@@ -105,6 +105,7 @@ export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): v
 const useStyles = makeStyles(({ colors }) => ({
   place: {
     position: 'absolute',
+    zIndex: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: 420,

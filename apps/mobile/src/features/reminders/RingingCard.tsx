@@ -1,3 +1,4 @@
+import { isCovered } from '@focus/core/focus/timer';
 import { stillWanted } from '@focus/core/reminders/plan';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
@@ -19,7 +20,7 @@ import { handleReminder, silence, useRinging } from './background';
 import { canTick, type ReminderData } from './notices';
 import { remindersText } from './text';
 
-/** The latest reminder that rang in a browser and still has a point. */
+/** The latest reminder that rang in a browser and still has a point. It waits for a session to end. */
 export function RingingCard(): ReactNode {
   const styles = useStyles();
   const t = useText(remindersText);
@@ -34,12 +35,13 @@ export function RingingCard(): ReactNode {
     }),
   );
   const task = useStore((state) => state.tasks.get(event?.data.taskId ?? '')?.task);
-  if (!event || !task) return null;
+  const covered = useStore(isCovered);
+  if (!event || !task || covered) return null;
   const act = (actionId: string): void =>
     void handleReminder({ ...event, type: 'action', actionId });
 
   return (
-    <View role="alert" style={[styles.place, { top: top + space.sm }]}>
+    <View role="alert" style={[styles.place, { paddingTop: top + space.sm }]}>
       <Motion key={event.id} animation={RISE}>
         <Card flush style={styles.card} testID="reminder-card">
           <Row gap="xs" style={styles.head}>
@@ -74,13 +76,12 @@ export function RingingCard(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   place: {
-    position: 'absolute',
     alignSelf: 'center',
     width: '100%',
     maxWidth: CONTENT_WIDTH,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.lg,
   },
-  card: { borderWidth: 1, borderColor: colors.line, boxShadow: '0 8px 28px rgba(0, 0, 0, 0.22)' },
+  card: { borderWidth: 2, borderColor: colors.accent },
   head: { paddingRight: space.sm },
   body: { flex: 1 },
   actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingBottom: space.md },
