@@ -14,7 +14,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  TaskEditor: { taskId?: string } | undefined;
+  TaskEditor: { taskId?: string; type?: 'habit' } | undefined;
   TaskDetail: { taskId: string };
   TaskArchive: undefined;
   History: { taskId?: string } | undefined;

@@ -9,7 +9,7 @@ import { createTask, deleteTask, setArchived, setReminder, undoDelete } from './
 import { amend, blankForm, formOf } from './form';
 import { isReadOnly } from './limit';
 import { focusMinutes } from './progress';
-import { reopen } from './ticks';
+import { reopen, toggleTick } from './ticks';
 
 const PAYWALL = { refused: 'members-only', benefit: 'tasks' };
 
@@ -209,6 +209,16 @@ test('the archive lists what was archived, then what was finished over a week ag
   expect(items.map(({ task }) => task.title)).toEqual(['Paused', 'Second', 'First']);
   await user.store.run(reopen(items[2].task.id));
   expect(user.titles()).toEqual({ today: ['First'], upcoming: [], done: ['Recent'] });
+});
+
+test('a second tap unticks, even when the first is not stored yet', async () => {
+  const user = await createTaskUser();
+  const id = await user.add();
+  const tap = () => user.store.run(toggleTick(id, user.today()));
+  await Promise.all([tap(), tap()]);
+  expect(user.standing(id).group).toBe('today');
+  await Promise.all([tap(), tap(), tap()]);
+  expect(user.standing(id).group).toBe('done');
 });
 
 test('a tick, an untick and the figures that follow read no history', async () => {

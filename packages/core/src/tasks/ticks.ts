@@ -115,6 +115,15 @@ export const reopen = (taskId: string): TickCommand =>
     return { put: facts.flat().map(tombstone) };
   });
 
+/** A tap on a checkbox. It decides in its turn, so a second tap that comes before the first is stored undoes it. */
+export const toggleTick =
+  (taskId: string, day: Day): TickCommand =>
+  (state, context) => {
+    const entry = state.tasks.get(taskId);
+    const done = entry && standingOf(entry, day).group === 'done';
+    return (done ? reopen(taskId) : addTick(taskId, day))(state, context);
+  };
+
 /** Takes back a tick that moved the start date, and puts that date back. */
 export const undoBackdating = (taskId: string, startDate: Day): TickCommand =>
   onEditableTask<DayRefusal>(taskId, async (entry, _state, context) => {

@@ -64,7 +64,7 @@ export function JoinSheet({ days, taskId, onClose }: Joining & { onClose(): void
 
   function addHabit(): void {
     onClose();
-    openPage('TaskEditor');
+    openPage('TaskEditor', { type: 'habit' });
   }
 
   return (

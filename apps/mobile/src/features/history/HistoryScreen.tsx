@@ -9,6 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useText } from '../../i18n/text';
 import { openTab, type StackParams } from '../../navigation/routes';
+import { ListCell } from '../../platform/ListCell';
 import { useHistory } from '../../state/history';
 import { Button, IconButton } from '../../ui/Button';
 import { deferred } from '../../ui/deferred';
@@ -100,6 +101,7 @@ export function HistoryScreen(): ReactNode {
           data={items}
           keyExtractor={({ day, session }) => session?.id ?? day.day}
           getItemType={({ session }) => (session ? 'session' : 'day')}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { day, session } }) =>
             session ? (

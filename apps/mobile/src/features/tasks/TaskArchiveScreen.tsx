@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { dateText } from '../../i18n/dates';
 import { defineText, useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
+import { ListCell } from '../../platform/ListCell';
 import { useHistory } from '../../state/history';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -111,6 +112,7 @@ export function TaskArchiveScreen(): ReactNode {
           data={items}
           keyExtractor={({ task }) => task.id}
           renderItem={({ item }) => <ArchiveRow {...item} />}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={gutter}

@@ -1,6 +1,6 @@
 import { type FormProblems, isTimeGoal } from '@focus/core/tasks/form';
 import { activeTasksLeft } from '@focus/core/tasks/limit';
-import type { Task } from '@focus/core/tasks/schema';
+import type { Task, TaskType } from '@focus/core/tasks/schema';
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -58,11 +58,11 @@ function ProblemSummary({ problems }: { problems: FormProblems }): ReactNode {
   );
 }
 
-function Editor({ task }: { task?: Task }): ReactNode {
+function Editor({ task, type }: { task?: Task; type?: TaskType }): ReactNode {
   const t = useText(editorText);
   const { add } = useText(tasksText);
   const common = useText(commonText);
-  const { problems, saving, save, close, leave, ...editing } = useTaskDraft(task);
+  const { problems, saving, save, close, leave, ...editing } = useTaskDraft(task, type);
   const { form, saved, change, errorOf } = editing;
   const readOnly = useReadOnly(saved?.id);
 
@@ -133,9 +133,10 @@ function Editor({ task }: { task?: Task }): ReactNode {
 }
 
 export function TaskEditorScreen(): ReactNode {
-  const taskId = useRoute<RouteProp<StackParams, 'TaskEditor'>>().params?.taskId;
+  const { taskId, type } = useRoute<RouteProp<StackParams, 'TaskEditor'>>().params ?? {};
   const { edit } = useText(editorText);
-  if (!taskId) return <Editor />;
+  // A link can carry any type.
+  if (!taskId) return <Editor type={type === 'habit' ? type : 'normal'} />;
   return (
     <TaskLoader key={taskId} keep taskId={taskId} title={edit}>
       {({ task }) => <Editor task={task} />}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
+import { ListCell } from '../../platform/ListCell';
 import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -64,6 +65,7 @@ function TaskList({ search, greet }: { search: string; greet: boolean }): ReactN
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={STAY_PUT}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}

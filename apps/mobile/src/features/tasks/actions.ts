@@ -3,7 +3,7 @@ import { deleteTask, setArchived, undoDelete } from '@focus/core/tasks/commands'
 import type { TaskEntry } from '@focus/core/tasks/progress';
 import type { Task } from '@focus/core/tasks/schema';
 import { standingOf } from '@focus/core/tasks/standing';
-import { addTick, reopen } from '@focus/core/tasks/ticks';
+import { addTick, toggleTick } from '@focus/core/tasks/ticks';
 import { commonText } from '../../i18n/common';
 import { currentText } from '../../state/language';
 import { haptic, perform } from '../../state/perform';
@@ -30,9 +30,9 @@ function reportCount(id: string, today: Day): void {
 export async function toggleTask(entry: TaskEntry, today: Day): Promise<boolean> {
   const { id, type } = entry.task;
   haptic('tick');
-  if (standingOf(entry, today).group === 'done') return performTick(id, reopen(id));
-  const stored = await performTick(id, addTick(id, today));
-  if (stored && type === 'goal') reportCount(id, today);
+  const counting = type === 'goal' && standingOf(entry, today).group !== 'done';
+  const stored = await performTick(id, toggleTick(id, today));
+  if (stored && counting) reportCount(id, today);
   return stored;
 }
 

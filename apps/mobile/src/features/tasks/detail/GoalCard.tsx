@@ -15,7 +15,7 @@ import { detailText } from './text';
 export function GoalCard({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
   const t = useText(detailText);
   const dates = useText(dateText);
-  const { id, startDate, deadline } = entry.task;
+  const { id, startDate } = entry.task;
   const pace = goalPace(
     entry,
     useStore(({ sessions }) => minutesOn(sessions, id, today)),
@@ -47,9 +47,9 @@ export function GoalCard({ entry, today }: { entry: TaskEntry; today: Day }): Re
           {group === 'done' ? t.reached : advice(pace!)}
         </Text>
       )}
-      {pace && deadline && pace.daysLeft > 0 && group !== 'done' && (
+      {pace && pace.daysLeft > 0 && today >= startDate && group !== 'done' && (
         <Text variant="caption" tone="muted">
-          {t.daysLeft(pace.daysLeft, dates.dayWithYear(deadline))}
+          {t.daysLeft(pace.daysLeft)}
         </Text>
       )}
     </Card>

@@ -9,7 +9,7 @@ import {
   type TaskForm,
 } from '@focus/core/tasks/form';
 import { currentRepeat } from '@focus/core/tasks/schedule';
-import type { Task } from '@focus/core/tasks/schema';
+import type { Task, TaskType } from '@focus/core/tasks/schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useText } from '../../../i18n/text';
@@ -45,11 +45,11 @@ const endsDailyHabit = (saved: Task, form: TaskForm, today: Day): boolean =>
   currentRepeat(saved).rule === 'daily' &&
   (form.type !== 'habit' || form.repeat.rule !== 'daily' || form.startDate > today);
 
-export function useTaskDraft(saved?: Task): TaskDraft {
+export function useTaskDraft(saved?: Task, type?: TaskType): TaskDraft {
   const t = useText(editorText);
   const navigation = useNavigation();
   const today = useToday();
-  const [opened] = useState(() => (saved ? formOf(saved) : blankForm(today)));
+  const [opened] = useState(() => (saved ? formOf(saved) : blankForm(today, type)));
   const [form, setForm] = useState(opened);
   const [tried, setTried] = useState(false);
   const [saving, setSaving] = useState(false);

@@ -41,7 +41,6 @@ export function RowFacts({ entry, today }: { entry: TaskEntry; today: Day }): Re
   const named = (which: Day): string => dayName(which, today, dates);
 
   const words = [
-    pace && `${dates.duration(pace.spentMinutes)} / ${dates.duration(pace.targetMinutes)}`,
     !pace && target > 1 && `${ticks} / ${target}`,
     isRest(entry, today)
       ? t.restDay
@@ -57,7 +56,8 @@ export function RowFacts({ entry, today }: { entry: TaskEntry; today: Day }): Re
   const reminder = group === 'done' || task.reminderTime === null ? null : task.reminderTime;
   const share = pace ? pace.spentMinutes / pace.targetMinutes : target > 1 ? ticks / target : null;
 
-  if (words.length === 0 && !overdue && !isHabit && !readOnly && reminder === null) return null;
+  const plain = !pace && words.length === 0;
+  if (plain && !overdue && !isHabit && !readOnly && reminder === null) return null;
   return (
     <>
       {share !== null && (
@@ -70,6 +70,12 @@ export function RowFacts({ entry, today }: { entry: TaskEntry; today: Day }): Re
         {overdue && (
           <Text variant="caption" tone="danger">
             {t.overdue(named(day))}
+          </Text>
+        )}
+        {/* A text of its own, so that a narrow row breaks between the two and not inside a duration. */}
+        {pace && (
+          <Text variant="caption" tone="muted">
+            {`${dates.duration(pace.spentMinutes)} / ${dates.duration(pace.targetMinutes)}`}
           </Text>
         )}
         {words.length > 0 && (
