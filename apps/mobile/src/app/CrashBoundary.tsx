@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/text';
+import { useOnline } from '../state/network';
 import { Screen } from '../ui/Screen';
 import { FailedState } from '../ui/states';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const t = useText(commonText);
+  // On a first visit, a browser can go offline before it has fetched every screen.
+  const body = useOnline() ? t.crashBody : t.offline;
   return (
     <Screen kind="full" testID="crashed">
-      <FailedState body={useText(commonText).crashBody} onRetry={resetErrorBoundary} />
+      <FailedState body={body} onRetry={resetErrorBoundary} />
     </Screen>
   );
 }

@@ -78,9 +78,9 @@ const zh: Wording = {
   claim: {
     hours: ({ part }) => `你在${zh.part[part]}最专注`,
     weekdays: ({ days }) => `你在${zh.days[days]}学得最多`,
-    length: ({ minutes }) => `${minutes} 分钟是你能坚持的时长`,
+    length: ({ minutes }) => `每次 ${minutes} 分钟，你最容易坚持下来`,
     habit: () => '有个习惯最近松下来了',
-    deadline: () => '有个目标可能赶不上截止日',
+    deadline: () => '有个目标可能赶不上截止日期',
   },
   evidence: {
     hours: ({ part, high, low }) =>

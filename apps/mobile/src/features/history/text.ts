@@ -66,7 +66,7 @@ export const historyText = defineText(
     gone: '这条记录已在其他设备上删除。',
     deleted: '已删除这条记录',
     added: '已补记',
-    discardTitle: '放弃这些修改吗？',
+    discardTitle: '要放弃这些修改吗？',
     discard: '放弃修改',
     keepEditing: '继续编辑',
   },

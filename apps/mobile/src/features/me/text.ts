@@ -24,7 +24,7 @@ export const meText = defineText(
     guestDetail: '数据仅保存在本机',
     signedIn: '账号与同步',
     free: '免费版',
-    streak: '连续天数',
+    streak: '连续专注天数',
     sessions: '专注次数',
     badges: '徽章',
     pages: {

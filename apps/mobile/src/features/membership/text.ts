@@ -69,7 +69,7 @@ export const membershipText = defineText(
   {
     title: '会员',
     status: {
-      free: '和它一起，走得更远',
+      free: '和小伙伴一起，走得更远',
       member: '你已是会员',
       unverified: '请联网验证会员',
       lapsed: '会员已到期',

@@ -19,7 +19,7 @@ export const reportText = defineText(
     printHint: '在打印窗口中选择“另存为 PDF”即可。',
     failed: '报告没能生成，请确认设备还有存储空间后重试。',
     title: '专注报告',
-    level: (level) => `等级 ${level}`,
+    level: (level) => `${level} 级`,
     shades: '颜色越深，专注越久。',
     madeOn: (day) => `生成于 ${day}`,
   },

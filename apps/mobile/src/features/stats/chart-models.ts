@@ -27,7 +27,9 @@ const isOneDay = ({ range }: PeriodStats): boolean => range.from === range.to;
 function marksOf(stats: PeriodStats, language: Language): Marks {
   if (isOneDay(stats)) {
     const hours = Array.from({ length: HOURS }, (_, i) => (stats.focus.firstHour + i) % HOURS);
-    return { names: hours.map(hourName), ticks: hours.map(String), lived: HOURS };
+    // A session counts where it began, so an hour can hold more than sixty minutes.
+    const names = hours.map((hour) => statsText[language].begunIn(hourName(hour)));
+    return { names, ticks: hours.map(String), lived: HOURS };
   }
   const dates = dateText[language];
   const { grain, ranges } = stats.buckets;

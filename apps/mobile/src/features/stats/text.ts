@@ -72,6 +72,7 @@ export const statsText = defineText(
 
     heatmap: 'Year heatmap',
     weekdayHours: 'Hours of the week',
+    begunIn: (hour: string) => `Begun ${hour}`,
     weekdayHoursHint: 'Each session counts in the hour it began.',
     lockedTitle: 'See the long view',
     lockedBody:
@@ -147,6 +148,7 @@ export const statsText = defineText(
 
     heatmap: '年度热力图',
     weekdayHours: '专注时段分布',
+    begunIn: (hour) => `${hour} 开始的专注`,
     weekdayHoursHint: '每次专注按开始的时间计入。',
     lockedTitle: '看见更长远的进步',
     lockedBody: '回看任意时段和全年数据，还有年度热力图、专注时段分布。',
