@@ -173,11 +173,11 @@ test('with notifications blocked, Settings says so and the reminder rings inside
   await expect(app.id('reminder-card')).toBeVisible();
   await app.tap('back', 'reminder-snooze');
   await expect(app.id('reminder-card')).toBeHidden();
-  // The card leaves before the snooze is stored, which may then count from the later time.
+  // The card leaves before the snooze is planned, so one leap of ten minutes could overtake it.
   await expect(async () => {
-    await app.passMinutes(10);
-    await expect(app.id('reminder-card')).toBeVisible({ timeout: 2000 });
-  }).toPass();
+    await app.passMinutes(2);
+    expect(await app.id('reminder-card').count()).toBe(1);
+  }).toPass({ intervals: [200], timeout: 15_000 });
   await app.tap('reminder-open');
   await expect(app.id('detail-title')).toHaveText('Review flashcards');
 });

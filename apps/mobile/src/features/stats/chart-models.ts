@@ -27,9 +27,7 @@ const isOneDay = ({ range }: PeriodStats): boolean => range.from === range.to;
 function marksOf(stats: PeriodStats, language: Language): Marks {
   if (isOneDay(stats)) {
     const hours = Array.from({ length: HOURS }, (_, i) => (stats.focus.firstHour + i) % HOURS);
-    // A session counts where it began, so an hour can hold more than sixty minutes.
-    const names = hours.map((hour) => statsText[language].begunIn(hourName(hour)));
-    return { names, ticks: hours.map(String), lived: HOURS };
+    return { names: hours.map(hourName), ticks: hours.map(String), lived: HOURS };
   }
   const dates = dateText[language];
   const { grain, ranges } = stats.buckets;
@@ -72,14 +70,17 @@ const toCome = (name: string, language: Language): Reading => ({
 export function focusChart(stats: PeriodStats, language: Language): ChartData | null {
   const { minutes, series } = stats.focus;
   if (minutes === 0) return null;
+  const t = statsText[language];
   const { names, ticks, lived } = marksOf(stats, language);
+  // A session counts where it began, so an hour can hold more than sixty minutes.
+  const labels = isOneDay(stats) ? names.map(t.begunIn) : names;
   return {
     kind: 'bars',
-    title: statsText[language].focusTime,
+    title: t.focusTime,
     main: series,
     ...minuteAxis(series, language),
     ticks,
-    readings: names.map((name, i) =>
+    readings: labels.map((name, i) =>
       i < lived ? minutesReading(name, series[i]!, language) : toCome(name, language),
     ),
     start: series.findLastIndex((value) => value > 0),
