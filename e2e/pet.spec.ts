@@ -158,6 +158,8 @@ test('the greeting loads one species and one language, and the list does not mov
       await route.continue();
     },
   );
+  // The services would go on to load other screens, with their scenes.
+  await page.route(/\/Services-[^/]*\.js$/, (route) => route.abort());
   await app.open('/tasks', { history: 'light', settings: { fontSize: 20 } });
   const row = app.id('task-row').first();
   await row.waitFor();

@@ -44,3 +44,10 @@ export const PAGES = {
     async () => (await import('../features/settings/SettingsScreen')).SettingsScreen,
   ),
 };
+
+/** Loads the everyday screens one by one, so that a first tap waits for no download. */
+export async function preloadScreens(): Promise<void> {
+  for (const screen of [TABS.Focus, TABS.Stats, PAGES.History, PAGES.TaskDetail, TABS.Me]) {
+    await screen.preload();
+  }
+}
