@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/text';
@@ -23,33 +23,46 @@ const GLYPHS = {
   Me: UserRound,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ name, selected, navigation }: TabProps): ReactNode {
   const styles = useStyles();
   const { tabs } = useText(commonText);
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      testID={`tab-${name.toLowerCase()}`}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, selected && styles.chosen]}>
+        <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
+      </View>
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {tabs[name]}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          const tone = index === state.index ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={index === state.index}
-              testID={`tab-${name.toLowerCase()}`}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, index === state.index && styles.chosen]}>
-                <Icon glyph={GLYPHS[name]} size={22} tone={tone} />
-              </View>
-              <Text variant="caption" tone={tone} style={styles.label}>
-                {tabs[name]}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <Tab
+            key={name}
+            name={name as keyof TabParams}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { type FocusChoices, focusChoices } from '@focus/core/focus/choices';
 import type { PlanProblem } from '@focus/core/focus/commands';
 import { isCovered } from '@focus/core/focus/timer';
 import { finishedOn } from '@focus/core/tasks/progress';
-import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import History from 'lucide-react-native/icons/history';
@@ -26,6 +26,7 @@ import { space } from '../../ui/tokens';
 import { BestTimeHint } from '../coach/BestTimeHint';
 import { Allowance } from './Allowance';
 import { BreaksSheet } from './BreaksSheet';
+import { InView } from './InView';
 import { LengthCard } from './LengthCard';
 import { beginSession } from './runtime';
 import { soundText } from './sound-text';
@@ -42,6 +43,11 @@ type Draft = Partial<Pick<FocusChoices, 'mode' | 'locked' | 'taskId' | 'hideDigi
   countup?: string;
 };
 
+function withoutLength(draft: Draft): Draft {
+  const { mode, countdown, ...others } = draft;
+  return mode === undefined && countdown === undefined ? draft : others;
+}
+
 function Tile(props: ComponentProps<typeof ListRow>): ReactNode {
   const { scale } = useTheme();
   return (
@@ -57,16 +63,12 @@ export function FocusScreen(): ReactNode {
   const { params } = useRoute<RouteProp<TabParams, 'Focus'>>();
   const stored = useStore(focusChoices.get);
   const covered = useStore(isCovered);
-  const inView = useIsFocused() && !covered;
   const [draft, setDraft] = useState<Draft>({});
   const [problem, setProblem] = useState<PlanProblem | null>(null);
   const [sheet, setSheet] = useState<'task' | 'sound' | 'breaks' | null>(null);
 
   // The coach can suggest a length, and a task's page can ask for that task.
-  useEffect(
-    () => setDraft(({ mode, countdown, ...others }) => others),
-    [stored.mode, stored.minutes],
-  );
+  useEffect(() => setDraft(withoutLength), [stored.mode, stored.minutes]);
   useEffect(() => {
     if (params?.taskId) setDraft((held) => ({ ...held, taskId: params.taskId }));
   }, [params]);
@@ -145,7 +147,6 @@ export function FocusScreen(): ReactNode {
         onChange={(text) => change({ [mode]: text })}
         invalid={problem !== null}
         soundId={stored.soundId}
-        inView={inView}
       />
       <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
         <Tile
@@ -191,17 +192,19 @@ export function FocusScreen(): ReactNode {
         />
       </Card>
       <BestTimeHint />
-      {inView && sheet === 'task' && (
-        <TaskSheet
-          title={t.chooseTask}
-          noneLabel={t.noTask}
-          value={task?.id ?? null}
-          onChange={(id) => change({ taskId: id })}
-          onClose={close}
-        />
-      )}
-      {inView && sheet === 'sound' && <SoundSheet onClose={close} />}
-      {inView && sheet === 'breaks' && <BreaksSheet onClose={close} />}
+      <InView>
+        {sheet === 'task' && (
+          <TaskSheet
+            title={t.chooseTask}
+            noneLabel={t.noTask}
+            value={task?.id ?? null}
+            onChange={(id) => change({ taskId: id })}
+            onClose={close}
+          />
+        )}
+        {sheet === 'sound' && <SoundSheet onClose={close} />}
+        {sheet === 'breaks' && <BreaksSheet onClose={close} />}
+      </InView>
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { CONTENT_WIDTH, space } from '../../ui/tokens';
 import { Companion } from '../pet/Companion';
+import { InView } from './InView';
 import { focusText } from './text';
 import { typedMinutes } from './typed-minutes';
 
@@ -31,8 +32,6 @@ interface Props {
   onChange(text: string): void;
   invalid: boolean;
   soundId: SoundId | null;
-  /** The companion moves only while it can be seen. */
-  inView: boolean;
 }
 
 function LengthControl({
@@ -105,15 +104,15 @@ function LengthControl({
 export function LengthCard(props: Props): ReactNode {
   const styles = useStyles();
   const t = useText(focusText);
-  const { mode, soundId, inView } = props;
+  const { mode, soundId } = props;
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg;
   return (
     <Card flush style={styles.card}>
       <View style={styles.banner}>
         <View style={{ position: 'absolute', bottom: -width * BANNER.sunk }}>
-          {inView && (
+          <InView>
             <Companion width={width * BANNER.overscan} soundId={soundId} activity="resting" />
-          )}
+          </InView>
         </View>
       </View>
       <Column gap="sm" style={styles.body}>
