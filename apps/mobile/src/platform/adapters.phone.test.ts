@@ -1,5 +1,5 @@
-import { Platform } from 'react-native';
-import { showNotice } from './notifications';
+import { NativeModules, Platform } from 'react-native';
+import { onNoticeEvent, showNotice } from './notifications';
 import { startLoop } from './sound';
 import { readToken } from './token';
 
@@ -18,6 +18,13 @@ test('a notification has Android’s status icon, or iOS’s sound', async () =>
   expect(global.notificationCentre.shown.get('done')).toMatchObject(
     android ? { android: { smallIcon: 'ic_notification' } } : { ios: { sound: 'default' } },
   );
+});
+
+test('subscribing makes the native call that iOS waits for before it hands over a pressed button', () => {
+  const call = jest.spyOn(NativeModules.NotifeeApiModule, 'getNotificationSettings');
+  const unsubscribe = onNoticeEvent('reminder', async () => {});
+  expect(call).toHaveBeenCalledTimes(android ? 0 : 1);
+  unsubscribe();
 });
 
 test('a player that breaks is reported, and not started again without end', async () => {

@@ -58,6 +58,8 @@ function system(): typeof notifee {
 /** Subscribe from a `background.ts` to hear events that start the app with no screen. */
 export function onNoticeEvent(topic: Topic, handler: Parameters<typeof subscribe>[1]): () => void {
   notifee.onBackgroundEvent(relay);
+  // With no screen, nothing else would make that first call, and iOS would keep a pressed button.
+  if (Platform.OS === 'ios') void system().getNotificationSettings();
   return subscribe(topic, handler);
 }
 
