@@ -1,5 +1,4 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
 import type { AccountTables } from '../accounts/migration';
 import type { RateLimitTables } from '../http/shared-counts';
 import type { LeaderboardTables } from '../leaderboard/migration';
@@ -17,7 +16,8 @@ export type Tables = AccountTables &
   LeaderboardTables;
 export type Database = Kysely<Tables>;
 
-function postgresDialect(connectionString: string): PostgresDialect {
+async function postgresDialect(connectionString: string): Promise<PostgresDialect> {
+  const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -30,7 +30,7 @@ function postgresDialect(connectionString: string): PostgresDialect {
 
 /** Opens SQLite in `DATA_DIR`, or PostgreSQL at `DATABASE_URL`, and brings its tables up to date. */
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {
-  const dialect = DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR);
+  const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR);
   const db = new Kysely<Tables>({ dialect });
   try {
     await migrate(db);

@@ -10,6 +10,10 @@ export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'data.
 function open(dataDir: string): SqliteDatabase {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(sqliteFile(dataDir));
+  // Large pushes write half as many pages as with the default, and small ones cost little more.
+  sqlite.pragma('page_size = 8192');
+  // In KiB. The system's own cache holds the rest.
+  sqlite.pragma('cache_size = -4096');
   sqlite.pragma('journal_mode = WAL');
   // A reply promises that the write is on the disk.
   sqlite.pragma('synchronous = FULL');

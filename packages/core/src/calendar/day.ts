@@ -17,9 +17,12 @@ const midnight = (day: Day): number => Date.parse(day);
 
 export const utcDay = (at: number): Day => new Date(at).toISOString().slice(0, 10) as Day;
 
+const DAY_FORM = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
 // Some engines parse 30 February as a day in March.
 export const isDay = (text: string): text is Day =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  DAY_FORM.test(text) &&
+  (Number(text.slice(8)) <= 28 || new Date(text).getUTCDate() === Number(text.slice(8)));
 
 export const addDays = (day: Day, count: number): Day => utcDay(midnight(day) + count * DAY);
 
