@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useLayoutEffect } from 'react';
+import { type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /** Unlike `insertBefore`, this keeps focus, a press and animations. Safari lacks it. */
@@ -23,6 +23,7 @@ function sortCells(holder: Holder): void {
  */
 export function ListCell({
   index,
+  onLayout,
   ...props
 }: ViewProps & { index: number; ref: RefObject<never> }): ReactNode {
   const { ref } = props;
@@ -36,5 +37,12 @@ export function ListCell({
       setTimeout(() => holder.isConnected && sortCells(holder), PAUSE_MS),
     );
   }, [index, ref]);
-  return <View {...props} />;
+
+  // A size is reported a moment after it was measured, and FlashList throws if that row has gone.
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => (report.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
 }
