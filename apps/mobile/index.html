@@ -30,7 +30,7 @@
         display: flex;
         flex-direction: column;
       }
-      :where(:focus-visible) {
+      :where(:focus-visible, [type='date']:focus-within, [type='time']:focus-within) {
         outline: 2px solid var(--accent);
         outline-offset: 1px;
       }

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { axeFindings } from './access';
 import { expect, test } from './app';
 
 const LOOKS = {
@@ -33,13 +33,7 @@ export function tour(title, walk) {
           app.open(path, { language, ...data, settings: { ...settings, ...data.settings } });
         async function shot(name) {
           await page.screenshot({ path: `screenshots/${look}/${name}.png` });
-          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-          const serious = violations.filter(
-            ({ impact }) => impact === 'serious' || impact === 'critical',
-          );
-          expect
-            .soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`))
-            .toEqual([]);
+          expect.soft(await axeFindings(page), name).toEqual([]);
         }
         await walk({ app, page, server, language, open, shot });
       });

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { linking, navigationRef, type StackParams, type TabParams } from '../navigation/routes';
+import { useKeptFocus } from '../platform/keyboard-focus';
 import { CONCEALED, PAGE_PRESENTATION } from '../platform/shell';
 import { useTheme } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
@@ -17,8 +18,9 @@ const NO_HEADER = { headerShown: false };
 const PAGE_OPTIONS = { ...NO_HEADER, presentation: PAGE_PRESENTATION };
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
+  const shown = useIsFocused();
   return (
-    <View style={[{ flex: 1 }, !useIsFocused() && CONCEALED]}>
+    <View ref={useKeptFocus(shown)} style={[{ flex: 1 }, !shown && CONCEALED]}>
       <CrashBoundary>{children}</CrashBoundary>
     </View>
   );

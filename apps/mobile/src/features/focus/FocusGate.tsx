@@ -1,6 +1,7 @@
 import { isCovered } from '@focus/core/focus/timer';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeptFocus } from '../../platform/keyboard-focus';
 import { CONCEALED } from '../../platform/shell';
 import { useStore } from '../../state/store';
 import { deferred } from '../../ui/deferred';
@@ -16,7 +17,11 @@ export function FocusGate({ children }: { children: ReactNode }): ReactNode {
   }, [covered]);
   return (
     <>
-      <View aria-hidden={covered} style={[{ flex: 1 }, covered && CONCEALED]}>
+      <View
+        ref={useKeptFocus(!covered)}
+        aria-hidden={covered}
+        style={[{ flex: 1 }, covered && CONCEALED]}
+      >
         {children}
       </View>
       {covered && (
