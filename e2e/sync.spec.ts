@@ -197,6 +197,7 @@ test('someone who has turned sync off can still leave the leaderboard', async ({
   const account = await openSyncing(app, server, '/account', { prepare: withHabits(['Read']) });
   await expectSynced(app);
   await app.tap('sync-switch', 'back', 'tab-me');
+  await expect(app.id('me-account')).toContainText('Sync is off');
   await app.tap('me-leaderboard', 'leaderboard-hide-anyway');
   await expect(app.id('toast')).toContainText('You are hidden');
   expect((await account.call('GET', '/leaderboard')).body.entries).toEqual([]);

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useText } from '../../i18n/text';
 import { CAN_CHOOSE_SERVER } from '../../platform/server-address';
 import { useStore } from '../../state/store';
-import { useMember } from '../../state/time';
-import { Badge, MembersBadge } from '../../ui/Badge';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { PlanBadge } from '../membership/PlanBadge';
 import { SyncCard } from '../sync/SyncCard';
 import { useRecoveryCode } from './actions';
 import { Avatar } from './Avatar';
@@ -18,7 +17,6 @@ import { SignInForm } from './SignInForm';
 import { accountText } from './text';
 
 function SignedIn({ name }: { name: string }): ReactNode {
-  const t = useText(accountText);
   const code = useRecoveryCode();
   return (
     <>
@@ -27,7 +25,7 @@ function SignedIn({ name }: { name: string }): ReactNode {
         <Text variant="title" level={2} center testID="account-display-name">
           {name}
         </Text>
-        {useMember() ? <MembersBadge /> : <Badge tone="muted" label={t.free} />}
+        <PlanBadge />
       </Column>
       {code && <RecoveryCodeCard name={name} code={code} />}
       <SyncCard />

@@ -27,7 +27,6 @@ export const accountText = defineText(
     codeFile: (name: string, code: string) =>
       `Focus Timer Habit\nDisplay name: ${name}\nRecovery code: ${code}\n`,
     codeSaved: 'I have saved it',
-    free: 'Free',
     security: 'Security',
     changePassword: 'Change password',
     changePasswordBody: 'Your other devices will be signed out.',
@@ -75,7 +74,6 @@ export const accountText = defineText(
     codeToFile: '存为文件',
     codeFile: (name, code) => `专注习惯\n昵称：${name}\n恢复码：${code}\n`,
     codeSaved: '我已保存',
-    free: '免费版',
     security: '账号安全',
     changePassword: '修改密码',
     changePasswordBody: '修改后，其他设备会退出登录。',

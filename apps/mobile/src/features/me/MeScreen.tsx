@@ -1,4 +1,5 @@
 import { account } from '@focus/core/accounts/account';
+import { isSyncOn } from '@focus/core/sync/link';
 import { focusStreak } from '@focus/core/wallet/wallet';
 import Award from 'lucide-react-native/icons/award';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -14,12 +15,12 @@ import { useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
 import { useStore } from '../../state/store';
 import { useMember, useToday } from '../../state/time';
-import { Badge, MembersBadge } from '../../ui/Badge';
 import { Card, Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { PlanBadge } from '../membership/PlanBadge';
 import { meText } from './text';
 
 const GROUPS = [
@@ -63,14 +64,15 @@ function Totals(): ReactNode {
 export function MeScreen(): ReactNode {
   const t = useText(meText);
   const user = useStore(account.get);
-  const plan = useMember() ? <MembersBadge /> : <Badge tone="muted" label={t.free} />;
+  const [syncing, member] = [useStore(isSyncOn), useMember()];
+  const sync = t.sync[!syncing ? 'off' : member ? 'on' : 'paused'];
   return (
-    <Screen kind="tab" title={useText(commonText).tabs.Me} actions={plan}>
+    <Screen kind="tab" title={useText(commonText).tabs.Me} actions={<PlanBadge />}>
       <Card flush>
         <ListRow
           glyph={UserRound}
           title={user?.displayName ?? t.guest}
-          detail={user ? t.signedIn : t.guestDetail}
+          detail={user ? sync : t.guestDetail}
           onPress={() => openPage('Account')}
           testID="me-account"
         />

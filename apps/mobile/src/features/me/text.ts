@@ -4,8 +4,7 @@ export const meText = defineText(
   {
     guest: 'Not signed in',
     guestDetail: 'Your data is on this device only',
-    signedIn: 'Account and sync',
-    free: 'Free',
+    sync: { on: 'Sync is on', off: 'Sync is off', paused: 'Sync is paused' },
     streak: 'Day streak',
     sessions: 'Sessions',
     badges: 'Badges',
@@ -22,8 +21,7 @@ export const meText = defineText(
   {
     guest: '未登录',
     guestDetail: '数据仅保存在本机',
-    signedIn: '账号与同步',
-    free: '免费版',
+    sync: { on: '云同步已开启', off: '云同步未开启', paused: '云同步已暂停' },
     streak: '连续专注天数',
     sessions: '专注次数',
     badges: '徽章',
