@@ -7,8 +7,8 @@ export const digest = (secret: string): string => createHash('sha256').update(se
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
-/** Two at a time bounds their memory, and leaves Node's other two threads free to read files. */
-const hashing = new PQueue({ concurrency: 2 });
+/** One at a time bounds their memory, and leaves Node's other threads free to read files. */
+const hashing = new PQueue({ concurrency: 1 });
 const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
   hashing.add(work, { throwOnTimeout: true });
 
