@@ -12,6 +12,7 @@ import { ListCell } from '../../platform/ListCell';
 import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
+import { useFirstDraw } from '../../ui/first-draw';
 import { Row } from '../../ui/layout';
 import { gutter, Screen } from '../../ui/Screen';
 import { space } from '../../ui/tokens';
@@ -28,9 +29,6 @@ const keyOf = (item: Item): string => item.key;
 const kindOf = (item: Item): string => item.kind;
 // The view stays put when a ticked row leaves for Done, and does not follow it.
 const STAY_PUT = { disabled: true };
-// The first screenful is laid out in one pass, with little drawn ahead, which shortens a cold start.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-const DRAW_DISTANCE = 200;
 
 function TaskList({ search, greet }: { search: string; greet: boolean }): ReactNode {
   const today = useToday();
@@ -67,8 +65,7 @@ function TaskList({ search, greet }: { search: string; greet: boolean }): ReactN
       renderItem={renderItem}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={STAY_PUT}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
+      {...useFirstDraw()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={greet ? Greeting : null}
