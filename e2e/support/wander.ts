@@ -51,6 +51,13 @@ export async function wander(draws) {
     return `type "${text.slice(0, 12)}" in ${nameOf(field)}`;
   }
 
+  // Taps that outrun the browser's own going back can send it too far, into an earlier page load.
+  let goingBack;
+  history.go = (delta) => {
+    goingBack = new Promise((resolve) => addEventListener('popstate', resolve, { once: true }));
+    History.prototype.go.call(history, delta);
+  };
+
   const steps = [];
   for (const [which, what] of draws) {
     let controls = reachable();
@@ -72,6 +79,7 @@ export async function wander(draws) {
     // Most taps wait for the store's turn to end. The rest land on a write in progress.
     if (what < 0.9) await navigator.locks.request('focus-timer-habit', () => {});
     await frame();
+    await Promise.race([goingBack, new Promise((resolve) => setTimeout(resolve, 5000))]);
   }
   return steps;
 }
