@@ -13,6 +13,7 @@ import { ListCell } from '../../platform/ListCell';
 import { useHistory } from '../../state/history';
 import { Button, IconButton } from '../../ui/Button';
 import { deferred } from '../../ui/deferred';
+import { useFirstDraw } from '../../ui/first-draw';
 import { Column, Row } from '../../ui/layout';
 import { gutter, Screen } from '../../ui/Screen';
 import { EmptyState, FailedState, LoadingState } from '../../ui/states';
@@ -49,6 +50,7 @@ export function HistoryScreen(): ReactNode {
       ]),
     [data],
   );
+  const firstDraw = useFirstDraw();
   const close = (): void => setSheet(null);
   const titleOf = (id: string | null): string | undefined => data?.titles.get(id ?? '');
   const hasAny = Boolean(data && (data.sessions > 0 || data.earlier || data.later));
@@ -98,6 +100,7 @@ export function HistoryScreen(): ReactNode {
       {!failed && !data && <LoadingState />}
       {data && (
         <FlashList
+          {...firstDraw}
           data={items}
           keyExtractor={({ day, session }) => session?.id ?? day.day}
           getItemType={({ session }) => (session ? 'session' : 'day')}
