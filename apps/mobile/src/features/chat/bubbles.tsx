@@ -12,7 +12,7 @@ export function PetBubble({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.bubble, styles.pet]}>{children}</View>;
 }
 
-export function UserBubble({ text, testID }: { text: string; testID?: string }): ReactNode {
+function UserBubble({ text, testID }: { text: string; testID?: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, styles.user]}>

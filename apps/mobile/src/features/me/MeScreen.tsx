@@ -1,13 +1,6 @@
 import { account } from '@focus/core/accounts/account';
 import { isSyncOn } from '@focus/core/sync/link';
 import { focusStreak } from '@focus/core/wallet/wallet';
-import Award from 'lucide-react-native/icons/award';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Crown from 'lucide-react-native/icons/crown';
-import Database from 'lucide-react-native/icons/database';
-import Flag from 'lucide-react-native/icons/flag';
-import Settings from 'lucide-react-native/icons/settings';
-import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { commonText } from '../../i18n/common';
@@ -21,21 +14,8 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { PlanBadge } from '../membership/PlanBadge';
+import { PageLinks } from './PageLinks';
 import { meText } from './text';
-
-const GROUPS = [
-  [
-    ['Challenges', Flag],
-    ['Achievements', Award],
-    ['Leaderboard', Trophy],
-    ['History', CalendarClock],
-  ],
-  [
-    ['Membership', Crown],
-    ['Data', Database],
-    ['Settings', Settings],
-  ],
-] as const;
 
 function Totals(): ReactNode {
   const t = useText(meText);
@@ -78,21 +58,8 @@ export function MeScreen(): ReactNode {
         />
         <Totals />
       </Card>
-      {GROUPS.map((group) => (
-        <Card flush key={group[0][0]}>
-          {group.map(([page, glyph]) => (
-            <ListRow
-              key={page}
-              glyph={glyph}
-              tone={page === 'Membership' ? 'gold' : 'accent'}
-              title={t.pages[page][0]!}
-              detail={t.pages[page][1]}
-              onPress={() => openPage(page)}
-              testID={`me-${page.toLowerCase()}`}
-            />
-          ))}
-        </Card>
-      ))}
+      <PageLinks pages={['Challenges', 'Achievements', 'Leaderboard', 'History']} testID="me" />
+      <PageLinks pages={['Membership', 'Data', 'Settings']} testID="me" />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ export const meText = defineText(
     sessions: 'Sessions',
     badges: 'Badges',
     pages: {
+      Account: ['Account and sync', 'Sign in, and keep your devices in step'],
       Challenges: ['Challenges', 'Keep a habit, earn membership'],
       Achievements: ['Achievements', 'Badges for milestones'],
       Leaderboard: ['Leaderboard', 'This week’s focus minutes'],
@@ -26,6 +27,7 @@ export const meText = defineText(
     sessions: '专注次数',
     badges: '徽章',
     pages: {
+      Account: ['账号与同步', '登录后可在多台设备间同步'],
       Challenges: ['挑战', '坚持一个习惯，赢取会员'],
       Achievements: ['成就', '每个里程碑都有一枚徽章'],
       Leaderboard: ['排行榜', '本周专注时长排名'],

@@ -5,22 +5,19 @@ import {
   LANGUAGES,
   type SettingsPatch,
 } from '@focus/core/settings/settings';
-import Crown from 'lucide-react-native/icons/crown';
-import Database from 'lucide-react-native/icons/database';
-import UserRound from 'lucide-react-native/icons/user-round';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactNode } from 'react';
 import { clockTime, dateText } from '../../i18n/dates';
 import { LANGUAGE_NAMES, useText } from '../../i18n/text';
-import { openPage } from '../../navigation/routes';
 import { perform } from '../../state/perform';
 import { useStore } from '../../state/store';
 import { Segmented } from '../../ui/choices';
 import { Card, Section } from '../../ui/layout';
-import { ListRow, SwitchRow } from '../../ui/rows';
+import { SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
+import { PageLinks } from '../me/PageLinks';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { PhotoCard } from './PhotoCard';
 import { settingsText } from './text';
@@ -29,11 +26,6 @@ import { ThemeCard } from './ThemeCard';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const FIRST_WEEKDAYS = [6, 7, 1];
-const PAGES = [
-  ['Account', UserRound],
-  ['Data', Database],
-  ['Membership', Crown],
-] as const;
 
 const change = (patch: SettingsPatch): void => void perform(changeSettings(patch));
 
@@ -148,19 +140,7 @@ export function SettingsScreen(): ReactNode {
       </Card>
 
       <Section title={t.more}>
-        <Card flush>
-          {PAGES.map(([page, glyph]) => (
-            <ListRow
-              key={page}
-              glyph={glyph}
-              tone={page === 'Membership' ? 'gold' : 'accent'}
-              title={t.pages[page][0]!}
-              detail={t.pages[page][1]}
-              onPress={() => openPage(page)}
-              testID={`settings-${page.toLowerCase()}`}
-            />
-          ))}
-        </Card>
+        <PageLinks pages={['Account', 'Data', 'Membership']} testID="settings" />
       </Section>
     </Screen>
   );

@@ -48,11 +48,6 @@ export const settingsText = defineText(
     haptics: 'Haptics',
     hapticsDetail: 'A light tap for ticks and rewards',
     more: 'Account and data',
-    pages: {
-      Account: ['Account and sync', 'Sign in, and keep your devices in step'],
-      Data: ['Your data', 'Backup, restore, import and export'],
-      Membership: ['Membership', 'Benefits and plans'],
-    },
   },
   {
     title: '设置',
@@ -100,11 +95,6 @@ export const settingsText = defineText(
     haptics: '触感反馈',
     hapticsDetail: '打卡和获得奖励时轻轻一振',
     more: '账号与数据',
-    pages: {
-      Account: ['账号与同步', '登录后可在多台设备间同步'],
-      Data: ['我的数据', '备份、恢复、导入与导出'],
-      Membership: ['会员', '权益与套餐'],
-    },
   },
 );
 

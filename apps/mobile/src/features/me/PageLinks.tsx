@@ -1,0 +1,50 @@
+import Award from 'lucide-react-native/icons/award';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Crown from 'lucide-react-native/icons/crown';
+import Database from 'lucide-react-native/icons/database';
+import Flag from 'lucide-react-native/icons/flag';
+import Settings from 'lucide-react-native/icons/settings';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useText } from '../../i18n/text';
+import { openPage } from '../../navigation/routes';
+import { Card } from '../../ui/layout';
+import { ListRow } from '../../ui/rows';
+import { meText } from './text';
+
+const GLYPHS = {
+  Account: UserRound,
+  Challenges: Flag,
+  Achievements: Award,
+  Leaderboard: Trophy,
+  History: CalendarClock,
+  Membership: Crown,
+  Data: Database,
+  Settings,
+};
+
+interface Props {
+  pages: readonly (keyof typeof GLYPHS)[];
+  /** Each row gets its page's name after it. */
+  testID: string;
+}
+
+export function PageLinks({ pages, testID }: Props): ReactNode {
+  const t = useText(meText);
+  return (
+    <Card flush>
+      {pages.map((page) => (
+        <ListRow
+          key={page}
+          glyph={GLYPHS[page]}
+          tone={page === 'Membership' ? 'gold' : 'accent'}
+          title={t.pages[page][0]!}
+          detail={t.pages[page][1]}
+          onPress={() => openPage(page)}
+          testID={`${testID}-${page.toLowerCase()}`}
+        />
+      ))}
+    </Card>
+  );
+}
