@@ -1,0 +1,60 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { chatHistory } from '@focus/core/ai/chat-history';
+import { inspectBackup } from '@focus/core/backup/inspect';
+import { restoreBackup } from '@focus/core/backup/restore';
+import { damageNotice } from '@focus/core/store/damage';
+import { createDevice, localTime } from '@focus/core/testing/device';
+import { QUIET } from '@focus/core/testing/exports';
+import { createMemoryStorage } from '@focus/core/testing/memory-storage';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { signedInDevice } from '../../apps/server/src/testing/synced-device';
+import { PASSWORD, startTestServer } from '../../apps/server/src/testing/test-server';
+import { DISPLAY_NAME, portraitOf, SAVED_AT } from './portrait';
+
+const FIXTURES = path.join(import.meta.dirname, 'fixtures');
+const FRESH = { at: SAVED_AT, onboarded: false };
+const chatOn = (store) => store.query((_state, { history }) => history.large(chatHistory));
+
+describe.each(readdirSync(FIXTURES))('what release %s stored', (version) => {
+  const read = (file) => readFileSync(path.join(FIXTURES, version, file));
+  const portrait = JSON.parse(read('portrait.json'));
+
+  test('a device’s data opens whole', async () => {
+    const storage = createMemoryStorage(
+      new Map(JSON.parse(gunzipSync(read('device-store.json.gz')))),
+    );
+    const { store } = await createDevice({ ...FRESH, storage });
+    expect(await portraitOf(store)).toEqual(portrait);
+    expect(await chatOn(store)).toMatchObject([{ text: '你好' }]);
+    expect(damageNotice.get(store.getState())).toBe(false);
+  });
+
+  test('a backup restores whole', async () => {
+    const { store } = await createDevice(FRESH);
+    await restoreBackup(
+      store,
+      await inspectBackup(new Uint8Array(read('backup.jsonl.gz')), QUIET),
+      QUIET,
+    );
+    expect(await portraitOf(store)).toEqual(portrait);
+    expect(await chatOn(store)).toMatchObject([{ text: '你好' }]);
+  });
+
+  test('the server’s database signs its member in and syncs everything to a new device', async () => {
+    const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'focus-release-'));
+    writeFileSync(path.join(DATA_DIR, 'data.sqlite'), gunzipSync(read('data.sqlite.gz')));
+    const server = await startTestServer({ env: { DATA_DIR } });
+    onTestFinished(() => server.close().then(() => rmSync(DATA_DIR, { recursive: true })));
+    server.setTime(localTime(SAVED_AT));
+    const { body } = await server.call('POST', '/tokens', {
+      displayName: DISPLAY_NAME,
+      password: PASSWORD,
+    });
+    const device = await signedInDevice(server, body, FRESH);
+    await device.turnOn();
+    expect(await portraitOf(device.store)).toEqual(portrait);
+  });
+});
