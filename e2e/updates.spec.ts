@@ -45,7 +45,8 @@ async function openBeforeRelease(app, webRoot) {
 /** Headless Chromium never hides a tab by itself. */
 async function leaveForAnHour(app) {
   await app.page.evaluate(() => Object.defineProperty(document, 'hidden', { value: true }));
-  await app.passMinutes(60);
+  // Not `passMinutes`, which reads from a page that may by then be reloading.
+  await app.page.clock.fastForward('01:00:00');
 }
 
 test('a new version waits for an edit and a session, then arrives in the unattended tab', async ({
