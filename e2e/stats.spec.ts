@@ -1,4 +1,4 @@
-import { completionOf } from '@focus/core/tasks/commands';
+import { completionOf } from '@focus/core/tasks/ticks';
 import { localTime } from '@focus/core/testing/device';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { PNG } from 'pngjs';

@@ -1,6 +1,6 @@
 import { addDays, DAY } from '@focus/core/calendar/day';
 import { startRun } from '@focus/core/challenges/runs';
-import { completionOf } from '@focus/core/tasks/commands';
+import { completionOf } from '@focus/core/tasks/ticks';
 import { taskDraft } from '@focus/core/testing/drafts';
 import { expect } from './app';
 

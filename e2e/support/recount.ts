@@ -1,4 +1,5 @@
-import { focusStreak } from '@focus/core/wallet/wallet';
+import { inMonth, monthsOf, valuesOf } from '@focus/core/tasks/by-month';
+import { focusStreak } from '@focus/core/focus/streak';
 
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 const dayBefore = (day) => new Date(Date.parse(day) - 86_400_000).toISOString().slice(0, 10);
@@ -20,14 +21,15 @@ export async function readProfile() {
 }
 
 function marksIn(marks) {
-  return Object.entries(marks).flatMap(([month, [done, rest, , counts]]) =>
-    Array.from({ length: 31 }, (_, bit) => bit)
+  return monthsOf(marks).flatMap((month) => {
+    const [done, rest, , counts] = inMonth(marks, month);
+    return Array.from({ length: 31 }, (_, bit) => bit)
       .filter((bit) => ((done | rest) >> bit) & 1)
       .map((bit) => {
         const count = (rest >> bit) & 1 ? 0 : (counts?.[bit + 1] ?? 1);
         return `${month}-${String(bit + 1).padStart(2, '0')} ×${count}`;
-      }),
-  );
+      });
+  });
 }
 
 /**
@@ -71,7 +73,7 @@ export function recount(profile, now, offsetMin) {
       streak: focusStreak(summaries, today),
       pages: catalog.pages,
       marks: rows.flatMap(([id, row]) => marksIn(row.marks).map((mark) => `${id} ${mark}`)).sort(),
-      linkedMinutes: sum(rows, ([, row]) => sum(Object.values(row.focus), ([minutes]) => minutes)),
+      linkedMinutes: sum(rows, ([, row]) => sum(valuesOf(row.focus), ([minutes]) => minutes)),
       records: records.length,
     },
     counted: {

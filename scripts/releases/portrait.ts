@@ -1,7 +1,8 @@
 import { petStatus } from '@focus/core/pet/status';
 import type { Store } from '@focus/core/store/store';
 import { bestStreak, currentStreak } from '@focus/core/tasks/streak';
-import { coinsOf, focusStreak } from '@focus/core/wallet/wallet';
+import { focusStreak } from '@focus/core/focus/streak';
+import { coinsOf } from '@focus/core/wallet/wallet';
 
 /** The time at which every release's fixtures are saved and opened. */
 export const SAVED_AT = '2027-01-05 21:00';

@@ -58,6 +58,10 @@ export function openStorage(): Storage {
         string[]
       >,
     // Web Locks exist on HTTPS and localhost only.
-    exclusive: (work) => globalThis.navigator?.locks?.request(NAME, work) ?? work(),
+    exclusive(work) {
+      // The database opens while the lock is awaited. `work` meets a failure when it reads.
+      void database();
+      return globalThis.navigator?.locks?.request(NAME, work) ?? work();
+    },
   };
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addDays, DAY, HOUR } from '../calendar/day';
 import { ACTIONS, INTERACTIONS } from '../pet/interactions';
 import { tombstone } from '../records/record';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { createDevice } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
 import { generateHistory, HISTORIES } from '../testing/histories';

@@ -4,11 +4,12 @@ import { CLOCK_TOLERANCE } from '../challenges/fair-time';
 import type { Challenge } from '../challenges/schema';
 import { petStatus } from '../pet/status';
 import type { State } from '../store/state';
+import { inMonth, monthsOf } from '../tasks/by-month';
 import { finishedOn, type TaskEntry } from '../tasks/progress';
 import type { TaskType } from '../tasks/schema';
 import { bestStreak } from '../tasks/streak';
 import { type MonthSummary, summariesAt } from '../wallet/month-summary';
-import { longestFocusStreak } from '../wallet/wallet';
+import { longestFocusStreak } from '../focus/streak';
 
 export interface Moment {
   state: State;
@@ -26,7 +27,8 @@ const tasksOf = ({ state }: Moment, type: TaskType): TaskEntry[] =>
   [...state.tasks.values()].filter((entry) => entry.task.type === type);
 
 function ticksUpTo({ marks }: TaskEntry, today: Day): number {
-  const counts = Object.entries(marks).map(([month, [done]]) => {
+  const counts = monthsOf(marks).map((month) => {
+    const done = inMonth(marks, month)![0];
     if (month > monthOf(today)) return 0;
     return countDays(month === monthOf(today) ? done & maskUpTo(dayOfMonth(today)) : done);
   });

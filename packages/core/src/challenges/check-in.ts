@@ -2,7 +2,7 @@ import { type Day, isWithin } from '../calendar/day';
 import { dayAt } from '../calendar/zone';
 import { type Draft, isLive } from '../records/record';
 import type { Change, Command, Refusal } from '../store/command';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { isCheckedIn } from '../tasks/progress';
 import { activeRuns } from './active';
 import { CLOCK_TOLERANCE, type ClockOff, clockProblem, fairNow, type Steady } from './fair-time';

@@ -4,7 +4,7 @@ import { rewardLedger } from '../membership/rewards';
 import type { Draft } from '../records/record';
 import type { Command, Context, Refusal } from '../store/command';
 import type { State } from '../store/state';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { isCheckedIn, isDone } from '../tasks/progress';
 import type { Task } from '../tasks/schema';
 import { activeRuns, isDailyHabit } from './active';

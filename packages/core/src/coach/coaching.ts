@@ -2,7 +2,7 @@ import type { Summary } from '../ai/request-schema';
 import { addDays, type Day, daysBetween, isWithin, mondayOf } from '../calendar/day';
 import { minuteOfDay } from '../calendar/zone';
 import type { Query } from '../store/command';
-import { focusStreak } from '../wallet/wallet';
+import { focusStreak } from '../focus/streak';
 import { type Advice, adviceFrom } from './advice';
 import { currentCheckIn } from './check-in';
 import { finishRate } from './patterns';

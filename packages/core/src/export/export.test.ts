@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { createLocalMembershipService } from '../membership/membership-service';
 import { tombstone } from '../records/record';
 import { changeSettings } from '../settings/settings';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { createDevice, localTime } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
 import { QUIET } from '../testing/exports';

@@ -4,6 +4,7 @@ import { monthsWith } from '../store/catalog';
 import type { Query } from '../store/command';
 import { groupBy } from '../store/grouping';
 import { monthlyPage } from '../store/pages';
+import { inMonth } from '../tasks/by-month';
 import type { Session } from './schema';
 
 export interface HistoryDay {
@@ -38,7 +39,9 @@ export const historyMonth =
   async ({ catalog }, { history, today }) => {
     const [entry] = taskId === null ? [] : await history.tasks([taskId]);
     const pages = monthsWith(catalog, 'session').filter((each) =>
-      taskId === null ? catalog.pages[monthlyPage('session', each)]![0] > 0 : entry?.focus[each],
+      taskId === null
+        ? catalog.pages[monthlyPage('session', each)]![0] > 0
+        : entry && inMonth(entry.focus, each),
     );
 
     // A page is a UTC month, so it can hold days of the months beside it.

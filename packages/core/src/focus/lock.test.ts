@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { petStatus } from '../pet/status';
 import { createTimerDevice } from '../testing/timer-device';
-import { coinsOf, focusStreak } from '../wallet/wallet';
+import { focusStreak } from './streak';
+import { coinsOf } from '../wallet/wallet';
 import { giveUp, setPaused, stopSession } from './commands';
 import { deleteSession } from './corrections';
 import { giveUpsLeft } from './give-ups';

@@ -3,7 +3,7 @@ import { dayAt } from '../calendar/zone';
 import type { Draft } from '../records/record';
 import type { Change, Context } from '../store/command';
 import type { State } from '../store/state';
-import { focusStreak } from '../wallet/wallet';
+import { focusStreak } from './streak';
 import { focusChoices } from './choices';
 import { GIVE_UP_EFFECT } from './give-ups';
 import { type End, LONGEST_MINUTES } from './progress';

@@ -3,12 +3,13 @@ import { addDays, daysIn } from '../calendar/day';
 import { createLocalMembershipService } from '../membership/membership-service';
 import { tombstone } from '../records/record';
 import { liveCount } from '../store/catalog';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { currentStreak } from '../tasks/streak';
 import { createDevice } from '../testing/device';
 import { taskDraft } from '../testing/drafts';
 import { FOREST, HABITBULL, QUIET, readOn, TICKTICK, zipOf } from '../testing/exports';
-import { coinsOf, focusStreak } from '../wallet/wallet';
+import { focusStreak } from '../focus/streak';
+import { coinsOf } from '../wallet/wallet';
 import { importFile, undoImport } from './commands';
 import { planImport } from './plan';
 

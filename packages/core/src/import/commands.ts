@@ -1,9 +1,10 @@
 import type { Day } from '../calendar/day';
+import { countDays } from '../calendar/day-mask';
 import { type Pace, stageOf } from '../files/file';
 import { type Draft, isLive, tombstone } from '../records/record';
 import type { Command } from '../store/command';
+import { monthsOf, valuesOf } from '../tasks/by-month';
 import type { TaskEntry } from '../tasks/progress';
-import { countDays } from '../calendar/day-mask';
 import type { Task } from '../tasks/schema';
 import type { Drafts } from './drafts';
 import { type Counts, forEachPage, type Plan, planImport } from './plan';
@@ -58,7 +59,7 @@ export const importFile =
   };
 
 const markedDays = ({ marks }: TaskEntry): number =>
-  Object.values(marks).reduce((sum, [done, rest]) => sum + countDays(done | rest), 0);
+  valuesOf(marks).reduce((sum, [done, rest]) => sum + countDays(done | rest), 0);
 
 /** Removes what the import added. A task that the user has since ticked or focused on stays. */
 export const undoImport =
@@ -79,7 +80,7 @@ export const undoImport =
     });
     await forEachPage(added.tasks, context, stageOf(pace, 0.7, 1), async (tasks) => {
       for (const entry of await context.history.tasks(tasks.map(({ id }) => id))) {
-        if (!entry || Object.keys(entry.focus).length > 0) continue;
+        if (!entry || monthsOf(entry.focus).length > 0) continue;
         if (markedDays(entry) <= (removedDays.get(entry.task.id) ?? 0))
           put.push(tombstone(entry.task));
       }

@@ -5,7 +5,7 @@ import type { Pace } from '../files/file';
 import type { Session } from '../focus/schema';
 import type { Draft } from '../records/record';
 import { NOTE_MAX, TITLE_MAX } from '../records/text';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import type { Completion, Task } from '../tasks/schema';
 import { fits, shortened } from './cells';
 import type { Here, Incoming, IncomingSession, IncomingTask, Source } from './incoming';

@@ -49,6 +49,12 @@ export const thenEffect = (steps: Steps, effect: Effect): Steps =>
     return add ? [step[0] + add, clamp(step[1] + add, 0, 100), clamp(step[2] + add, 0, 100)] : step;
   });
 
+export const thenSteps = (first: Steps, then: Steps): Steps =>
+  first.map(([add, low, high], i) => {
+    const [more, floor, ceiling] = then[i]!;
+    return [add + more, clamp(low + more, floor, ceiling), clamp(high + more, floor, ceiling)];
+  });
+
 export function applySteps(attributes: Attributes, steps: Steps): Attributes {
   const next = { ...attributes };
   steps.forEach(([add, low, high], i) => {

@@ -1,5 +1,5 @@
 import type { Session } from '../focus/schema';
-import { decayBetween, NO_STEPS, type Steps, thenEffect } from './attributes';
+import { decayBetween, NO_STEPS, type Steps, thenEffect, thenSteps } from './attributes';
 import type { Interaction } from './schema';
 
 /** What a run of facts did to the pet, with the decay between the first and the last. */
@@ -30,4 +30,11 @@ export function lifeSpanOf(
     span.xp += xp;
   }
   return span;
+}
+
+/** One span for two, the earlier first. */
+export function joinSpans(bornAt: number, a: LifeSpan | null, b: LifeSpan | null): LifeSpan | null {
+  if (!a || !b) return a ?? b;
+  const steps = thenSteps(thenEffect(a.steps, decayBetween(bornAt, a.to, b.from)), b.steps);
+  return { from: a.from, to: b.to, steps, xp: a.xp + b.xp };
 }

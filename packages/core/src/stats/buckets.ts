@@ -8,7 +8,7 @@ import {
   mondayOf,
   monthOf,
 } from '../calendar/day';
-import { monthIndex } from '../tasks/months';
+import { monthIndex } from '../calendar/month-grid';
 import { lengthInDays, type Unit, wholeYear, yearOf } from './period';
 
 /** A range cut into the bars of a chart. The first and last may be partial. */

@@ -2,7 +2,7 @@ import * as dates from 'date-fns';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { tombstone } from '../records/record';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { createDevice, localTime } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
 import { weekEfficiency } from './efficiency';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { Day, Month } from '../calendar/day';
 import { changeSettings } from '../settings/settings';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { createDevice, localTime, zoneNamed } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
 import { generateHistory, HISTORIES } from '../testing/histories';

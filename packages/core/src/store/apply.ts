@@ -1,10 +1,11 @@
 import type { Stored } from '../records/record';
 import { type Catalog, EMPTY_CATALOG } from './catalog';
 import type { Change, Context } from './command';
-import { birthOf, progressEdits, updateCatalog, updateSummaries } from './derive';
+import { editProgress, updateCatalog } from './derive';
 import type { Documents } from './documents';
 import { addTo } from './grouping';
 import { pageOf } from './pages';
+import { birthOf, updateSummaries } from './summaries';
 import { editRows, type RowEdit } from './task-pages';
 
 const keyOf = (record: Stored): string => `${record.kind} ${record.id}`;
@@ -43,7 +44,10 @@ export async function applyChange(
   let stamp = write.reduce((a, b) => Math.max(a, b.updatedAt), rewindStampTo ?? catalog.stamp);
   if (put.length > 0) stamp = Math.max(now, stamp + 1);
 
-  const edits = new Map<string, RowEdit[]>(staleTasks.map((id) => [id, []]));
+  const edits = new Map<string, RowEdit>();
+  const editOf = (taskId: string): RowEdit =>
+    edits.get(taskId) ?? edits.set(taskId, { marks: [], focus: [] }).get(taskId)!;
+  staleTasks.forEach(editOf);
   const paged = new Map<string, Stored[]>();
   for (let i = 0; i < write.length + put.length; i++) {
     const record = write[i] ?? {
@@ -52,7 +56,7 @@ export async function applyChange(
       deviceId,
       dirty: true,
     };
-    if (record.kind === 'task') addTo(edits, record.id, (row) => ({ ...row, task: record }));
+    if (record.kind === 'task') editOf(record.id).task = record;
     else addTo(paged, pageOf(record), record);
     if (i % 500 === 499) await breathe();
   }
@@ -61,7 +65,7 @@ export async function applyChange(
   for (const [name, records] of paged) {
     const [page, touched] = merge((await documents.get<Stored[]>(name)) ?? [], records);
     documents.set(name, page);
-    for (const [taskId, edit] of progressEdits(name, page, touched)) addTo(edits, taskId, edit);
+    editProgress(name, page, touched, editOf);
     await breathe();
   }
   await editRows(documents, edits, today, breathe);
@@ -69,10 +73,9 @@ export async function applyChange(
   const changed = [...documents.changed.keys()];
   // Decay is timed from the pet's birth, so another birth changes every month.
   const reborn = bornAt !== (await birthOf(documents));
-  await updateSummaries(
-    documents,
-    reborn ? [...changed, ...Object.keys(catalog.pages)] : changed,
+  await updateSummaries(documents, reborn ? [...changed, ...Object.keys(catalog.pages)] : changed, {
+    now,
     breathe,
-  );
+  });
   await updateCatalog(documents, changed, stamp, breathe);
 }

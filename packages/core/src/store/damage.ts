@@ -1,6 +1,8 @@
-import { ASIDE, type Documents } from './documents';
+import type { Documents } from './documents';
 import { defineSlot } from './slot';
 import type { Storage } from './storage';
+
+export const ASIDE = 'aside/';
 
 /** True from when unreadable data was set aside until the user has read the notice. */
 export const damageNotice = defineSlot('damageNotice', false, 'device');

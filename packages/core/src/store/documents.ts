@@ -1,8 +1,8 @@
 import { isRecordPage, isTaskPage } from './pages';
 import type { Storage } from './storage';
 
-export const FORMAT_VERSION = 1;
-export const ASIDE = 'aside/';
+/** What version 1 stored is valid in 2, which may also pack a task's months and fold the summaries. */
+const FORMAT_VERSION = 2;
 
 export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
 
@@ -21,7 +21,7 @@ export function decode(text: string, isList: boolean): unknown {
   const { version = 0, data } = envelope ?? {};
   if (version > FORMAT_VERSION) throw new NewerFormatError(`Stored format ${version} is too new`);
   const fits = typeof data === 'object' && data !== null && Array.isArray(data) === isList;
-  return version === FORMAT_VERSION && fits ? data : undefined;
+  return version >= 1 && fits ? data : undefined;
 }
 
 /** One profile's documents during one transaction: reads see the writes made so far. */

@@ -1,6 +1,7 @@
 import { addDays, type DayRange, isWithin, type Month, monthOf } from '../calendar/day';
 import type { Session } from '../focus/schema';
 import { type Draft, isLive, type RecordOf, type Stored } from '../records/record';
+import { monthsOf } from '../tasks/by-month';
 import type { TaskEntry } from '../tasks/progress';
 import type { Completion } from '../tasks/schema';
 import { type Catalog, monthsWith, pagesUnder } from './catalog';
@@ -46,11 +47,11 @@ export function createHistory(
 
   async function gather<K extends MonthlyKind>(
     kind: K,
-    months: readonly string[],
+    months: readonly Month[],
     wanted: (record: RecordOf<K>) => boolean,
   ): Promise<Stored<RecordOf<K>>[]> {
     const found = [];
-    for (const each of months) found.push((await month(kind, each as Month)).filter(wanted));
+    for (const each of months) found.push((await month(kind, each)).filter(wanted));
     return found.flat();
   }
 
@@ -90,8 +91,8 @@ export function createHistory(
     async factsOf({ task, marks, focus }) {
       const own = (fact: { taskId: string | null }): boolean => fact.taskId === task.id;
       return {
-        completions: await gather('completion', Object.keys(marks), own),
-        sessions: await gather('session', Object.keys(focus), own),
+        completions: await gather('completion', monthsOf(marks), own),
+        sessions: await gather('session', monthsOf(focus), own),
       };
     },
     async find(records) {

@@ -49,13 +49,15 @@ export function recordsIn(name: string, page: unknown): Stored[] {
   return Object.values((page ?? {}) as TaskPage).flatMap((row) => row.task ?? []);
 }
 
-/** What start-up reads. The recent months cover the current week in any time zone. */
-export function residentNames(now: number): string[] {
-  const months = [...new Set([utcMonth(Math.max(0, now - 9 * DAY)), utcMonth(now + DAY)])];
-  return [
-    ...['catalog', 'summaries', 'profile', 'device'],
-    ...SMALL_KINDS,
-    ...OPEN_PAGES,
-    ...MONTHLY_KINDS.flatMap((kind) => months.map((month) => monthlyPage(kind, month))),
-  ];
-}
+/** The months of the last nine days, oldest first. They cover the current week in any time zone. */
+export const recentMonths = (now: number): Month[] => [
+  ...new Set([utcMonth(Math.max(0, now - 9 * DAY)), utcMonth(now + DAY)]),
+];
+
+/** What start-up reads. */
+export const residentNames = (months: readonly Month[]): string[] => [
+  ...['catalog', 'summaries', 'profile', 'device'],
+  ...SMALL_KINDS,
+  ...OPEN_PAGES,
+  ...months.flatMap((month) => [monthlyPage('session', month), monthlyPage('interaction', month)]),
+];

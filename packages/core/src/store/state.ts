@@ -9,6 +9,7 @@ import { DEFAULT_SETTINGS } from '../settings/settings';
 import type { TaskEntry } from '../tasks/progress';
 import type { Summaries } from '../wallet/month-summary';
 import { type Catalog, EMPTY_CATALOG } from './catalog';
+import { groupBy } from './grouping';
 import type { TaskPage } from './pages';
 import { isEntry } from './task-pages';
 
@@ -31,6 +32,7 @@ export interface State {
   unlocks: readonly Unlock[];
   challenges: readonly Challenge[];
   trials: readonly Trial[];
+  /** By UTC month. The first may be a fold of all the older ones. */
   summaries: Summaries;
   catalog: Catalog;
   slots: Readonly<Record<string, unknown>>;
@@ -43,25 +45,38 @@ export interface Snapshot {
   resident: ReadonlyMap<string, unknown>;
 }
 
+const folderOf = (name: string): string => name.split('/', 1)[0]!;
+
+/** The folders in which a document came, went or was replaced. */
+function changedFolders(now: Snapshot['resident'], then: Snapshot['resident']): Set<string> {
+  const folders = new Set<string>();
+  now.forEach((value, name) => {
+    if (then.get(name) !== value || !then.has(name)) folders.add(folderOf(name));
+  });
+  then.forEach((_value, name) => {
+    if (!now.has(name)) folders.add(folderOf(name));
+  });
+  return folders;
+}
+
+/** Returns `before` itself if no document differs. */
 export function snapshotOf(
   identity: Identity,
   resident: ReadonlyMap<string, unknown>,
   before?: Snapshot,
 ): Snapshot {
-  const under = (documents: Snapshot['resident'], folders: string[]): unknown[] =>
-    [...documents]
-      .filter(([name, value]) => value && folders.includes(name.split('/')[0]!))
-      .map(([, value]) => value);
+  const changed = before && changedFolders(resident, before.resident);
+  if (changed?.size === 0) return before!;
+  const names = groupBy(resident.keys(), folderOf);
 
   function field<K extends keyof State, D>(
     key: K,
     folders: string[],
     build: (documents: D[]) => State[K],
   ): State[K] {
-    const now = under(resident, folders);
-    const then = before && under(before.resident, folders);
-    const same = then?.length === now.length && then.every((each, i) => each === now[i]);
-    return same ? before!.state[key] : build(now as D[]);
+    if (changed && !folders.some((folder) => changed.has(folder))) return before.state[key];
+    const own = folders.flatMap((folder) => names.get(folder) ?? []);
+    return build(own.map((name) => resident.get(name) as D).filter(Boolean));
   }
 
   const all = <R>(pages: R[][]): R[] => pages.flat();

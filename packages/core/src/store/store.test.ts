@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { petStatus } from '../pet/status';
 import { recordSchema } from '../records/schema';
 import { changeSettings } from '../settings/settings';
-import { completionOf, deleteTask } from '../tasks/commands';
+import { deleteTask } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { createDevice } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
 import { generateHistory, HISTORIES } from '../testing/histories';
@@ -64,7 +66,7 @@ test('a kill at any write leaves each command whole or absent', () =>
     { numRuns: 200 },
   ));
 
-test('start-up reads about as few records at ten years as at one month, and a tick reads none', async () => {
+test('start-up reads about as few records at ten years as at one month, and ticks read one page once', async () => {
   const recordsRead = {};
   for (const name of ['month', 'tenYears']) {
     const device = await deviceWith(name);
@@ -77,11 +79,13 @@ test('start-up reads about as few records at ten years as at one month, and a ti
       .split('"updatedAt"').length;
 
     reads.length = 0;
-    const habit = [...device.store.getState().tasks.values()].find(
+    const habits = [...device.store.getState().tasks.values()].filter(
       ({ task }) => task.type === 'habit',
     );
-    await device.store.run(put(completionOf(habit.task.id, device.today())));
-    expect(reads).toEqual(['root']);
+    for (const { task } of habits.slice(0, 2)) {
+      await device.store.run(put(completionOf(task.id, device.today())));
+    }
+    expect(reads).toEqual(['root', '1/completion/2027-03', 'root']);
   }
   expect(recordsRead.tenYears).toBeLessThan(recordsRead.month * 1.1);
 });
@@ -117,6 +121,46 @@ test('a finished task goes to its shelf after a week, and comes back when untick
   expect(await store.query((_state, { history }) => history.shelvedTasks())).toEqual([]);
 });
 
+describe('the summaries of old months', () => {
+  const totals = ({ store, clock }) => [
+    coinsOf(store.getState()),
+    petStatus(store.getState(), clock.now()).xp,
+  ];
+  async function aSessionEachMonth() {
+    const device = await createDevice({ at: '2027-01-01 09:00' });
+    for (let month = 0; month < 8; month++) {
+      device.setTime(Date.UTC(2027, month, 15));
+      await device.store.run(put(sessionOn(device, `s${month}`, device.clock.now())));
+    }
+    return device;
+  }
+  const sessionOn = ({ clock }, id, at) =>
+    sessionDraft(id, at, clock.zone, { actualMin: 25, coins: 5 });
+
+  test('are folded into one', async () => {
+    const device = await aSessionEachMonth();
+    expect(Object.keys(device.store.getState().summaries)).toHaveLength(3);
+    expect(totals(device)).toEqual([40, 200]);
+  });
+
+  test('come apart when the clock is set back among them', async () => {
+    const device = await aSessionEachMonth();
+    device.setTime('2027-03-20 09:00');
+    await device.store.refresh();
+    expect(totals(device)).toEqual([40, 75]);
+    device.setTime('2027-08-20 09:00');
+    await device.store.refresh();
+    expect(totals(device)).toEqual([40, 200]);
+  });
+
+  test('are made again from the records if they cannot be read', async () => {
+    const device = await aSessionEachMonth();
+    device.storage.data.set('1/earlier-summaries', '{"version":2,"da');
+    await device.store.run(put(sessionOn(device, 'late', Date.UTC(2027, 1, 20))));
+    expect(totals(device)).toEqual([45, 225]);
+  });
+});
+
 describe('unreadable data', () => {
   test.each(['1/catalog', '1/summaries', 'root'])(
     '%s is made again from the records',
@@ -139,7 +183,7 @@ describe('unreadable data', () => {
 
   test('a newer format is refused and left as it is', async () => {
     const device = await createDevice();
-    device.storage.data.set('1/pet', '{"version":2,"data":[]}');
+    device.storage.data.set('1/pet', '{"version":3,"data":[]}');
     const before = new Map(device.storage.data);
     await expect(device.restart()).rejects.toThrow('too new');
     expect(device.storage.data).toEqual(before);

@@ -2,7 +2,7 @@ import type { Change, Command, Outcome, Query, Refusal } from './command';
 import { encode } from './documents';
 import { profileOfKey, readRoot, ROOT, type Root } from './root';
 import type { Snapshot, State } from './state';
-import { begin, type Environment } from './transaction';
+import { begin, type Committed, type Environment } from './transaction';
 
 export type WriteFailed = Refusal<'write-failed'> & { cause: unknown };
 
@@ -29,7 +29,7 @@ export function createStore(env: Environment): Store {
   const { storage, newId } = env;
   const listeners = new Set<() => void>();
   let queue: Promise<unknown> = Promise.resolve();
-  let current: { snapshot: Snapshot; revision: string } | undefined;
+  let current: Committed | undefined;
 
   function inTurn<T>(work: (root: Root) => Promise<T>): Promise<T> {
     const result = queue.then(() =>
@@ -48,10 +48,9 @@ export function createStore(env: Environment): Store {
     const held = current?.revision === root.revision ? current.snapshot : undefined;
     const transaction = await begin(env, root, held);
     const result = await decide(transaction.state, transaction.context);
-    const pointer = { ...root, revision: newId() };
-    const { snapshot, wrote } = await transaction.commit(changeOf(result), { pointer, tidy });
-    const changed = snapshot !== current?.snapshot;
-    current = { snapshot, revision: (wrote ? pointer : root).revision };
+    const committed = await transaction.commit(changeOf(result), { tidy });
+    const changed = committed.snapshot !== current?.snapshot;
+    current = committed;
     if (changed) for (const listener of [...listeners]) listener();
     return result;
   }
@@ -98,7 +97,7 @@ export function createStore(env: Environment): Store {
         try {
           await fill(async (change) => {
             const transaction = await begin(env, { ...root, profile }, staged);
-            staged = (await transaction.commit(change, { pointer: null })).snapshot;
+            staged = (await transaction.commit(change, { staged: true })).snapshot;
           });
           // Should the switch fail half way, either profile may be the one in use.
           kept = [...kept, profile];

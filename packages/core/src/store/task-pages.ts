@@ -1,5 +1,6 @@
 import { addDays, type Day } from '../calendar/day';
-import { finishedOn, type TaskEntry } from '../tasks/progress';
+import { type MonthChange, withMonths } from '../tasks/by-month';
+import { finishedOn, type FocusTime, type Marks, type TaskEntry } from '../tasks/progress';
 import type { Documents } from './documents';
 import { groupBy } from './grouping';
 import { OPEN_PAGES, openPageOf, shelfOf, type TaskPage, type TaskRow } from './pages';
@@ -40,12 +41,22 @@ export async function findRows(
   return found;
 }
 
-export type RowEdit = (row: TaskRow) => TaskRow;
+export interface RowEdit {
+  task?: TaskRow['task'];
+  marks: MonthChange<Marks>[];
+  focus: MonthChange<FocusTime>[];
+}
+
+const edited = (row: TaskRow, { task = row.task, marks, focus }: RowEdit): TaskRow => ({
+  task,
+  marks: withMonths(row.marks, marks),
+  focus: withMonths(row.focus, focus),
+});
 
 /** Edits tasks' rows and leaves each on the one page where it now belongs. */
 export async function editRows(
   documents: Documents,
-  edits: ReadonlyMap<string, readonly RowEdit[]>,
+  edits: ReadonlyMap<string, RowEdit>,
   today: Day,
   breathe: () => Promise<void>,
 ): Promise<void> {
@@ -57,12 +68,12 @@ export async function editRows(
     return copy;
   }
 
-  for (const [id, rowEdits] of edits) {
+  for (const [id, edit] of edits) {
     const open = copies.get(openPageOf(id)) ?? (await copyOf(openPageOf(id)));
     const shelfName = shelfOf(id);
     const source = open[id] ? open : (copies.get(shelfName) ?? (await copyOf(shelfName)));
     const held = source[id];
-    const row = rowEdits.reduce((each, edit) => edit(each), held ?? EMPTY_ROW);
+    const row = edited(held ?? EMPTY_ROW, edit);
     const target = belongsOpen(row, shelveBefore)
       ? open
       : (copies.get(shelfName) ?? (await copyOf(shelfName)));

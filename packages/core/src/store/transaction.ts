@@ -6,10 +6,11 @@ import { damageNotice, setAside } from './damage';
 import { rebuild, updateCatalog } from './derive';
 import { encode, openDocuments } from './documents';
 import { createHistory } from './history';
-import { residentNames } from './pages';
+import { monthlyPage, recentMonths, residentNames } from './pages';
 import { ROOT, type Root } from './root';
 import { type Snapshot, snapshotOf, type State } from './state';
 import type { Storage } from './storage';
+import { foldedTooEarly, updateSummaries } from './summaries';
 import { staleTaskIds } from './task-pages';
 
 export interface Environment {
@@ -24,13 +25,21 @@ export interface Environment {
 export interface Transaction {
   state: State;
   context: Context;
-  /** Stores the change and returns what is then in memory. With no `pointer`, the root is left alone. */
-  commit(change: Change, options: { pointer: Root | null; tidy?: boolean }): Promise<Committed>;
+  /** Stores the change and returns what is then in memory. */
+  commit(change: Change, options?: CommitOptions): Promise<Committed>;
+}
+
+interface CommitOptions {
+  /** Also shelves the tasks that were finished long enough ago. */
+  tidy?: boolean;
+  /** The profile is still being built, so the root is left alone. */
+  staged?: boolean;
 }
 
 export interface Committed {
   snapshot: Snapshot;
-  wrote: boolean;
+  /** The root's, after the commit. */
+  revision: string;
 }
 
 /** Reads whatever should be in memory at this time and is not yet in `held`. */
@@ -44,25 +53,29 @@ export async function begin(env: Environment, root: Root, held?: Snapshot): Prom
   };
   const resident = new Map(held?.resident);
   const documents = openDocuments(storage, root.profile, resident);
-  const names = residentNames(now);
+  const months = recentMonths(now);
 
   async function settle(before?: Snapshot): Promise<Snapshot> {
+    // No screen needs the latest completions to start. They stay from the first tick on, for the next.
+    const ticked = months
+      .map((month) => monthlyPage('completion', month))
+      .filter((name) => resident.has(name) || documents.changed.has(name));
+    const names = [...residentNames(months), ...ticked];
     const values = await documents.read(names);
-    const next = new Map(names.map((name, i) => [name, values[i]]));
-    const same = names.every(
-      (name) => before?.resident.has(name) && before.resident.get(name) === next.get(name),
-    );
-    for (const [name, value] of next) resident.set(name, value);
-    return same ? before! : snapshotOf(identity, next, before);
+    resident.clear();
+    names.forEach((name, i) => resident.set(name, values[i]));
+    return snapshotOf(identity, new Map(resident), before);
   }
 
   let snapshot = await settle(held);
   if (documents.unreadable.has('catalog') || documents.unreadable.has('summaries')) {
     const prefix = documents.keyOf('');
     const stored = (await storage.keys(prefix)).map((key) => key.slice(prefix.length));
-    await rebuild(documents, stored, breathe);
-    snapshot = await settle(snapshot);
+    await rebuild(documents, stored, { now, breathe });
   }
+  const unfolded = foldedTooEarly(snapshot.state.summaries, now);
+  await updateSummaries(documents, unfolded, { now, breathe });
+  if (documents.changed.size > 0) snapshot = await settle(snapshot);
 
   const { state } = snapshot;
   const context: Context = {
@@ -78,7 +91,7 @@ export async function begin(env: Environment, root: Root, held?: Snapshot): Prom
   return {
     state,
     context,
-    async commit(change, { pointer, tidy }) {
+    async commit(change, { tidy, staged } = {}) {
       const stale = tidy ? await staleTaskIds(documents, context.today) : [];
       await applyChange(documents, change, root.deviceId, context, stale);
       if (documents.unreadable.size > 0) {
@@ -86,15 +99,16 @@ export async function begin(env: Environment, root: Root, held?: Snapshot): Prom
         const { stamp } = (await documents.get<Catalog>('catalog')) ?? EMPTY_CATALOG;
         await updateCatalog(documents, [...documents.unreadable.keys()], stamp, breathe);
       }
-      if (documents.changed.size === 0) return { snapshot, wrote: false };
-      const writes = setAside(documents, newId());
+      if (documents.changed.size === 0) return { snapshot, revision: root.revision };
+      const revision = newId();
+      const writes = setAside(documents, revision);
       for (const [name, value] of documents.changed) {
         writes.set(documents.keyOf(name), encode(value));
         await breathe();
       }
-      if (pointer) writes.set(ROOT, encode(pointer));
+      if (!staged) writes.set(ROOT, encode({ ...root, revision }));
       await storage.commit(writes);
-      return { snapshot: await settle(snapshot), wrote: true };
+      return { snapshot: await settle(snapshot), revision };
     },
   };
 }

@@ -1,8 +1,8 @@
-import type { Month } from '../calendar/day';
 import { type Draft, isLive, type RecordOf, type Stored, tombstone } from '../records/record';
 import type { AnyRecord } from '../records/schema';
 import type { History } from '../store/history';
 import { monthlyPage, pageOf } from '../store/pages';
+import { monthsOf } from '../tasks/by-month';
 
 type Fact = RecordOf<'completion' | 'session'> & { taskId: string };
 
@@ -21,8 +21,8 @@ export async function pagesToSweep(
   return [
     ...arrivals.filter(isFact).map(pageOf),
     ...entries.flatMap((entry) => [
-      ...Object.keys(entry?.marks ?? {}).map((month) => monthlyPage('completion', month as Month)),
-      ...Object.keys(entry?.focus ?? {}).map((month) => monthlyPage('session', month as Month)),
+      ...monthsOf(entry?.marks ?? {}).map((month) => monthlyPage('completion', month)),
+      ...monthsOf(entry?.focus ?? {}).map((month) => monthlyPage('session', month)),
     ]),
   ];
 }

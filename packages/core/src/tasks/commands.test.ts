@@ -221,7 +221,7 @@ test('a second tap unticks, even when the first is not stored yet', async () => 
   expect(user.standing(id).group).toBe('done');
 });
 
-test('a tick, an untick and the figures that follow read no history', async () => {
+test('a tick, an untick and the figures that follow read only this month’s page', async () => {
   const user = await createTaskUser({ onboarded: false });
   const { store, storage, clock } = user;
   const records = generateHistory(
@@ -236,5 +236,5 @@ test('a tick, an untick and the figures that follow read no history', async () =
   await user.tick(id);
   expect(user.rate(id).due).toBe(401);
   await store.run(reopen(id));
-  expect(new Set(keys)).toEqual(new Set(['root']));
+  expect(new Set(keys)).toEqual(new Set(['root', '1/completion/2027-03']));
 });

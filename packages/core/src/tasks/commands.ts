@@ -17,8 +17,6 @@ import type { TaskEntry } from './progress';
 import { edited, newTask, withArchived } from './revision';
 import type { Completion, Task } from './schema';
 
-export { completionId, completionOf, setDone } from './ticks';
-
 /** `refused` is the first of the `problems`. */
 export type InvalidForm = Refusal<FormProblem> & { problems: FormProblems };
 

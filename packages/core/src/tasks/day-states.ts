@@ -1,6 +1,6 @@
 import { type Day, type Month, monthOf } from '../calendar/day';
 import { bitOf, type DayMask } from '../calendar/day-mask';
-import { gridOf } from './months';
+import { gridOf } from '../calendar/month-grid';
 import { monthOutcome } from './occurrences';
 import { isDone, isRest, type TaskEntry } from './progress';
 import { repeatMask, repeats } from './schedule';

@@ -6,6 +6,7 @@ import { entryOf } from '../testing/task-entries';
 import { createTaskUser } from '../testing/task-user';
 import { dayProgress } from './agenda';
 import { setArchived } from './commands';
+import { inMonth } from './by-month';
 import { dayStates } from './day-states';
 import { completionRate, occurrencesIn } from './occurrences';
 import { goalPace, minutesOn } from './pace';
@@ -127,7 +128,7 @@ describe('habits', () => {
     expect(user.streak(id)).toBe(2);
     await user.store.run(undoBackdating(id, '2027-03-01'));
     expect(user.rate(id)).toMatchObject({ done: 1, due: 1 });
-    expect(user.entry(id).marks['2027-02']).toBeUndefined();
+    expect(inMonth(user.entry(id).marks, '2027-02')).toBeUndefined();
   });
 
   test('three times a week counts weeks, and steps back once the week is done', async () => {

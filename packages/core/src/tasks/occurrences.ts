@@ -1,5 +1,6 @@
 import { type Day, type DayRange, isWithin } from '../calendar/day';
 import { countDays, type DayMask, latestIn } from '../calendar/day-mask';
+import { inMonth } from './by-month';
 import {
   daysBefore,
   daysThrough,
@@ -8,7 +9,7 @@ import {
   type MonthGrid,
   monthIndex,
   wholeMonth,
-} from './months';
+} from '../calendar/month-grid';
 import { finishedOn, lastDoneDay, type TaskEntry, ticksIn } from './progress';
 import { firstDayOf, repeatMask, repeats, type Stretch, stretchesIn, termsOf } from './schedule';
 import { quotaMask } from './weekly-quota';
@@ -28,7 +29,7 @@ function habitOutcome(
   today: Day,
 ): MonthOutcome {
   const { repeat } = stretch.schedule;
-  const marks = entry.marks[grid.month];
+  const marks = inMonth(entry.marks, grid.month);
   const ticked = marks?.[0] ?? 0;
   const asked =
     repeat.rule === 'timesPerWeek' ? quotaMask(entry, stretch, repeat.times, grid) : stretch.days;
@@ -51,16 +52,17 @@ function periodOutcome(
   // The month's last occurrence runs on into the next month.
   const after = gridAt(grid.index + 1);
   const spill = (earliestBit(repeatMask(task, after)) - 1) & wholeMonth(after);
-  const spilled = ticksIn(marks[after.month], spill & daysThrough(after, today));
+  const spilled = ticksIn(inMonth(marks, after.month), spill & daysThrough(after, today));
   const spillIsOver = (spill & ~daysBefore(after, today)) === 0;
 
   const outcome = { done: 0, missed: 0, open: 0 };
-  const rest = marks[grid.month]?.[1] ?? 0;
+  const own = inMonth(marks, grid.month);
+  const rest = own?.[1] ?? 0;
   for (let left = stretch.days & lived & ~rest; left !== 0; left &= left - 1) {
     const start = earliestBit(left);
     const next = earliestBit(starts & -start & ~start);
     const period = (next - 1) & -start & wholeMonth(grid);
-    const ticks = ticksIn(marks[grid.month], period & lived) + (next === 0 ? spilled : 0);
+    const ticks = ticksIn(own, period & lived) + (next === 0 ? spilled : 0);
     const late =
       type === 'goal'
         ? (period & ~past) === 0 && (next !== 0 || spillIsOver)

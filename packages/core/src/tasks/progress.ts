@@ -1,7 +1,8 @@
-import { type Day, dayOfMonth, type Month, monthOf } from '../calendar/day';
+import { type Day, dayOfMonth, monthOf } from '../calendar/day';
 import { bitOf, countDays, type DayMask, latestIn } from '../calendar/day-mask';
 import type { Session } from '../focus/schema';
 import type { Stored } from '../records/record';
+import { type ByMonth, inMonth, monthsOf, valuesOf } from './by-month';
 import { currentRepeat } from './schedule';
 import type { Completion, Task } from './schema';
 
@@ -17,8 +18,8 @@ export type FocusTime = readonly [minutes: number, lastDay: Day];
 
 /** A task's whole history in a few bytes a month. The store derives it from the facts. */
 export interface Progress {
-  marks: Readonly<Record<Month, Marks>>;
-  focus: Readonly<Record<Month, FocusTime>>;
+  marks: ByMonth<Marks>;
+  focus: ByMonth<FocusTime>;
 }
 
 export interface TaskEntry extends Progress {
@@ -45,14 +46,14 @@ export const focusTimeOf = (sessions: readonly Session[]): FocusTime => [
 ];
 
 const has = (progress: Progress, day: Day, mask: 0 | 1 | 2): boolean =>
-  ((progress.marks[monthOf(day)]?.[mask] ?? 0) & bitOf(day)) !== 0;
+  ((inMonth(progress.marks, monthOf(day))?.[mask] ?? 0) & bitOf(day)) !== 0;
 
 export const isDone = (progress: Progress, day: Day): boolean => has(progress, day, 0);
 export const isRest = (progress: Progress, day: Day): boolean => has(progress, day, 1);
 export const isCheckedIn = (progress: Progress, day: Day): boolean => has(progress, day, 2);
 
 export const ticksOn = (progress: Progress, day: Day): number =>
-  progress.marks[monthOf(day)]?.[3]?.[dayOfMonth(day)] ?? Number(isDone(progress, day));
+  inMonth(progress.marks, monthOf(day))?.[3]?.[dayOfMonth(day)] ?? Number(isDone(progress, day));
 
 /** The ticks on some days of one month. */
 export function ticksIn(marks: Marks | undefined, days: DayMask): number {
@@ -66,21 +67,18 @@ export function ticksIn(marks: Marks | undefined, days: DayMask): number {
 }
 
 export function lastDoneDay({ marks }: Progress): Day | null {
-  let last: Month | undefined;
-  for (const month of Object.keys(marks) as Month[]) {
-    if (marks[month]![0] !== 0 && (!last || month > last)) last = month;
-  }
-  return last ? latestIn(last, marks[last]![0]) : null;
+  const last = monthsOf(marks).findLast((month) => inMonth(marks, month)![0] !== 0);
+  return last ? latestIn(last, inMonth(marks, last)![0]) : null;
 }
 
 export const focusMinutes = (progress: Progress): number =>
-  Object.values(progress.focus).reduce((sum, [minutes]) => sum + minutes, 0);
+  valuesOf(progress.focus).reduce((sum, [minutes]) => sum + minutes, 0);
 
 /** Every day with a tick, oldest first. */
 export function doneDays(progress: Progress): Day[] {
   const days: Day[] = [];
-  for (const month of Object.keys(progress.marks).sort() as Month[]) {
-    for (let left = progress.marks[month]![0]; left !== 0; left &= left - 1) {
+  for (const month of monthsOf(progress.marks)) {
+    for (let left = inMonth(progress.marks, month)![0]; left !== 0; left &= left - 1) {
       days.push(latestIn(month, left & -left));
     }
   }
@@ -100,7 +98,7 @@ export function finishedOn(entry: TaskEntry): Day | null {
   if (currentRepeat(task).rule !== 'none') return null;
   if (task.targetMinutes !== null) {
     if (focusMinutes(entry) < task.targetMinutes) return null;
-    return Object.values(entry.focus).reduce((a, b) => (a[1] > b[1] ? a : b))[1];
+    return valuesOf(entry.focus).reduce((a, b) => (a[1] > b[1] ? a : b))[1];
   }
   let ticks = 0;
   for (const day of oneOffTickDays(entry)) {

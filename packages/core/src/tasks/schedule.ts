@@ -9,7 +9,7 @@ import {
   type MonthGrid,
   monthIndex,
   wholeMonth,
-} from './months';
+} from '../calendar/month-grid';
 import type { Repeat, Schedule, Task } from './schema';
 
 export const SCHEDULES_MAX = 1000;

@@ -1,6 +1,6 @@
 import { type Day, dayOfMonth } from '../calendar/day';
 import { countDays } from '../calendar/day-mask';
-import { gridAt, monthIndex } from './months';
+import { gridAt, monthIndex } from '../calendar/month-grid';
 import { monthOutcome } from './occurrences';
 import type { TaskEntry } from './progress';
 import { currentRepeat, firstDayOf } from './schedule';

@@ -1,6 +1,7 @@
 import { addDays, type Day, daysIn, mondayOf } from '../calendar/day';
 import type { DayMask } from '../calendar/day-mask';
-import { daysBefore, gridAt, type MonthGrid } from './months';
+import { inMonth } from './by-month';
+import { daysBefore, gridAt, type MonthGrid } from '../calendar/month-grid';
 import { isDone, isRest, type TaskEntry } from './progress';
 import { firstDayOf, scheduleOn, type Stretch } from './schedule';
 
@@ -19,9 +20,9 @@ export function quotaMask(
   grid: MonthGrid,
 ): DayMask {
   const months = [gridAt(grid.index - 1), grid, gridAt(grid.index + 1)];
-  const done = months.map(({ month }) => entry.marks[month]?.[0] ?? 0);
+  const done = months.map(({ month }) => inMonth(entry.marks, month)?.[0] ?? 0);
   const free = months.map(
-    (each) => ~daysBefore(each, since) & ~(entry.marks[each.month]?.[1] ?? 0),
+    (each) => ~daysBefore(each, since) & ~(inMonth(entry.marks, each.month)?.[1] ?? 0),
   );
   const has = (masks: DayMask[], offset: number): number => {
     if (offset < 0) return (masks[0]! >> (months[0]!.length + offset)) & 1;

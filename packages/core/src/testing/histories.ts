@@ -4,7 +4,7 @@ import { rewardFor } from '../focus/rewards';
 import { type Action, INTERACTIONS } from '../pet/interactions';
 import type { Draft } from '../records/record';
 import { DEFAULT_SETTINGS, type Language } from '../settings/settings';
-import { completionOf } from '../tasks/commands';
+import { completionOf } from '../tasks/ticks';
 import { sessionDraft, taskDraft } from './drafts';
 import { createRandom } from './random';
 

@@ -1,5 +1,6 @@
-import { type Day, type Month, monthOf } from '../calendar/day';
+import { type Day, monthOf } from '../calendar/day';
 import { groupBy } from '../store/grouping';
+import { withMonths } from '../tasks/by-month';
 import { marksOf, type TaskEntry } from '../tasks/progress';
 import type { Completion, Task } from '../tasks/schema';
 import { taskDraft } from './drafts';
@@ -14,7 +15,10 @@ export function entryOf(
   const months = [...groupBy(facts, ({ day }) => monthOf(day))];
   return {
     task: taskDraft('task', startDate as Day, fields) as Task,
-    marks: Object.fromEntries(months.map(([month, own]) => [month as Month, marksOf(own)])),
+    marks: withMonths(
+      {},
+      months.map(([month, own]) => [month, marksOf(own)]),
+    ),
     focus: {},
   };
 }

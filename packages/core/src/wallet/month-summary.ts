@@ -2,7 +2,7 @@ import { type Month, monthOf, utcMonth } from '../calendar/day';
 import { bitOf, type DayMask } from '../calendar/day-mask';
 import type { Session } from '../focus/schema';
 import type { Action } from '../pet/interactions';
-import { type LifeSpan, lifeSpanOf } from '../pet/life';
+import { joinSpans, type LifeSpan, lifeSpanOf } from '../pet/life';
 import type { Interaction } from '../pet/schema';
 import type { State } from '../store/state';
 
@@ -22,9 +22,13 @@ export interface MonthSummary {
   /** The kinds of interaction, each once. */
   actions: readonly Action[];
   life: LifeSpan | null;
+  /** It stands for every month before its own too. */
+  folded?: true;
 }
 
 export type Summaries = Readonly<Record<Month, MonthSummary>>;
+
+const COUNTS = ['coins', 'sessions', 'locked', 'early', 'evening', 'interactions'] as const;
 
 const startsBetween =
   (fromHour: number, toHour: number) =>
@@ -59,6 +63,28 @@ export function summarise(
     actions: [...new Set(interactions.map((each) => each.action))].sort(),
     life: lifeSpanOf(bornAt, sessions, interactions),
   };
+}
+
+/** One summary for several months, given oldest first. */
+export function fold(bornAt: number, months: readonly MonthSummary[]): MonthSummary {
+  const total = { ...summarise(bornAt, [], []), folded: true as const };
+  for (const month of months) {
+    for (const count of COUNTS) total[count] += month[count];
+    total.longestMin = Math.max(total.longestMin, month.longestMin);
+    total.life = joinSpans(bornAt, total.life, month.life);
+  }
+  const actions = [...new Set(months.flatMap((month) => month.actions))].sort();
+  return { ...total, actions, focusDays: focusDaysIn(months) };
+}
+
+export function focusDaysIn(summaries: readonly MonthSummary[]): Record<Month, DayMask> {
+  const masks: Record<Month, DayMask> = {};
+  for (const { focusDays } of summaries) {
+    for (const month of Object.keys(focusDays) as Month[]) {
+      masks[month] = (masks[month] ?? 0) | focusDays[month]!;
+    }
+  }
+  return masks;
 }
 
 export type SummaryFacts = Pick<State, 'pet' | 'summaries' | 'sessions' | 'interactions'>;

@@ -5,7 +5,8 @@ import { ACTIONS, INTERACTIONS } from '../pet/interactions';
 import { petStatus } from '../pet/status';
 import { createDevice } from '../testing/device';
 import { sessionDraft } from '../testing/drafts';
-import { coinsOf, focusStreak } from './wallet';
+import { focusStreak } from '../focus/streak';
+import { coinsOf } from './wallet';
 
 const timeOf = (fact) => fact.at ?? fact.startedAt;
 
@@ -35,7 +36,7 @@ function replay(facts, bornAt, now) {
 // Most facts fall in the days around the end of March, where pages, zones and months disagree.
 const hour = fc.oneof(
   fc.integer({ min: 24 * 27, max: 24 * 35 }),
-  fc.integer({ min: -24 * 40, max: 24 * 100 }),
+  fc.integer({ min: -24 * 100, max: 24 * 160 }),
 );
 const fact = fc.record({
   hour,
@@ -53,9 +54,10 @@ test('summaries kept up step by step equal a replay, with late and future-dated 
     fc.asyncProperty(
       fc.array(fact, { maxLength: 60, size: 'max' }),
       hour,
+      hour,
       zone,
       fc.option(hour),
-      async (plan, nowHour, zone, rebirth) => {
+      async (plan, writtenHour, nowHour, zone, rebirth) => {
         const device = await createDevice({ at: '2027-03-01 00:00', zone });
         const start = device.clock.now();
         const facts = plan.map(({ hour, what }, i) =>
@@ -69,6 +71,8 @@ test('summaries kept up step by step equal a replay, with late and future-dated 
                 ...INTERACTIONS[what],
               },
         );
+        // Old months are folded as the facts arrive, and the clock may then go back among them.
+        device.setTime(start + writtenHour * HOUR);
         for (const each of facts) await device.store.run(() => ({ put: [each] }));
         const bornAt = start + (rebirth ?? 0) * HOUR;
         await device.store.run(({ pet }) => ({ put: [{ ...pet, bornAt }] }));

@@ -1,6 +1,5 @@
 import { FILE_PREFIX, type NamedFile } from '@focus/core/files/file';
-import { ASIDE } from '@focus/core/store/documents';
-import { damageNotice, readSetAside } from '@focus/core/store/damage';
+import { ASIDE, damageNotice, readSetAside } from '@focus/core/store/damage';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useText } from '../../i18n/text';

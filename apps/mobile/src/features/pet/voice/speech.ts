@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@focus/core/calendar/day';
 import { dayAt } from '@focus/core/calendar/zone';
 import { topicsAt } from '@focus/core/pet/topics';
-import { focusStreak } from '@focus/core/wallet/wallet';
+import { focusStreak } from '@focus/core/focus/streak';
 import { useLanguage } from '../../../i18n/text';
 import { clock } from '../../../platform/clock';
 import { useTimed } from '../../../state/time';

@@ -1,5 +1,5 @@
-import { DAY, type Day, dayOfMonth, type Month, monthOf } from '../calendar/day';
-import { type DayMask, maskUpTo } from '../calendar/day-mask';
+import { DAY, type Day, dayOfMonth, type Month, monthOf } from './day';
+import { type DayMask, maskUpTo } from './day-mask';
 
 /** A month with what mask arithmetic needs, so that walking ten years parses no dates. */
 export interface MonthGrid {
