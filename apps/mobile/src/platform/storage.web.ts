@@ -1,5 +1,5 @@
 import type { Storage } from '@focus/core/store/storage';
-import { type IDBPDatabase, openDB } from 'idb';
+import { type IDBPDatabase, openDB, unwrap, wrap } from 'idb';
 
 const NAME = 'focus-timer-habit';
 const TABLE = 'documents';
@@ -31,10 +31,13 @@ export function openStorage(): Storage {
 
   return {
     async read(keys) {
-      const { store } = (await database()).transaction(TABLE);
-      const values: unknown[] = await Promise.all(keys.map((key) => store.get(key)));
-      return values.map((value) =>
-        value === undefined || typeof value === 'string' ? value : JSON.stringify(value),
+      if (keys.length === 0) return [];
+      // Requests end in order, and a failed one fails the rest, so only the last needs a promise.
+      const table = unwrap(await database()).transaction(TABLE).objectStore(TABLE);
+      const requests = keys.map((key) => table.get(key));
+      await wrap(requests.at(-1)!);
+      return requests.map(({ result }) =>
+        result === undefined || typeof result === 'string' ? result : JSON.stringify(result),
       );
     },
     async commit(writes) {
