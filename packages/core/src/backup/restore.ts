@@ -1,7 +1,7 @@
 import { chatHistory } from '../ai/chat-history';
 import type { ChatMessage } from '../ai/schema';
 import type { Pace } from '../files/file';
-import type { Stored } from '../records/record';
+import { type Stored, withFields } from '../records/record';
 import { backgroundSlots } from '../settings/background';
 import type { Store } from '../store/store';
 import type { BodyLine, CheckedBackup } from './inspect';
@@ -20,8 +20,8 @@ export const restoreBackup = (store: Store, backup: CheckedBackup, pace: Pace): 
       for (const line of values as BodyLine[]) {
         // Stamps are kept, so that a later sync still knows which version is the newer.
         if (header) header = false;
-        else if ('kind' in line) records.push({ ...line, dirty: true });
-        else if ('unknown' in line) records.push({ ...line.unknown, dirty: true });
+        else if ('kind' in line) records.push(withFields(line, { dirty: true }));
+        else if ('unknown' in line) records.push(withFields(line.unknown, { dirty: true }));
         else if ('chat' in line) chat.push(line.chat);
         else if ('photo' in line) photo = line.photo;
       }

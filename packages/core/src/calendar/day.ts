@@ -15,7 +15,17 @@ export const DAY = 24 * HOUR;
 // Dates are counted in UTC, where every day is 24 hours long. `zone.ts` turns instants into days.
 const midnight = (day: Day): number => Date.parse(day);
 
-export const utcDay = (at: number): Day => new Date(at).toISOString().slice(0, 10) as Day;
+// Writing a date out is slow, and long lists ask for the same one many times running.
+const latest = { number: 0, day: '1970-01-01' as Day };
+
+export function utcDay(at: number): Day {
+  const number = Math.floor(at / DAY);
+  if (number !== latest.number) {
+    latest.day = new Date(number * DAY).toISOString().slice(0, 10) as Day;
+    latest.number = number;
+  }
+  return latest.day;
+}
 
 const DAY_FORM = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 

@@ -117,7 +117,7 @@ export function createDateReader(order: DateOrder): DateReader {
       const match = text.includes(':') ? TIME.exec(text) : null;
       const time = match ? timeIn(match) : { seconds: null, offset: null };
       const day = time && dayIn(match ? text.replace(match[0], ' ') : text, row, cell);
-      return day && { day, ...time };
+      return day && { day, seconds: time.seconds, offset: time.offset };
     },
   };
   return reader;

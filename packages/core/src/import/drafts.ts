@@ -1,9 +1,9 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 import { type Day, MINUTE } from '../calendar/day';
 import { dayAt, minuteOfDay } from '../calendar/zone';
 import type { Pace } from '../files/file';
 import type { Session } from '../focus/schema';
-import type { Draft } from '../records/record';
+import { type Draft, withFields } from '../records/record';
 import { NOTE_MAX, TITLE_MAX } from '../records/text';
 import { completionOf } from '../tasks/ticks';
 import type { Completion, Task } from '../tasks/schema';
@@ -18,11 +18,12 @@ export interface Drafts {
 }
 
 /** Never change this: it is why the same task gets the same id from every file, on every device. */
-const NAMESPACE = '6f1c9a52-3d7e-4b08-9c41-d2a85e07b3f6';
+const NAMESPACE = parse('6f1c9a52-3d7e-4b08-9c41-d2a85e07b3f6');
+const encoder = new TextEncoder();
 
 /** An id's first four digits choose its shelf: its time of creation as in any task's, or one of 16. */
 function taskId(source: Source, { key, createdAt }: IncomingTask): string {
-  const id = v5(new TextEncoder().encode(`${source} ${key}`), NAMESPACE);
+  const id = v5(encoder.encode(`${source} ${key}`), NAMESPACE);
   const shelf = createdAt === null ? parseInt(id[0]!, 16) : Math.floor(createdAt / 2 ** 32);
   return shelf.toString(16).padStart(4, '0') + id.slice(4);
 }
@@ -37,7 +38,7 @@ function taskOf(id: string, incoming: IncomingTask, here: Here, tally: Tally): D
   const long = !fits(title, TITLE_MAX);
   if (long) tally.adjust('long-title');
   let firstDay: Day | null = null;
-  for (const day of incoming.days.keys()) if (!firstDay || day < firstDay) firstDay = day;
+  for (const [day] of incoming.days) if (!firstDay || day < firstDay) firstDay = day;
   const startDate = incoming.startDate ?? firstDay ?? here.today;
   return {
     kind: 'task',
@@ -103,8 +104,8 @@ export async function draftsOf(
     drafts.tasks.push(taskOf(id, incoming, here, tally));
     for (const [day, mark] of incoming.days) {
       const count = mark === 'done' ? 1 : 0;
-      const length = drafts.completions.push({ ...completionOf(id, day), count, imported: true });
-      if (length % 500 === 0) await pace.breathe();
+      const completion = withFields(completionOf(id, day), { count, imported: true });
+      if (drafts.completions.push(completion) % 500 === 0) await pace.breathe();
     }
     if (i % 50 === 0) pace.onProgress(i / tasks.length);
     if (i % 50 === 0) await pace.breathe();

@@ -1,6 +1,12 @@
 import type { Pace } from '../files/file';
 import { readFlag, readNumber } from './cells';
-import { type Incoming, incomingHabit, type IncomingTask, type Reading } from './incoming';
+import {
+  type Incoming,
+  incomingHabit,
+  type IncomingHabit,
+  type Reading,
+  titleKey,
+} from './incoming';
 import type { Table } from './table';
 
 export async function readHabitBull(
@@ -8,7 +14,7 @@ export async function readHabitBull(
   { dates, tally }: Reading,
   pace: Pace,
 ): Promise<Incoming> {
-  const habits = new Map<string, IncomingTask>();
+  const habits = new Map<string, IncomingHabit>();
   await table.forEach(pace, (row) => {
     const title = row.get('habitname');
     if (title === '') return tally.skip('no-name', row.number);
@@ -18,7 +24,7 @@ export async function readHabitBull(
     const value = flag === null ? readNumber(row.get('value')) : Number(flag);
     if (value === null) return tally.skip('bad-value', row.number);
 
-    const key = title.normalize('NFC').replace(/\s+/g, ' ');
+    const key = titleKey(title);
     let habit = habits.get(key);
     if (!habit) {
       habits.set(key, (habit = incomingHabit(key, title, {})));

@@ -39,6 +39,8 @@ export type ImportRefusal = Refusal<ImportProblem> & { row?: number; value?: str
 
 export const refuseImport: (refusal: ImportRefusal) => never = refuse;
 
+type Mark = 'done' | 'rest';
+
 export interface IncomingTask {
   /** The same in every export of this task. */
   key: string;
@@ -50,7 +52,12 @@ export interface IncomingTask {
   startDate: Day | null;
   createdAt: number | null;
   archived: boolean;
-  days: Map<Day, 'done' | 'rest'>;
+  /** Each day once. */
+  days: Iterable<readonly [Day, Mark]>;
+}
+
+export interface IncomingHabit extends IncomingTask {
+  days: Map<Day, Mark>;
 }
 
 export interface IncomingSession {
@@ -88,8 +95,8 @@ export interface Reading {
 export const incomingHabit = (
   key: string,
   title: string,
-  fields: Partial<IncomingTask>,
-): IncomingTask => ({
+  fields: Partial<IncomingHabit>,
+): IncomingHabit => ({
   key,
   type: 'habit',
   title,
@@ -101,6 +108,9 @@ export const incomingHabit = (
   days: new Map(),
   ...fields,
 });
+
+/** A title as part of a key: the same however its accents and spaces were written. */
+export const titleKey = (title: string): string => title.normalize('NFC').replace(/\s+/g, ' ');
 
 /** Tells apart things with one name: the second "Run" is "Run#2". */
 export function createNumbering(): (key: string) => string {

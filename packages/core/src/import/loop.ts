@@ -5,9 +5,10 @@ import {
   createNumbering,
   type Incoming,
   incomingHabit,
-  type IncomingTask,
+  type IncomingHabit,
   type Reading,
   refuseImport,
+  titleKey,
 } from './incoming';
 import { fromFrequency } from './schedules';
 import {
@@ -21,7 +22,7 @@ import {
 } from './table';
 
 interface LoopHabit {
-  task: IncomingTask;
+  task: IncomingHabit;
   position: number;
   numerical: boolean;
   /** Whether a day's amount makes it done. */
@@ -91,7 +92,7 @@ async function readHabits(
     const target = readNumber(row.get('targetvalue'), true) ?? 0;
     const atMost = ['atmost', '1'].includes(columnKey(row.get('targettype')));
     habits.push({
-      task: incomingHabit(numbered(title.normalize('NFC').replace(/\s+/g, ' ')), title, {
+      task: incomingHabit(numbered(titleKey(title)), title, {
         note: [row.get('question'), row.get('description')].filter(Boolean).join('\n'),
         repeat,
         archived: readFlag(row.get('archived')) === true,

@@ -2,6 +2,7 @@ import type { Day, DayRange } from '../calendar/day';
 import { type Pace, stageOf } from '../files/file';
 import type { Draft, Stored } from '../records/record';
 import type { Context, Query } from '../store/command';
+import { addTo } from '../store/grouping';
 import { pageOf, shelfOf } from '../store/pages';
 import { activeTasksLeft } from '../tasks/limit';
 import { finishedOn } from '../tasks/progress';
@@ -63,8 +64,7 @@ export async function forEachPage<R extends Draft>(
 ): Promise<void> {
   const pages = new Map<string, R[]>();
   for (const [i, record] of records.entries()) {
-    const name = record.kind === 'task' ? shelfOf(record.id) : pageOf(record);
-    (pages.get(name) ?? pages.set(name, []).get(name)!).push(record);
+    addTo(pages, record.kind === 'task' ? shelfOf(record.id) : pageOf(record), record);
     if (i % 1000 === 0) await pace.breathe();
   }
   let done = 0;

@@ -2,9 +2,10 @@ import { type Day, HOUR, MINUTE, utcDay } from '../calendar/day';
 import { namedZone } from '../calendar/named-zone';
 import { dayAt, minuteOfDay, type Zone } from '../calendar/zone';
 import type { Pace } from '../files/file';
+import { addTo } from '../store/grouping';
 import { readFlag, readNumber } from './cells';
 import { instantOf, type Written } from './dates';
-import type { Incoming, IncomingTask, Reading } from './incoming';
+import { type Incoming, type IncomingTask, type Reading, titleKey } from './incoming';
 import { fromRule } from './schedules';
 import type { Row, Table } from './table';
 
@@ -60,7 +61,7 @@ export async function readTickTick(table: Table, reading: Reading, pace: Pace): 
     const taskId = row.get('taskid');
     const name = /^[0-9a-f]{20,}$/i.test(taskId)
       ? taskId
-      : `${Math.floor((createdAt ?? 0) / MINUTE)} ${title.normalize('NFC').replace(/\s+/g, ' ')}`;
+      : `${Math.floor((createdAt ?? 0) / MINUTE)} ${titleKey(title)}`;
     const identity = `${taskId} ${name} ${cells.join(' ')}`;
     if (seen.has(identity)) return tally.skip('repeated', row.number);
     seen.add(identity);
@@ -96,10 +97,10 @@ export async function readTickTick(table: Table, reading: Reading, pace: Pace): 
       startDate: dueDay ?? null,
       createdAt,
       archived: status === ABANDONED,
-      days: new Map(doneDay ? [[doneDay, 'done']] : []),
+      days: doneDay ? [[doneDay, 'done']] : [],
     };
     const doneAt = completed ? instantOf(completed, UTC) : Number.MAX_SAFE_INTEGER;
-    (namesakes.get(task.key) ?? namesakes.set(task.key, []).get(task.key)!).push({ task, doneAt });
+    addTo(namesakes, task.key, { task, doneAt });
   });
 
   // Numbered in the order finished, which later backups only add to.

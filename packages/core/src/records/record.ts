@@ -19,5 +19,12 @@ export const isLater = (a: Stamp, b: Stamp): boolean =>
 
 export const isLive = (record: { deleted?: true }): boolean => !record.deleted;
 
+/**
+ * `{ ...record, ...fields }` for long lists. V8 gives each copy that a spread adds fields to
+ * a shape of its own, which makes the copying and all later work on it several times slower.
+ */
+export const withFields = <R extends object, const F extends object>(record: R, fields: F): R & F =>
+  Object.assign({}, record, fields);
+
 /** A tombstone keeps its fields, because they say which page it belongs to. */
-export const tombstone = <R extends Draft>(record: R): R => ({ ...record, deleted: true });
+export const tombstone = <R extends Draft>(record: R): R => withFields(record, { deleted: true });

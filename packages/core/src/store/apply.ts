@@ -1,4 +1,4 @@
-import type { Stored } from '../records/record';
+import { type Stored, withFields } from '../records/record';
 import { type Catalog, EMPTY_CATALOG } from './catalog';
 import type { Change, Context } from './command';
 import { editProgress, updateCatalog } from './derive';
@@ -48,14 +48,10 @@ export async function applyChange(
   const editOf = (taskId: string): RowEdit =>
     edits.get(taskId) ?? edits.set(taskId, { marks: [], focus: [] }).get(taskId)!;
   staleTasks.forEach(editOf);
+  const stamped = { updatedAt: stamp, deviceId, dirty: true } as const;
   const paged = new Map<string, Stored[]>();
   for (let i = 0; i < write.length + put.length; i++) {
-    const record = write[i] ?? {
-      ...put[i - write.length]!,
-      updatedAt: stamp,
-      deviceId,
-      dirty: true,
-    };
+    const record = write[i] ?? withFields(put[i - write.length]!, stamped);
     if (record.kind === 'task') editOf(record.id).task = record;
     else addTo(paged, pageOf(record), record);
     if (i % 500 === 499) await breathe();

@@ -7,8 +7,10 @@ export function createBreathing(
   nextTurn: () => Promise<void>,
 ): () => Promise<void> {
   let slice: { began: number; turn: Promise<void> } | null = null;
-  return () => {
+  function breathe(): Promise<void> {
     slice ??= { began: elapsed(), turn: nextTurn().then(() => void (slice = null)) };
-    return elapsed() - slice.began < SLICE_MS ? AT_ONCE : slice.turn;
-  };
+    // The next slice begins as the work resumes, so that its first step counts too.
+    return elapsed() - slice.began < SLICE_MS ? AT_ONCE : slice.turn.then(breathe);
+  }
+  return breathe;
 }

@@ -77,7 +77,7 @@ export function createHistory(
         (c) => isLive(c) && isWithin(c.day, range),
       ),
     async tasks(ids) {
-      const rows = await findRows(documents, ids);
+      const rows = await findRows(documents, ids, breathe);
       return ids.map((id) => rows.get(id)).map((row) => (isEntry(row) ? row : undefined));
     },
     async shelvedTasks() {
@@ -100,6 +100,7 @@ export function createHistory(
       const rows = await findRows(
         documents,
         tasks.map((task) => task.id),
+        breathe,
       );
       const found = new Map<Draft, Stored | undefined>();
       for (const task of tasks) found.set(task, rows.get(task.id)?.task);

@@ -26,7 +26,7 @@ export interface Store {
 }
 
 export function createStore(env: Environment): Store {
-  const { storage, newId } = env;
+  const { storage, newId, breathe } = env;
   const listeners = new Set<() => void>();
   let queue: Promise<unknown> = Promise.resolve();
   let current: Committed | undefined;
@@ -67,7 +67,10 @@ export function createStore(env: Environment): Store {
     const keys = (await storage.keys('')).filter(
       (key) => profileOfKey(key) > 0 && !kept.includes(profileOfKey(key)),
     );
-    for (const key of keys) await storage.commit(new Map([[key, null]]));
+    for (const key of keys) {
+      await storage.commit(new Map([[key, null]]));
+      await breathe();
+    }
   }
 
   return {

@@ -24,18 +24,19 @@ const rowIn = (page: TaskPage | undefined, id: string): TaskRow | undefined =>
 /** Looks among the open tasks first, and reads a shelf only for the rest. */
 export async function findRows(
   documents: Documents,
-  ids: Iterable<string>,
+  ids: readonly string[],
+  breathe: () => Promise<void>,
 ): Promise<Map<string, TaskRow>> {
   const found = new Map<string, TaskRow>();
-  const wanted = [...ids];
   for (const pageOf of [openPageOf, shelfOf]) {
-    const left = wanted.filter((id) => !found.has(id));
+    const left = ids.filter((id) => !found.has(id));
     for (const [name, group] of groupBy(left, pageOf)) {
       const page = await documents.get<TaskPage>(name);
       for (const id of group) {
         const row = rowIn(page, id);
         if (row) found.set(id, row);
       }
+      await breathe();
     }
   }
   return found;
