@@ -22,8 +22,9 @@ export interface FocusChoices {
   volume: number;
   /** Whether free timing hides its digits. */
   hideDigits: boolean;
-  shortBreakMin: number;
-  longBreakMin: number;
+  /** Only as version 0.1.0 stored them. Read the lengths with `breakMinutes`. */
+  shortBreakMin?: number;
+  longBreakMin?: number;
 }
 
 /** What the setup screen offers next time. */
@@ -36,8 +37,6 @@ export const focusChoices = defineSlot<FocusChoices>('focusChoices', {
   soundId: null,
   volume: 0.7,
   hideDigits: false,
-  shortBreakMin: 5,
-  longBreakMin: 15,
 });
 
 export const chooseFocus =

@@ -8,7 +8,7 @@ import { taskDraft } from '../testing/drafts';
 import { createTimerDevice } from '../testing/timer-device';
 import { focusStreak } from './streak';
 import { coinsOf } from '../wallet/wallet';
-import { breakMinutesOn, catchUpBreak, startBreak } from './breaks';
+import { breakMinutesOn, catchUpBreak, setBreakMinutes, startBreak } from './breaks';
 import { chooseFocus, focusChoices } from './choices';
 import { extendSession, keepFocusing, setPaused, stopSession } from './commands';
 import { deleteSession } from './corrections';
@@ -271,8 +271,20 @@ describe('breaks', () => {
     phone.moveDate(60);
     await phone.reopen();
     expect(catchUpBreak(runningBreak.get(phone.state()), phone.read).watch.elapsedMs).toBe(120_000);
-    await phone.device.store.run(chooseFocus({ shortBreakMin: 8 }));
-    expect(breakMinutesOn(phone.state(), phone.device.today())).toBe(8);
+  });
+
+  test('last as long as the settings say', async () => {
+    const { store, today } = (await createTimerDevice()).device;
+    await store.run(changeSettings({ breakMin: 8 }));
+    expect(breakMinutesOn(store.getState(), today())).toBe(8);
+  });
+
+  test('keep the length that 0.1.0 stored among the choices, until it is set again', async () => {
+    const { store, today } = (await createTimerDevice()).device;
+    await store.run(chooseFocus({ shortBreakMin: 8, longBreakMin: 15 }));
+    expect(breakMinutesOn(store.getState(), today())).toBe(8);
+    await store.run(setBreakMinutes('breakMin', 5));
+    expect(breakMinutesOn(store.getState(), today())).toBe(5);
   });
 
   test('an abandoned session offers none', async () => {

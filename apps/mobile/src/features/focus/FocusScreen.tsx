@@ -26,6 +26,7 @@ import { space } from '../../ui/tokens';
 import { BestTimeHint } from '../coach/BestTimeHint';
 import { Allowance } from './Allowance';
 import { BreaksSheet } from './BreaksSheet';
+import { useBreakMinutes } from './BreakStepper';
 import { InView } from './InView';
 import { LengthCard } from './LengthCard';
 import { beginSession } from './runtime';
@@ -62,6 +63,7 @@ export function FocusScreen(): ReactNode {
   const sounds = useText(soundText);
   const { params } = useRoute<RouteProp<TabParams, 'Focus'>>();
   const stored = useStore(focusChoices.get);
+  const [shortBreak, longBreak] = [useBreakMinutes('breakMin'), useBreakMinutes('longBreakMin')];
   const covered = useStore(isCovered);
   const [draft, setDraft] = useState<Draft>({});
   const [problem, setProblem] = useState<PlanProblem | null>(null);
@@ -186,7 +188,7 @@ export function FocusScreen(): ReactNode {
         <ListRow
           glyph={Coffee}
           title={t.breaks}
-          detail={t.breaksDetail(stored.shortBreakMin, stored.longBreakMin)}
+          detail={t.breaksDetail(shortBreak, longBreak)}
           onPress={() => setSheet('breaks')}
           testID="focus-breaks"
         />

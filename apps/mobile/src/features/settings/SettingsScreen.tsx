@@ -1,5 +1,4 @@
 import {
-  BREAK_MINUTES,
   changeSettings,
   DAY_START_MAX,
   LANGUAGES,
@@ -17,6 +16,7 @@ import { SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
+import { BreakStepper } from '../focus/BreakStepper';
 import { PageLinks } from '../me/PageLinks';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { PhotoCard } from './PhotoCard';
@@ -108,22 +108,8 @@ export function SettingsScreen(): ReactNode {
 
       <Section title={t.breaks}>
         <Card gap="sm">
-          <Stepper
-            label={t.shortBreak}
-            value={settings.breakMin}
-            shown={dates.duration(settings.breakMin)}
-            {...BREAK_MINUTES}
-            onChange={(breakMin) => change({ breakMin })}
-            testID="short-break"
-          />
-          <Stepper
-            label={t.longBreak}
-            value={settings.longBreakMin}
-            shown={dates.duration(settings.longBreakMin)}
-            {...BREAK_MINUTES}
-            onChange={(longBreakMin) => change({ longBreakMin })}
-            testID="long-break"
-          />
+          <BreakStepper length="breakMin" label={t.shortBreak} testID="short-break" />
+          <BreakStepper length="longBreakMin" label={t.longBreak} testID="long-break" />
           <Hint>{t.longBreakHint}</Hint>
         </Card>
       </Section>
