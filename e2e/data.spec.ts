@@ -63,6 +63,7 @@ test('an import is previewed, keeps the chosen habits, adds nothing twice and ca
   await expect(app.id('task-row')).toHaveCount(3);
   await expect(app.id('task-row').filter({ hasText: 'Scales' })).toBeVisible();
 
+  await app.page.reload();
   await app.tap('tab-me', 'me-data', 'import-undo');
   await expect(app.id('toast')).toContainText('undone');
   await pick(app, 'import-pick', HABITBULL);

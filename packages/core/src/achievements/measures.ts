@@ -2,6 +2,7 @@ import { type Day, dayOfMonth, monthOf } from '../calendar/day';
 import { countDays, maskUpTo } from '../calendar/day-mask';
 import { CLOCK_TOLERANCE } from '../challenges/fair-time';
 import type { Challenge } from '../challenges/schema';
+import { longestFocusStreak } from '../focus/streak';
 import { petStatus } from '../pet/status';
 import type { State } from '../store/state';
 import { inMonth, monthsOf } from '../tasks/by-month';
@@ -9,7 +10,6 @@ import { finishedOn, type TaskEntry } from '../tasks/progress';
 import type { TaskType } from '../tasks/schema';
 import { bestStreak } from '../tasks/streak';
 import { type MonthSummary, summariesAt } from '../wallet/month-summary';
-import { longestFocusStreak } from '../focus/streak';
 
 export interface Moment {
   state: State;

@@ -12,13 +12,13 @@ import type { ChatMessage } from './schema';
 /** How often the words of a reply in progress are stored, in case the app is killed. */
 const SAVE_EVERY_MS = 2000;
 
-export interface ConversationView {
+interface ConversationView {
   /** Null until they have been read. */
   messages: readonly ChatMessage[] | null;
   replying: boolean;
 }
 
-export type NotSent = Refusal<TextProblem | 'replying' | 'nothing-to-retry'> | WriteFailed;
+type NotSent = Refusal<TextProblem | 'replying' | 'nothing-to-retry'> | WriteFailed;
 
 export interface Conversation {
   view(): ConversationView;

@@ -1,4 +1,4 @@
-export interface StreamCall {
+interface StreamCall {
   url: string;
   headers: Record<string, string>;
   /** Sent as JSON. */

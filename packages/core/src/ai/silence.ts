@@ -1,6 +1,6 @@
 import { SILENCE_MS } from './limits';
 
-export interface Watch {
+interface Watch {
   /** Aborts on silence, with the signal that the watch follows, and on `end`. */
   signal: AbortSignal;
   heard(): void;

@@ -13,7 +13,7 @@ export class ApiError extends Error {
   }
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   fetch: typeof fetch;
   /** The server's address without a path; empty for the page's own. Null when none is set. */
   origin(): string | null;

@@ -12,7 +12,7 @@ export const BACKUP_LIMITS = {
   lineChars: 8_000_000,
 };
 
-export type BackupProblem =
+type BackupProblem =
   | 'not-a-backup'
   | 'newer'
   | 'cut-short'

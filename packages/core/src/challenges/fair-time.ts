@@ -10,7 +10,7 @@ export const CLOCK_TOLERANCE = 5 * MINUTE;
 export type Steady = SteadyReading | null;
 
 /** The backend's `Date` header, and what the device's clocks showed when it came. */
-export interface TimeReading {
+interface TimeReading {
   networkAt: number;
   deviceAt: number;
   steady: Steady;

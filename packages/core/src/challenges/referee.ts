@@ -19,7 +19,7 @@ import {
 } from './runs';
 import { isVerified, isVouchedFor, type Ticket, ticketOf } from './ticket';
 
-export interface RefereeOptions {
+interface RefereeOptions {
   store: Store;
   api: Api;
   clock: Clock;
@@ -31,7 +31,7 @@ export interface RefereeOptions {
 }
 
 /** Everything about challenges that needs the backend or its time. */
-export interface Referee {
+interface Referee {
   join(
     days: ChallengeLength,
     taskId: string,

@@ -1,8 +1,9 @@
 import type { Summary } from '../ai/request-schema';
 import { addDays, type Day, daysBetween, isWithin, mondayOf } from '../calendar/day';
 import { minuteOfDay } from '../calendar/zone';
-import type { Query } from '../store/command';
+import { minutesOf } from '../focus/sessions';
 import { focusStreak } from '../focus/streak';
+import type { Query } from '../store/command';
 import { type Advice, adviceFrom } from './advice';
 import { currentCheckIn } from './check-in';
 import { finishRate } from './patterns';
@@ -38,7 +39,7 @@ export const readCoaching: Query<Coaching> = async (state, context) => {
   const result = latest ? await resultOf(latest, context) : null;
 
   const minutes = (from: Day, to: Day): number =>
-    sessions.reduce((sum, s) => sum + (isWithin(s.day, { from, to }) ? s.actualMin : 0), 0);
+    minutesOf(sessions.filter(({ day }) => isWithin(day, { from, to })));
   const monday = mondayOf(today);
   return {
     advice,

@@ -19,7 +19,7 @@ export interface TrialResult {
 const CHANGE: Standard = { size: 1, gap: 0.15, risk: 0.1 };
 const FEWEST = { sessions: 5, followed: 3, occurrences: 3 };
 
-export const weekOf = ({ startDate }: Trial): DayRange => ({
+const weekOf = ({ startDate }: Trial): DayRange => ({
   from: startDate,
   to: addDays(startDate, TRIAL_DAYS - 1),
 });

@@ -8,7 +8,7 @@ import type { Finding } from './schema';
 import { clearest, type Standard, type Tally, tallyOf } from './tally';
 
 /** A finding about one task. */
-export interface Warning<T extends Finding['topic']> {
+interface Warning<T extends Finding['topic']> {
   finding: Extract<Finding, { topic: T }>;
   taskId: string;
   /** How the task has gone lately. */

@@ -1,4 +1,4 @@
-import { daysBetween, HOUR } from '../calendar/day';
+import { daysBetween, HOUR, MINUTE } from '../calendar/day';
 import { dayAt, type Zone } from '../calendar/zone';
 import { FILE_PREFIX } from '../files/file';
 import { membersOnly, type MembersOnly } from '../membership/benefits';
@@ -12,7 +12,7 @@ export type ExportSchedule = (typeof EXPORT_SCHEDULES)[number];
 
 export type ExportProblem = 'no-permission' | 'not-written';
 
-export interface AutoExport {
+interface AutoExport {
   schedule: ExportSchedule;
   lastSuccess: { at: number; name: string } | null;
   /** Set while the last attempt is one that failed. */
@@ -59,7 +59,7 @@ export function isExportDue(state: State, now: number, zone: Zone): boolean {
 const EXPORT_NAME = new RegExp(`^${FILE_PREFIX}-\\d{4}-\\d\\d-\\d\\d-\\d{4}\\.zip$`);
 
 export function exportName(now: number, zone: Zone): string {
-  const local = new Date(now + zone(now) * 60_000).toISOString();
+  const local = new Date(now + zone(now) * MINUTE).toISOString();
   return `${FILE_PREFIX}-${local.slice(0, 10)}-${local.slice(11, 16).replace(':', '')}.zip`;
 }
 

@@ -4,7 +4,7 @@ import { forEachPiece, joinBytes, type Pace, startsWith } from './file';
 import { attempt, refuse } from './refusal';
 import { PACKED_PIECE } from './zip';
 
-export type GzipRefusal = Refusal<'cut-short' | 'damaged'>;
+type GzipRefusal = Refusal<'cut-short' | 'damaged'>;
 
 export const isGzip = (bytes: Uint8Array): boolean => startsWith(bytes, '\x1f\x8b');
 

@@ -3,7 +3,7 @@ import type { Refusal } from '../store/command';
 import { forEachPiece, joinBytes, type NamedFile, type Pace, stageOf, startsWith } from './file';
 import { attempt, refuse } from './refusal';
 
-export type ZipRefusal = Refusal<'damaged-zip' | 'unpacks-too-large'>;
+type ZipRefusal = Refusal<'damaged-zip' | 'unpacks-too-large'>;
 
 const ZIP_ENTRIES_MAX = 10_000;
 

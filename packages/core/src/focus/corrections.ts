@@ -1,19 +1,20 @@
 import { type Day, isDay, MINUTE } from '../calendar/day';
-import { dayAt, instantAt, minuteOfDay } from '../calendar/zone';
+import { instantAt } from '../calendar/zone';
 import { type Draft, isLive, tombstone } from '../records/record';
 import { NOTE_MAX, textProblem } from '../records/text';
 import type { Command, Context, Refusal } from '../store/command';
 import { LONGEST_MINUTES } from './progress';
 import type { Session } from './schema';
+import { unpaidSession } from './sessions';
 
-export interface Correction {
+interface Correction {
   note?: string;
   taskId?: string | null;
   /** No more than the session has now. */
   minutes?: number;
 }
 
-export interface ManualSession {
+interface ManualSession {
   /** The calendar date and wall clock of the start. */
   date: Day;
   startMinute: number;
@@ -90,25 +91,19 @@ export const addSession =
     const startedAt = instantAt(date, startMinute, zone);
     const endedAt = startedAt + minutes * MINUTE;
     if (!(endedAt <= now)) return { refused: 'bad-time' };
-    const session: Draft<Session> = {
-      kind: 'session',
-      id: newId(),
-      source: 'manual',
-      taskId: await liveTaskId(input.taskId, context),
-      mode: 'free',
-      plannedMin: null,
-      startedAt,
-      endedAt,
-      day: dayAt(startedAt, zone, state.settings.dayStart),
-      date: dayAt(startedAt, zone),
-      startMinute: minuteOfDay(startedAt, zone),
-      actualMin: minutes,
-      locked: false,
-      state: 'completed',
-      coins: 0,
-      xp: 0,
-      effect: {},
-      soundId: null,
-    };
+    const taskId = await liveTaskId(input.taskId, context);
+    const session = unpaidSession(
+      {
+        id: newId(),
+        source: 'manual',
+        taskId,
+        startedAt,
+        endedAt,
+        actualMin: minutes,
+        state: 'completed',
+      },
+      zone,
+      state.settings.dayStart,
+    );
     return { put: [withNote(session, note)], day: session.day };
   };

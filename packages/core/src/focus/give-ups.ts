@@ -2,7 +2,7 @@ import { type Day, isoWeekOf } from '../calendar/day';
 import type { Effect } from '../pet/attributes';
 import type { State } from '../store/state';
 
-export const GIVE_UPS_A_WEEK = 2;
+const GIVE_UPS_A_WEEK = 2;
 
 export const GIVE_UP_EFFECT = { happiness: -10 } satisfies Effect;
 

@@ -5,12 +5,12 @@ import { changeSettings } from '../settings/settings';
 import { focusMinutes } from '../tasks/progress';
 import { createDevice, localTime } from '../testing/device';
 import { sessionDraft, taskDraft } from '../testing/drafts';
-import { focusStreak } from './streak';
 import { coinsOf } from '../wallet/wallet';
 import { addSession, correctSession, deleteSession, undoDeleteSession } from './corrections';
 import { sessionsLeft } from './daily-limit';
 import { historyMonth } from './history';
 import { sessionSchema } from './schema';
+import { focusStreak } from './streak';
 
 async function withSessions(...starts) {
   const device = await createDevice({ at: '2027-03-17 12:00' });

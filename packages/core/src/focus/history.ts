@@ -6,6 +6,7 @@ import { groupBy } from '../store/grouping';
 import { monthlyPage } from '../store/pages';
 import { inMonth } from '../tasks/by-month';
 import type { Session } from './schema';
+import { minutesOf } from './sessions';
 
 export interface HistoryDay {
   day: Day;
@@ -26,9 +27,6 @@ export interface HistoryMonth {
   /** The titles of the linked tasks, and of the one filtered by. */
   titles: ReadonlyMap<string, string>;
 }
-
-const minutesOf = (sessions: readonly Session[]): number =>
-  sessions.reduce((sum, session) => sum + session.actualMin, 0);
 
 /**
  * One month of the user's days, for one task or for all. With no month, it is the latest that has

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { petStatus } from '../pet/status';
 import { createTimerDevice } from '../testing/timer-device';
-import { focusStreak } from './streak';
 import { coinsOf } from '../wallet/wallet';
 import { giveUp, setPaused, stopSession } from './commands';
 import { deleteSession } from './corrections';
 import { giveUpsLeft } from './give-ups';
+import { focusStreak } from './streak';
 import { runningSession, unseenResult } from './timer';
 
 const LOCKED = { mode: 'countdown', minutes: 25, locked: true };

@@ -3,12 +3,12 @@ import { dayAt } from '../calendar/zone';
 import type { Draft } from '../records/record';
 import type { Change, Context } from '../store/command';
 import type { State } from '../store/state';
-import { focusStreak } from './streak';
 import { focusChoices } from './choices';
 import { GIVE_UP_EFFECT } from './give-ups';
 import { type End, LONGEST_MINUTES } from './progress';
 import { completedEffect, PAID_FROM_MINUTES, rewardFor } from './rewards';
 import type { Session } from './schema';
+import { focusStreak } from './streak';
 import { type RunningSession, runningSession, unseenResult } from './timer';
 
 /** Paying and clearing the running session are one commit, so a session pays exactly once. */

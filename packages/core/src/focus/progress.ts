@@ -5,7 +5,7 @@ import { advance, instantOf } from './stopwatch';
 import type { Ending, RunningSession } from './timer';
 
 /** An open-ended session asks for its real length after this long with no word from the user. */
-export const UNATTENDED_MINUTES = 180;
+const UNATTENDED_MINUTES = 180;
 /** The most that one session can record. */
 export const LONGEST_MINUTES = 1440;
 

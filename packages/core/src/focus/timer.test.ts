@@ -6,7 +6,6 @@ import { changeSettings } from '../settings/settings';
 import { localTime } from '../testing/device';
 import { taskDraft } from '../testing/drafts';
 import { createTimerDevice } from '../testing/timer-device';
-import { focusStreak } from './streak';
 import { coinsOf } from '../wallet/wallet';
 import { breakMinutesOn, catchUpBreak, setBreakMinutes, startBreak } from './breaks';
 import { chooseFocus, focusChoices } from './choices';
@@ -15,6 +14,7 @@ import { deleteSession } from './corrections';
 import { sessionsLeft } from './daily-limit';
 import { historyMonth } from './history';
 import { catchUp, realLengthRange } from './progress';
+import { focusStreak } from './streak';
 import { runningBreak, runningSession, unseenResult } from './timer';
 
 const run = (phone, command, ...args) => phone.device.store.run(command(phone.read, ...args));

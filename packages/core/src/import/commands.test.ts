@@ -1,17 +1,18 @@
 import { expect, test } from 'vitest';
 import { addDays, daysIn } from '../calendar/day';
+import { focusStreak } from '../focus/streak';
 import { createLocalMembershipService } from '../membership/membership-service';
 import { tombstone } from '../records/record';
 import { liveCount } from '../store/catalog';
-import { completionOf } from '../tasks/ticks';
 import { currentStreak } from '../tasks/streak';
+import { completionOf } from '../tasks/ticks';
 import { createDevice } from '../testing/device';
 import { taskDraft } from '../testing/drafts';
 import { FOREST, HABITBULL, QUIET, readOn, TICKTICK, zipOf } from '../testing/exports';
-import { focusStreak } from '../focus/streak';
 import { coinsOf } from '../wallet/wallet';
-import { importFile, undoImport } from './commands';
+import { importFile } from './commands';
 import { planImport } from './plan';
+import { undoImport } from './undo';
 
 async function bring({ store }, text, { revive = false, titles = undefined } = {}) {
   const file = await readOn(store, text);
@@ -98,7 +99,7 @@ test('a newer export adds only what is new, and leaves the user’s changes alon
   expect(named(device, 'Words').task.startDate).toBe('2027-02-20');
   expect(named(device, 'Café walk')).toBeUndefined();
 
-  await device.store.run(undoImport(receipt, QUIET));
+  await device.store.run(undoImport(QUIET));
   expect(named(device, 'Words').task.startDate).toBe('2027-02-26');
   expect(stored(device, 'completion')).toBe(5);
 });
@@ -119,19 +120,42 @@ test('a task finished since the last export gains one completion, unless it was 
 
 test('undo removes the import but for what the user has built on, and it can be imported again', async () => {
   const device = await createDevice();
-  const receipts = [
-    (await bring(device, HABITBULL)).receipt,
-    (await bring(device, FOREST)).receipt,
-  ];
+  await bring(device, FOREST);
+  await device.store.run(undoImport(QUIET));
+  await bring(device, HABITBULL);
   await device.store.run(() => ({
     put: [completionOf(named(device, 'Journal').task.id, device.today())],
   }));
-  for (const receipt of receipts) await device.store.run(undoImport(receipt, QUIET));
+  await device.store.run(undoImport(QUIET));
   expect(entries(device).map(({ task }) => task.title)).toEqual(['Journal']);
   expect([stored(device, 'completion'), stored(device, 'session')]).toEqual([1, 0]);
 
   await bring(device, HABITBULL, { revive: true });
   expect([entries(device).length, stored(device, 'completion')]).toEqual([4, 7]);
+});
+
+test('undo outlasts a restart, and leaves earlier imports, edited tasks and no words', async () => {
+  const device = await createDevice();
+  await bring(device, FOREST);
+  await bring(device, TICKTICK);
+  await device.store.run(() => ({
+    put: [{ ...named(device, 'Water the plants').task, note: 'The fern too' }],
+  }));
+  device.passMinutes(23 * 60);
+  await device.restart();
+  await device.store.run(undoImport(QUIET));
+  expect(entries(device).map(({ task }) => task.title)).toEqual(['Water the plants']);
+  expect([stored(device, 'completion'), stored(device, 'session')]).toEqual([0, 3]);
+  expect([...device.storage.data.values()].join()).not.toMatch(/essay|Two pages|交房租/);
+  expect((await device.store.run(undoImport(QUIET))).refused).toBe('nothing-to-undo');
+});
+
+test('undo is refused after a day', async () => {
+  const device = await createDevice();
+  await bring(device, FOREST);
+  device.passMinutes(24 * 60);
+  expect((await device.store.run(undoImport(QUIET))).refused).toBe('nothing-to-undo');
+  expect(stored(device, 'session')).toBe(3);
 });
 
 test('an import that cannot be stored leaves nothing behind', async () => {

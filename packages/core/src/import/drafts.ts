@@ -1,12 +1,12 @@
 import { parse, v5 } from 'uuid';
 import { type Day, MINUTE } from '../calendar/day';
-import { dayAt, minuteOfDay } from '../calendar/zone';
 import type { Pace } from '../files/file';
 import type { Session } from '../focus/schema';
+import { unpaidSession } from '../focus/sessions';
 import { type Draft, withFields } from '../records/record';
 import { NOTE_MAX, TITLE_MAX } from '../records/text';
-import { completionOf } from '../tasks/ticks';
 import type { Completion, Task } from '../tasks/schema';
+import { completionOf } from '../tasks/ticks';
 import { fits, shortened } from './cells';
 import type { Here, Incoming, IncomingSession, IncomingTask, Source } from './incoming';
 import type { Tally } from './tally';
@@ -57,37 +57,29 @@ function taskOf(id: string, incoming: IncomingTask, here: Here, tally: Tally): D
   };
 }
 
-/** It earns nothing and leaves the pet alone. Its day follows the offset that it was written with. */
+/** Its day follows the offset that it was written with. */
 function sessionOf(
   source: Source,
   { key, startedAt, endedAt, offset, completed, note }: IncomingSession,
   here: Here,
   tally: Tally,
 ): Draft<Session> {
-  const zone = (): number => offset;
-  // A finished 25 minutes can be written a second short.
-  const actualMin = Math.floor((endedAt - startedAt + (completed ? 2000 : 0)) / MINUTE);
-  return {
-    kind: 'session',
-    id: `${source}:${key.replace('#', '.')}`,
-    source: 'import',
-    taskId: null,
-    mode: 'free',
-    plannedMin: null,
-    startedAt,
-    endedAt,
-    day: dayAt(startedAt, zone, here.dayStart),
-    date: dayAt(startedAt, zone),
-    startMinute: minuteOfDay(startedAt, zone),
-    actualMin,
-    locked: false,
-    state: completed ? 'completed' : 'abandoned',
-    coins: 0,
-    xp: 0,
-    effect: {},
-    soundId: null,
-    ...(note !== '' && { note: noteOf(note, tally) }),
-  };
+  const session = unpaidSession(
+    {
+      id: `${source}:${key.replace('#', '.')}`,
+      source: 'import',
+      taskId: null,
+      startedAt,
+      endedAt,
+      // A finished 25 minutes can be written a second short.
+      actualMin: Math.floor((endedAt - startedAt + (completed ? 2000 : 0)) / MINUTE),
+      state: completed ? 'completed' : 'abandoned',
+    },
+    () => offset,
+    here.dayStart,
+  );
+  if (note !== '') session.note = noteOf(note, tally);
+  return session;
 }
 
 /** Turns the neutral shape into records. */

@@ -32,7 +32,7 @@ interface LoopHabit {
 }
 
 /** The texts of an export: Habits.csv, the combined Checkmarks.csv, and each habit's by its number. */
-export interface LoopFiles {
+interface LoopFiles {
   habits: string;
   combined: string | null;
   own: ReadonlyMap<number, string>;

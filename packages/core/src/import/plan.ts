@@ -56,7 +56,7 @@ export function countsOf({ tasks, completions, sessions }: Drafts): Counts {
 }
 
 /** Visits records a page at a time with their stored versions, so that each page is read once. */
-export async function forEachPage<R extends Draft>(
+async function forEachPage<R extends Draft>(
   records: readonly R[],
   { history }: Context,
   pace: Pace,

@@ -3,7 +3,7 @@ import { DAY } from '../calendar/day';
 export type MemberSource = 'purchase' | 'challenge';
 
 /** Days of membership, bought or earned at an instant. */
-export interface Grant {
+interface Grant {
   source: MemberSource;
   days: number;
   at: number;
@@ -15,7 +15,7 @@ export interface MemberTerm {
   memberSource: MemberSource | null;
 }
 
-export const NO_TERM: MemberTerm = { memberUntil: null, memberSource: null };
+const NO_TERM: MemberTerm = { memberUntil: null, memberSource: null };
 
 /** Each grant adds its days to the later of its own time and the end so far. */
 export const termOf = (grants: readonly Grant[], before: MemberTerm = NO_TERM): MemberTerm =>

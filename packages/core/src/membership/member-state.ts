@@ -6,7 +6,7 @@ import { isRunning, type MemberTerm } from './grants';
 import { withUnclaimedRewards } from './rewards';
 
 /** The backend's last word on one account. */
-export interface Confirmation extends MemberTerm {
+interface Confirmation extends MemberTerm {
   userId: string;
   isMember: boolean;
   /** By the device's clock, which is the one that it is compared with. */
@@ -18,12 +18,12 @@ export interface MemberState extends MemberTerm {
   status: 'free' | 'member' | 'unverified' | 'lapsed';
 }
 
-export const TRUSTED_FOR = 72 * HOUR;
+const TRUSTED_FOR = 72 * HOUR;
 
 export const confirmation = defineSlot<Confirmation | null>('confirmation', null, 'device');
 
 /** Signing out, or in as someone else, leaves the last account's membership behind. */
-export function ownConfirmation(state: State): Confirmation | undefined {
+function ownConfirmation(state: State): Confirmation | undefined {
   const held = confirmation.get(state);
   return held && held.userId === account.get(state)?.userId ? held : undefined;
 }

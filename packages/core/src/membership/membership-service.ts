@@ -22,7 +22,7 @@ export interface MembershipService {
   claim(claim: Claim): Promise<'claimed' | ClaimRefusal>;
 }
 
-export interface LocalMembershipService extends MembershipService {
+interface LocalMembershipService extends MembershipService {
   /** Days that no run earned, and so never reach the backend. For tests. */
   grantReward(days: number): Promise<void>;
 }

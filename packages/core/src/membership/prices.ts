@@ -2,7 +2,7 @@ import type { Language } from '../settings/settings';
 import type { Price } from './schema';
 
 /** The currencies that a server may price in, with how many of the smallest unit make one. */
-export const MINOR_UNITS = {
+const MINOR_UNITS = {
   aud: 100,
   cad: 100,
   chf: 100,

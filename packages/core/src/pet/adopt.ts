@@ -4,7 +4,7 @@ import type { Command, Refusal } from '../store/command';
 import { announcedLevel, stagedLevel } from './milestones';
 import type { Species } from './species';
 
-export interface Adoption {
+interface Adoption {
   language: Language;
   species: Species;
   name: string;

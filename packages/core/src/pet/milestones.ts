@@ -24,7 +24,7 @@ export function levelIn(slot: LevelSlot, state: State): number | null {
   return seen && seen.bornAt === state.pet?.bornAt ? seen.level : null;
 }
 
-export function levelUpBetween(seen: number | null, level: number): LevelUp | null {
+function levelUpBetween(seen: number | null, level: number): LevelUp | null {
   if (seen === null || level <= seen) return null;
   return { level, evolvedFrom: stageOf(seen) === stageOf(level) ? null : stageOf(seen) };
 }

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../calendar/day';
 import { rewardFor } from '../focus/rewards';
+import { focusStreak } from '../focus/streak';
 import { createDevice } from '../testing/device';
 import { sessionDraft } from '../testing/drafts';
-import { focusStreak } from '../focus/streak';
 import { coinsOf } from '../wallet/wallet';
 import { renamePet } from './adopt';
 import { NEWBORN } from './attributes';

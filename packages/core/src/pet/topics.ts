@@ -1,7 +1,7 @@
 import { type Day, daysBetween, HOUR, MINUTE } from '../calendar/day';
 import { dayAt, minuteOfDay, type Zone } from '../calendar/zone';
-import type { State } from '../store/state';
 import { focusStreak, lastFocusDay } from '../focus/streak';
+import type { State } from '../store/state';
 import type { Mood } from './mood';
 
 type TimeOfDay = 'morning' | 'afternoon' | 'evening' | 'night';

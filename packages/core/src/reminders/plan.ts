@@ -7,9 +7,9 @@ import { isWanted, reminderDays, reminderInstant } from './days';
 import { snoozes } from './snooze';
 
 /** iOS holds 64, and the timer needs the rest. */
-export const PENDING_MAX = 60;
+const PENDING_MAX = 60;
 /** When more are due than fit, this many places are kept for one reminder a day, so that they last. */
-export const DIGEST_DAYS = 28;
+const DIGEST_DAYS = 28;
 
 export interface Reminder {
   id: string;

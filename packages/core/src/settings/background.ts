@@ -11,7 +11,7 @@ export const backgroundSetAt = defineSlot<number | null>('backgroundSetAt', null
 export const PHOTO_SIDE = 1440;
 export const PHOTO_MAX_CHARS = 6_000_000;
 
-export type PhotoProblem = 'photo-unreadable' | 'photo-too-large';
+type PhotoProblem = 'photo-unreadable' | 'photo-too-large';
 
 export function photoProblem(image: string): PhotoProblem | null {
   if (image.length > PHOTO_MAX_CHARS) return 'photo-too-large';

@@ -1,13 +1,14 @@
+import { minutesOf } from '../focus/sessions';
 import type { Query } from '../store/command';
 import { countOccurrences } from '../tasks/occurrences';
-import { completedIn, minutesOf, readFacts } from './facts';
+import { completedIn, readFacts } from './facts';
 import { rangeOf, THIS_WEEK } from './period';
 
-export const WEEK_TARGET_MINUTES = 600;
+const WEEK_TARGET_MINUTES = 600;
 
 /** Each part's points out of 100. */
 export const WEIGHTS = { tasks: 50, sessions: 30, minutes: 20 } as const;
-export type PartName = keyof typeof WEIGHTS;
+type PartName = keyof typeof WEIGHTS;
 export const PART_NAMES = Object.keys(WEIGHTS) as PartName[];
 
 export interface Part {

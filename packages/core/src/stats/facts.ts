@@ -34,8 +34,5 @@ export async function readFacts(state: State, context: Context, range: DayRange)
   return { sessions, tasks };
 }
 
-export const minutesOf = (sessions: readonly Session[]): number =>
-  sessions.reduce((sum, session) => sum + session.actualMin, 0);
-
 export const completedIn = (sessions: readonly Session[]): number =>
   sessions.filter((session) => session.state === 'completed').length;

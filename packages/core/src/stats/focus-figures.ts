@@ -1,7 +1,8 @@
 import { addDays, type Day, type DayRange, daysBetween, weekdayOf } from '../calendar/day';
 import type { Session } from '../focus/schema';
+import { minutesOf } from '../focus/sessions';
 import { bucketIndex, type Buckets, HOURS, sumInto } from './buckets';
-import { completedIn, minutesOf } from './facts';
+import { completedIn } from './facts';
 import { lengthInDays, soFar } from './period';
 
 export interface FocusFigures {

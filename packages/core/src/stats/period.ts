@@ -65,7 +65,7 @@ export function rangeBefore(period: Period, today: Day): DayRange | null {
   return { from: addDays(period.from, -lengthInDays(period)), to: addDays(period.from, -1) };
 }
 
-export type RangeProblem = 'too-early' | 'reversed' | 'in-future';
+type RangeProblem = 'too-early' | 'reversed' | 'in-future';
 
 export function rangeProblem({ from, to }: DayRange, today: Day): RangeProblem | null {
   if (from < FIRST_DAY) return 'too-early';

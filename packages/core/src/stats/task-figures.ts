@@ -1,11 +1,12 @@
 import type { Day, DayRange } from '../calendar/day';
+import { minutesOf } from '../focus/sessions';
 import { groupBy } from '../store/grouping';
 import { completionRate, type Occurrence, type Rate } from '../tasks/occurrences';
 import { bucketIndex, sumInto } from './buckets';
-import { type Facts, minutesOf } from './facts';
+import type { Facts } from './facts';
 import type { Frame } from './focus-figures';
 
-export interface TaskTime {
+interface TaskTime {
   taskId: string;
   title: string;
   minutes: number;

@@ -1,5 +1,5 @@
 import { type Stored, withFields } from '../records/record';
-import { type Catalog, EMPTY_CATALOG } from './catalog';
+import { type Catalog, EMPTY_CATALOG, nextStamp } from './catalog';
 import type { Change, Context } from './command';
 import { editProgress, updateCatalog } from './derive';
 import type { Documents } from './documents';
@@ -42,7 +42,7 @@ export async function applyChange(
   if (put.length + write.length + staleTasks.length === 0 && rewindStampTo === undefined) return;
   const catalog = (await documents.get<Catalog>('catalog')) ?? EMPTY_CATALOG;
   let stamp = write.reduce((a, b) => Math.max(a, b.updatedAt), rewindStampTo ?? catalog.stamp);
-  if (put.length > 0) stamp = Math.max(now, stamp + 1);
+  if (put.length > 0) stamp = nextStamp(stamp, now);
 
   const edits = new Map<string, RowEdit>();
   const editOf = (taskId: string): RowEdit =>

@@ -10,6 +10,9 @@ export interface Catalog {
 
 export const EMPTY_CATALOG: Catalog = { stamp: 0, pages: {} };
 
+/** The `updatedAt` of what is put now. It never runs backward, and no two commits share one. */
+export const nextStamp = (latest: number, now: number): number => Math.max(now, latest + 1);
+
 export const pagesUnder = (catalog: Catalog, prefix: string): string[] =>
   Object.keys(catalog.pages)
     .filter((name) => name.startsWith(prefix))

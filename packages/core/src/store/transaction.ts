@@ -22,7 +22,7 @@ export interface Environment {
   breathe(): Promise<void>;
 }
 
-export interface Transaction {
+interface Transaction {
   state: State;
   context: Context;
   /** Stores the change and returns what is then in memory. */

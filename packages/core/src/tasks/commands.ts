@@ -14,11 +14,11 @@ import {
 } from './form';
 import { exceedsLimit } from './limit';
 import type { TaskEntry } from './progress';
-import { edited, newTask, withArchived } from './revision';
+import { edited, newTask, taskTombstone, withArchived } from './revision';
 import type { Completion, Task } from './schema';
 
 /** `refused` is the first of the `problems`. */
-export type InvalidForm = Refusal<FormProblem> & { problems: FormProblems };
+type InvalidForm = Refusal<FormProblem> & { problems: FormProblems };
 
 function invalid(problems: FormProblems): InvalidForm | undefined {
   const [refused] = Object.values(problems) as FormProblem[];
@@ -75,7 +75,7 @@ export interface Deleted {
   sessions: Session[];
 }
 
-/** Also deletes the task's completions and unlinks its sessions. Its tombstone keeps no words. */
+/** Also deletes the task's completions and unlinks its sessions. */
 export const deleteTask = (taskId: string): Command<TaskGone, { deleted: Deleted }> =>
   onTask<never, { deleted: Deleted }>(taskId, async (entry, _state, { history }) => {
     const facts = await history.factsOf(entry);
@@ -83,7 +83,7 @@ export const deleteTask = (taskId: string): Command<TaskGone, { deleted: Deleted
     const sessions = facts.sessions.filter(isLive);
     return {
       put: [
-        tombstone({ ...entry.task, title: '-', note: '' }),
+        taskTombstone(entry.task),
         ...completions.map(tombstone),
         ...sessions.map((session) => ({ ...session, taskId: null })),
       ],

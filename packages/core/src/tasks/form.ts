@@ -6,7 +6,7 @@ import type { Repeat, Task, TaskType } from './schema';
 export const TARGET_COUNT_MAX = 100_000;
 export const TARGET_HOURS_MAX = 10_000;
 export const EARLIEST_DAY = '2000-01-01' as Day;
-export const LATEST_DAY = '2099-12-31' as Day;
+const LATEST_DAY = '2099-12-31' as Day;
 
 /** What the editor holds. It keeps every answer, also those that the chosen type leaves unused. */
 export interface TaskForm {

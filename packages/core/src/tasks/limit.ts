@@ -1,10 +1,11 @@
+import { isChallengeHabit } from '../challenges/active';
 import { isMember } from '../membership/member-state';
 import type { State } from '../store/state';
 import { finishedOn, type TaskEntry } from './progress';
 
 export const FREE_ACTIVE_TASKS = 3;
 
-export const countsTowardLimit = (entry: TaskEntry): boolean =>
+const countsTowardLimit = (entry: TaskEntry): boolean =>
   entry.task.type !== 'normal' && !entry.task.archived && finishedOn(entry) === null;
 
 /** How many more goals and habits may become active. */
@@ -20,17 +21,10 @@ export function exceedsLimit(state: State, now: number, next: TaskEntry): boolea
   return !wasActive && countsTowardLimit(next) && activeTasksLeft(state, now) === 0;
 }
 
-const NONE: ReadonlySet<string> = new Set();
-
 /** The goals and habits past the free limit: all but a challenge's habit and the oldest. */
-export function readOnlyTasks(
-  { tasks, challenges }: Pick<State, 'tasks' | 'challenges'>,
-  member: boolean,
-): ReadonlySet<string> {
-  if (member) return NONE;
-  const challenged = (id: string): number =>
-    Number(challenges.some(({ state, taskId }) => state === 'active' && taskId === id));
-  const ranked = [...tasks.values()]
+function readOnlyTasks(state: State): ReadonlySet<string> {
+  const challenged = (id: string): number => Number(isChallengeHabit(state, id));
+  const ranked = [...state.tasks.values()]
     .filter(countsTowardLimit)
     .map(({ task }) => task)
     .sort(
@@ -47,7 +41,7 @@ export function isReadOnly(state: State, now: number, taskId: string): boolean {
   if (isMember(state, now)) return false;
   let held = known.get(state.tasks);
   if (held?.[0] !== state.challenges) {
-    held = [state.challenges, readOnlyTasks(state, false)];
+    held = [state.challenges, readOnlyTasks(state)];
     known.set(state.tasks, held);
   }
   return held[1].has(taskId);

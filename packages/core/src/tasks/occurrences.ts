@@ -1,6 +1,5 @@
 import { type Day, type DayRange, isWithin } from '../calendar/day';
 import { countDays, type DayMask, latestIn } from '../calendar/day-mask';
-import { inMonth } from './by-month';
 import {
   daysBefore,
   daysThrough,
@@ -10,14 +9,15 @@ import {
   monthIndex,
   wholeMonth,
 } from '../calendar/month-grid';
+import { inMonth } from './by-month';
 import { finishedOn, lastDoneDay, type TaskEntry, ticksIn } from './progress';
 import { firstDayOf, repeatMask, repeats, type Stretch, stretchesIn, termsOf } from './schedule';
 import { quotaMask } from './weekly-quota';
 
 /** An occurrence is `open` while it has come due and can still be done in time. */
-export type OccurrenceState = 'done' | 'missed' | 'open';
+type OccurrenceState = 'done' | 'missed' | 'open';
 export type Tally = Record<OccurrenceState, number>;
-export type MonthOutcome = Record<OccurrenceState, DayMask>;
+type MonthOutcome = Record<OccurrenceState, DayMask>;
 
 const STATES = ['done', 'missed', 'open'] as const;
 

@@ -1,5 +1,6 @@
 import { type Day, daysBetween } from '../calendar/day';
 import type { Session } from '../focus/schema';
+import { minutesOf } from '../focus/sessions';
 import { isLive } from '../records/record';
 import { focusMinutes, type TaskEntry } from './progress';
 
@@ -15,9 +16,7 @@ export interface Pace {
 }
 
 export const minutesOn = (sessions: readonly Session[], taskId: string, day: Day): number =>
-  sessions
-    .filter((session) => session.taskId === taskId && session.day === day && isLive(session))
-    .reduce((sum, session) => sum + session.actualMin, 0);
+  minutesOf(sessions.filter((each) => each.taskId === taskId && each.day === day && isLive(each)));
 
 /** The pace of a goal that is measured in focus time. `minutesToday` comes from `minutesOn`. */
 export function goalPace(entry: TaskEntry, minutesToday: number, today: Day): Pace | null {

@@ -1,6 +1,7 @@
 import { type Day, dayOfMonth, monthOf } from '../calendar/day';
 import { bitOf, countDays, type DayMask, latestIn } from '../calendar/day-mask';
 import type { Session } from '../focus/schema';
+import { minutesOf } from '../focus/sessions';
 import type { Stored } from '../records/record';
 import { type ByMonth, inMonth, monthsOf, valuesOf } from './by-month';
 import { currentRepeat } from './schedule';
@@ -41,7 +42,7 @@ export function marksOf(completions: readonly Completion[]): Marks {
 }
 
 export const focusTimeOf = (sessions: readonly Session[]): FocusTime => [
-  sessions.reduce((sum, session) => sum + session.actualMin, 0),
+  minutesOf(sessions),
   sessions.map((session) => session.day).reduce((a, b) => (a > b ? a : b)),
 ];
 

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../calendar/day';
-import type { Draft } from '../records/record';
+import { type Draft, tombstone } from '../records/record';
 import { isSameRepeat, type TaskFields } from './form';
 import { isDone, lastDoneDay, type TaskEntry } from './progress';
 import {
@@ -61,6 +61,17 @@ export const newTask = (
   schedules: [{ from: fields.startDate, repeat }],
   archived: false,
   createdAt: now,
+});
+
+/** A deleted task keeps none of its words. */
+export const taskTombstone = <T extends Draft<Task>>(task: T): T =>
+  tombstone({ ...task, title: '-', note: '' });
+
+/** The task with its first schedule beginning on another day. */
+export const startingOn = (task: Task, startDate: Day): Task => ({
+  ...task,
+  startDate,
+  schedules: task.schedules.map((each, i) => (i === 0 ? { ...each, from: startDate } : each)),
 });
 
 /** The day from which an edit made today holds. */

@@ -12,7 +12,7 @@ import { SCHEDULES_MAX } from './schedule';
 
 const upTo = (max: number): z.ZodInt => z.int().min(1).max(max);
 
-export const repeatSchema = z.discriminatedUnion('rule', [
+const repeatSchema = z.discriminatedUnion('rule', [
   z.object({ rule: z.literal('none') }),
   z.object({ rule: z.literal('daily') }),
   z.object({ rule: z.literal('weekly'), weekdays: z.array(upTo(7)).min(1).max(7) }),

@@ -14,7 +14,7 @@ type DayRefusal = Refusal<'future-day'> | MembersOnly;
 export type TickCommand = Command<DayRefusal | TaskGone>;
 
 /** Two devices that tick the same task on the same day state the same fact. */
-export const completionId = (taskId: string, day: Day): string => `${taskId}:${day}`;
+const completionId = (taskId: string, day: Day): string => `${taskId}:${day}`;
 
 export const completionOf = (taskId: string, day: Day): Draft<Completion> => ({
   kind: 'completion',

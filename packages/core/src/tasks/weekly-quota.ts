@@ -1,7 +1,7 @@
 import { addDays, type Day, daysIn, mondayOf } from '../calendar/day';
 import type { DayMask } from '../calendar/day-mask';
-import { inMonth } from './by-month';
 import { daysBefore, gridAt, type MonthGrid } from '../calendar/month-grid';
+import { inMonth } from './by-month';
 import { isDone, isRest, type TaskEntry } from './progress';
 import { firstDayOf, scheduleOn, type Stretch } from './schedule';
 
@@ -46,7 +46,7 @@ export function quotaMask(
   return due & days;
 }
 
-export interface WeekProgress {
+interface WeekProgress {
   done: number;
   quota: number;
 }

@@ -19,7 +19,7 @@ export function localTime(text: string, zone: Zone = zoneNamed('Asia/Shanghai'))
 }
 
 /** A real store on a clock that the test moves. */
-export interface TestDevice {
+interface TestDevice {
   store: Store;
   storage: Storage;
   clock: Clock;

@@ -8,7 +8,7 @@ import { completionOf } from '../tasks/ticks';
 import { sessionDraft, taskDraft } from './drafts';
 import { createRandom } from './random';
 
-export interface HistorySize {
+interface HistorySize {
   days: number;
   openTasks: number;
   dueToday: number;
@@ -58,7 +58,7 @@ const TITLES: Record<Language, { habits: string[]; verbs: string[]; subjects: st
   },
 };
 
-export interface HistoryOptions {
+interface HistoryOptions {
   seed: number;
   now: number;
   zone: Zone;

@@ -1,6 +1,6 @@
 import type { KeyValueFile } from '../store/journaled-storage';
 
-export interface FakeFiles {
+interface FakeFiles {
   open(name: string): KeyValueFile;
   /** Every write after this many more throws, as if the app had been killed. */
   writesLeft: number;

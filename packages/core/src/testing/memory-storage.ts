@@ -1,6 +1,6 @@
 import type { Storage } from '../store/storage';
 
-export interface MemoryStorage extends Storage {
+interface MemoryStorage extends Storage {
   data: Map<string, string>;
   /** Every key that was read and found, in order. */
   reads: string[];

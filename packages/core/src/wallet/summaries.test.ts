@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, HOUR } from '../calendar/day';
+import { focusStreak } from '../focus/streak';
 import { ACTIONS, INTERACTIONS } from '../pet/interactions';
 import { petStatus } from '../pet/status';
 import { createDevice } from '../testing/device';
 import { sessionDraft } from '../testing/drafts';
-import { focusStreak } from '../focus/streak';
 import { coinsOf } from './wallet';
 
 const timeOf = (fact) => fact.at ?? fact.startedAt;

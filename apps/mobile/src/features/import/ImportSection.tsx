@@ -1,4 +1,5 @@
 import { DATE_ORDERS } from '@focus/core/import/dates';
+import { undoableImport } from '@focus/core/import/undo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
@@ -6,7 +7,7 @@ import Import from 'lucide-react-native/icons/import';
 import { type ReactNode, useRef, useState } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
-import { useStore } from '../../state/store';
+import { useTimed } from '../../state/time';
 import { Button } from '../../ui/Button';
 import { Card, Column, Section } from '../../ui/layout';
 import { ListRow } from '../../ui/rows';
@@ -25,18 +26,21 @@ import {
   replan,
   type Step,
   undoLastImport,
-  useReceipt,
 } from './imports';
 import { importText } from './text';
 
 function LastImport(): ReactNode {
   const t = useText(importText);
   const { undo } = useText(commonText);
-  const [receipt, busy] = [useReceipt(), useBusy()];
-  const profile = useStore((state) => state.profile);
-  if (receipt?.profile !== profile) return null;
+  const [receipt, busy] = [useTimed(undoableImport), useBusy()];
+  if (!receipt) return null;
   return (
-    <Banner tone="accent" glyph={CircleCheck} text={t.added(receipt.counts)} testID="import-done">
+    <Banner
+      tone="accent"
+      glyph={CircleCheck}
+      text={t.added(receipt.counts) + t.undoWindow}
+      testID="import-done"
+    >
       <Button
         small
         kind="quiet"

@@ -1,16 +1,11 @@
-import { stageOf } from '@focus/core/files/file';
-import {
-  type ImportChoices,
-  importFile,
-  type Receipt,
-  undoImport,
-} from '@focus/core/import/commands';
+import { type Pace, stageOf } from '@focus/core/files/file';
+import { type ImportChoices, importFile } from '@focus/core/import/commands';
 import type { DateOrder } from '@focus/core/import/dates';
 import { IMPORT_LIMITS, type ImportRefusal } from '@focus/core/import/incoming';
 import { type Plan, planImport } from '@focus/core/import/plan';
 import { describeProblem } from '@focus/core/import/problems';
 import { type ImportFile, readImport } from '@focus/core/import/read';
-import { create } from 'zustand';
+import { undoImport } from '@focus/core/import/undo';
 import { commonText } from '../../i18n/common';
 import { pickFile } from '../../platform/files';
 import { currentText } from '../../state/language';
@@ -36,15 +31,19 @@ export interface DateQuestion {
 
 export type Step = Preview | DateQuestion | { step: 'problem'; message: string } | null;
 
-/** The last import, which can be undone until the app is closed. */
-export const useReceipt = create<Receipt | null>(() => null);
-
 const problem = (refusal: ImportRefusal): Step => ({
   step: 'problem',
   message: describeProblem(refusal, store.getState().settings.language),
 });
 
 const unreadable = (): Step => ({ step: 'problem', message: currentText(dataText).unreadable });
+
+const previewOf = async (file: ImportFile, revive: boolean, pace: Pace): Promise<Preview> => ({
+  step: 'preview',
+  file,
+  revive,
+  plan: await store.query(planImport(file, revive, pace)),
+});
 
 export const readFile = (read: () => Promise<Uint8Array>, order?: DateOrder): Promise<Step> =>
   runJob(currentText(importText).reading, async (pace): Promise<Step> => {
@@ -58,16 +57,10 @@ export const readFile = (read: () => Promise<Uint8Array>, order?: DateOrder): Pr
     const file = await readImport(bytes, here, stageOf(pace, 0, 0.8), order);
     if (file.refused === 'ambiguous-dates') return { step: 'dates', bytes, example: file.value! };
     if (file.refused) return problem(file);
-    const plan = await store.query(planImport(file, false, stageOf(pace, 0.8, 0.9)));
+    const preview = await previewOf(file, false, stageOf(pace, 0.8, 0.9));
     // With all of an earlier import undone or deleted, picking its file again means wanting it back.
-    const revive = plan.deleted > 0 && plan.present === 0;
-    if (!revive) return { step: 'preview', file, plan, revive };
-    return {
-      step: 'preview',
-      file,
-      revive,
-      plan: await store.query(planImport(file, true, stageOf(pace, 0.9, 1))),
-    };
+    const { deleted, present } = preview.plan;
+    return deleted > 0 && present === 0 ? previewOf(file, true, stageOf(pace, 0.9, 1)) : preview;
   }).catch(unreadable);
 
 export async function pickImport(): Promise<Step> {
@@ -79,25 +72,14 @@ export async function pickImport(): Promise<Step> {
 }
 
 export const replan = ({ file }: Preview, revive: boolean): Promise<Step> =>
-  runJob(currentText(importText).reading, async (pace): Promise<Step> => {
-    return {
-      step: 'preview',
-      file,
-      revive,
-      plan: await store.query(planImport(file, revive, pace)),
-    };
-  }).catch(unreadable);
+  runJob(currentText(importText).reading, (pace) => previewOf(file, revive, pace)).catch(
+    unreadable,
+  );
 
 export async function undoLastImport(): Promise<void> {
-  const receipt = useReceipt.getState();
-  if (!receipt) return;
   const t = currentText(importText);
-  const outcome = await runJob(t.undoing, (pace) =>
-    perform(undoImport(receipt, stageOf(pace, 0, 0.6))),
-  );
-  if (outcome.refused) return;
-  useReceipt.setState(null, true);
-  toast(t.undone);
+  const outcome = await runJob(t.undoing, (pace) => perform(undoImport(stageOf(pace, 0, 0.6))));
+  if (outcome.refused !== 'write-failed') toast(outcome.refused ? t.nothingToUndo : t.undone);
 }
 
 export async function commitImport(file: ImportFile, choices: ImportChoices): Promise<void> {
@@ -106,7 +88,6 @@ export async function commitImport(file: ImportFile, choices: ImportChoices): Pr
     perform(importFile(file, choices, stageOf(pace, 0, 0.6))),
   );
   if (outcome.refused) return;
-  useReceipt.setState(outcome.receipt, true);
   haptic('reward');
   toast(t.done, { label: currentText(commonText).undo, onPress: () => void undoLastImport() });
 }

@@ -10,7 +10,7 @@ import { paletteFor } from '../../ui/palette';
 import { petSvg } from '../pet/art/markup';
 import { renderReport } from './template';
 
-export interface ReportPage {
+interface ReportPage {
   html: string;
   /** For the file, without its ending. */
   name: string;
