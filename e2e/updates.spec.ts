@@ -49,6 +49,18 @@ async function leaveForAnHour(app) {
   await app.page.clock.fastForward('01:00:00');
 }
 
+/** Runs in the page: as on a slow device, files are still loading when the new version agrees to take over. */
+function loadDuringTakeOver() {
+  const { postMessage } = ServiceWorker.prototype;
+  ServiceWorker.prototype.postMessage = async function (...args) {
+    postMessage.apply(this, args);
+    for (const end = Date.now() + 1500; Date.now() < end; ) {
+      void fetch('/icon.svg').catch(() => undefined);
+      await new Promise((resolve) => setTimeout(resolve, 20));
+    }
+  };
+}
+
 test('a new version waits for an edit and a session, then arrives in the unattended tab', async ({
   app,
   page,
@@ -96,6 +108,7 @@ test('an old tab keeps its screens while another is open, and a reload of the la
 
   await second.close();
   await context.setOffline(true);
+  await page.addInitScript(loadDuringTakeOver);
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator(NEW_VERSION)).toHaveCount(1);
   await app.tap('tab-me', 'me-settings');

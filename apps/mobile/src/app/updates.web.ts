@@ -10,14 +10,27 @@ const isUnattended = (): boolean =>
   navigationRef.getRootState()?.routes.length === 1 &&
   !document.querySelector('[aria-modal="true"]');
 
+const NUDGE_MS = 1000;
+
+/**
+ * Chromium stops the old service worker to make way for the new one. A request at that moment starts it again, and
+ * the change is put off for up to five minutes, or until a page or a worker loads. So this loads a worker that does nothing.
+ */
+function nudge(): void {
+  const worker = new Worker('/take-over.js');
+  setTimeout(() => worker.terminate(), NUDGE_MS);
+}
+
 /** Reloads into the version that is waiting, if public/take-over.js agrees. */
 function switchVersion({ waiting }: ServiceWorkerRegistration): void {
   if (!waiting || isCovered(store.getState())) return;
   // Nothing may be typed or started between the question and the reload.
   document.body.inert = true;
   waiting.onstatechange = () => location.reload();
+  const nudging = setInterval(nudge, NUDGE_MS);
   const { port1, port2 } = new MessageChannel();
   port1.onmessage = function refused() {
+    clearInterval(nudging);
     document.body.inert = false;
     waiting.onstatechange = null;
   };
