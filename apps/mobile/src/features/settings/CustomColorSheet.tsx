@@ -33,7 +33,7 @@ export function CustomColorSheet({ onClose }: { onClose(): void }): ReactNode {
   async function save(): Promise<void> {
     const { refused } = await perform(chooseCustomColor(code));
     if (refused === 'not-a-color') setInvalid(true);
-    else onClose();
+    else if (refused !== 'write-failed') onClose();
   }
 
   return (
