@@ -1,6 +1,7 @@
 import { HOUR } from '@focus/core/calendar/day';
 import { ACTIONS } from '@focus/core/pet/interactions';
-import { sessionDraft } from '@focus/core/testing/drafts';
+import { completionOf } from '@focus/core/tasks/ticks';
+import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { expect, test } from './support/app';
 
 const focused = (fields) => ({
@@ -88,6 +89,29 @@ test('many badges make one moment, and the grid shows what is left', async ({ ap
   await expect(app.id('achievements-tally')).toContainText(/^4 of/);
   await expect(app.id('badge-first-session')).toContainText('17 Mar 2027');
   await expect(app.id('badge-hours-10')).toContainText('2 / 10');
+});
+
+test('a goal finished on a day long past earns its badge, clear of the screen’s header', async ({
+  app,
+}) => {
+  await app.open('/tasks/detail/old', {
+    prepare: ({ store }) =>
+      store.run(() => ({
+        put: [
+          taskDraft('old', '2027-03-01', { type: 'goal', targetCount: 1 }),
+          taskDraft('habit', '2027-03-01', { type: 'habit' }),
+          ...['2027-03-01', '2027-03-02', '2027-03-03'].map((day) => completionOf('habit', day)),
+        ],
+      })),
+  });
+  await expect(app.id('celebration')).toContainText('Off the mark');
+  await app.tap('calendar-2027-03-02', 'calendar-count-more');
+  await expect(app.id('celebration')).toContainText('Bullseye');
+  const [banner, back] = [
+    await app.id('celebration').boundingBox(),
+    await app.id('back').boundingBox(),
+  ];
+  expect(banner.y).toBeGreaterThan(back.y + back.height);
 });
 
 test('an item is tried on for free, bought once and kept', async ({ app, page }) => {

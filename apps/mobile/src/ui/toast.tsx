@@ -18,12 +18,14 @@ interface Action {
 const useToast = create<{ text?: string; action?: Action }>(() => ({}));
 const hide = (): void => useToast.setState({}, true);
 
+export const useToastShown = (): boolean => useToast(({ text }) => text !== undefined);
+
 /** A snackbar. A new one replaces the last. */
 export const toast = (text: string, action?: Action): void =>
   useToast.setState({ text, action }, true);
 
 /** Clears the tab bar, and a footer's button or the floating one above it. */
-const ABOVE_CONTROLS = 148;
+export const ABOVE_CONTROLS = 148;
 
 /** A modal hides the app's toast, so each has a host of its own, and the newest draws it. */
 const useHosts = create<string[]>(() => []);

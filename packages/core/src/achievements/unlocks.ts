@@ -28,3 +28,14 @@ export const unlockEarned: Command<never, { earned: Achievement[] }> = (state, {
   const earned = state.pet ? newlyEarned({ state, now, today }) : [];
   return { put: earned.map(({ id }) => ({ kind: 'unlock', id, at: now })), earned };
 };
+
+/** Also counts these tasks on their shelves, where a goal goes at once if it is finished on a day over a week ago. */
+export const unlockCounting =
+  (shelvedIds: readonly string[]): typeof unlockEarned =>
+  async (state, context) => {
+    const tasks = new Map(state.tasks);
+    for (const entry of await context.history.tasks(shelvedIds)) {
+      if (entry) tasks.set(entry.task.id, entry);
+    }
+    return unlockEarned({ ...state, tasks }, context);
+  };

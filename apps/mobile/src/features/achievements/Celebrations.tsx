@@ -1,19 +1,30 @@
-import { newlyEarned, unlockEarned } from '@focus/core/achievements/unlocks';
+import { newlyEarned, unlockCounting } from '@focus/core/achievements/unlocks';
 import { dayAt } from '@focus/core/calendar/zone';
 import { runningSession } from '@focus/core/focus/timer';
 import { isMember } from '@focus/core/membership/member-state';
 import { announcedLevel, claimLevel, levelIn, stagedLevel } from '@focus/core/pet/milestones';
 import { petStatus } from '@focus/core/pet/status';
+import type { State } from '@focus/core/store/state';
 import { isCatchingUp } from '@focus/core/sync/link';
 import { type ReactNode, useEffect, useState } from 'react';
 import { clock } from '../../platform/clock';
 import { store, useStore } from '../../state/store';
 import { onStateOrTime } from '../../state/time';
+import { useToastShown } from '../../ui/toast';
 import { onDemand } from '../pet/on-demand';
 import type { News } from './NewsBanner';
 
 /** Lets the tap that earned something be drawn first, and gathers a burst of commits into one moment. */
 const SETTLE_MS = 500;
+
+/** The tasks as they were at the last check. */
+let checked: State['tasks'] | undefined;
+
+function goalsShelvedSinceCheck({ tasks }: State): string[] {
+  const before = checked && checked !== tasks ? [...checked.values()] : [];
+  checked = tasks;
+  return before.flatMap(({ task }) => (task.type === 'goal' && !tasks.has(task.id) ? task.id : []));
+}
 
 /** Stores what has been earned. A failed write is tried again after the next change. */
 async function claimNews(): Promise<News | null> {
@@ -22,7 +33,10 @@ async function claimNews(): Promise<News | null> {
   // Half a download would show old levels and badges as news. A lapse can pause one for good.
   if (isCatchingUp(state) && isMember(state, now)) return null;
   const today = dayAt(now, clock.zone, state.settings.dayStart);
-  const unlocking = newlyEarned({ state, now, today }).length > 0 && store.run(unlockEarned);
+  const shelved = goalsShelvedSinceCheck(state);
+  const unlocking =
+    (shelved.length > 0 || newlyEarned({ state, now, today }).length > 0) &&
+    store.run(unlockCounting(shelved));
   const levelling =
     levelIn(announcedLevel, state) !== petStatus(state, now).level &&
     store.run(claimLevel(announcedLevel));
@@ -41,10 +55,11 @@ function Announcement(props: { news: News; onDone(news: null): void }): ReactNod
   return banner && <banner.NewsBanner {...props} />;
 }
 
-/** Watches for levels and badges. A moment that a new session interrupts waits until that session ends. */
+/** Watches for levels and badges. A moment waits for a session to end, and for a toast to leave its place. */
 export function Celebrations(): ReactNode {
   const [news, setNews] = useState<News | null>(null);
   const focusing = useStore((state) => runningSession.get(state) !== null);
+  const toasting = useToastShown();
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -63,5 +78,5 @@ export function Celebrations(): ReactNode {
     };
   }, []);
 
-  return news && !focusing && <Announcement news={news} onDone={setNews} />;
+  return news && !focusing && !toasting && <Announcement news={news} onDone={setNews} />;
 }

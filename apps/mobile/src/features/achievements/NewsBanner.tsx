@@ -11,6 +11,7 @@ import { useStore } from '../../state/store';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { makeStyles, useTheme } from '../../ui/theme';
+import { ABOVE_CONTROLS } from '../../ui/toast';
 import { radius, space } from '../../ui/tokens';
 import { useAppearance } from '../pet/own-pet';
 import { Likeness } from '../pet/Puppet';
@@ -23,14 +24,14 @@ export interface News {
 }
 
 const SHOWN_MS = 4200;
-const DROP_IN: Animation = {
+const COME_AND_GO: Animation = {
   duration: SHOWN_MS,
   frames: [
-    { y: -90, opacity: 0 },
-    { y: 5, at: 0.06 },
+    { y: 40, opacity: 0 },
+    { y: -5, at: 0.06 },
     { at: 0.09 },
     { at: 0.94 },
-    { y: -60, opacity: 0 },
+    { y: 24, opacity: 0 },
   ],
 };
 const FLOURISH: Animation = {
@@ -51,16 +52,16 @@ function wordsFor(
   return [earned!, badges.length === 1 ? t.asks[first!.measure](first!.goal) : t.whereBadges];
 }
 
-/** All the news in one card. Taps pass through it, and it leaves by itself. */
+/** All the news in one card, in the toast's place. Taps pass through it, and it leaves by itself. */
 export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): void }): ReactNode {
   const styles = useStyles();
   const { scale } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { species, stage, wearing } = useAppearance();
   const name = useStore((state) => state.pet?.name ?? '');
   const [title, detail] = wordsFor(news, useText(achievementsText), name);
   // A copy for each piece of news, so that one which replaces another gets its full time.
-  const dropIn = useMemo(() => news && { ...DROP_IN }, [news]);
+  const comeAndGo = useMemo(() => news && { ...COME_AND_GO }, [news]);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   useEffect(() => {
@@ -70,8 +71,8 @@ export function NewsBanner({ news, onDone }: { news: News; onDone(news: null): v
   }, [news, onDone]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + space.sm }]}>
-      <Motion animation={dropIn}>
+    <View role="status" style={[styles.place, { bottom: bottom + ABOVE_CONTROLS }]}>
+      <Motion animation={comeAndGo}>
         <Row gap="md" style={styles.card} testID="celebration">
           <Motion animation={FLOURISH}>
             {news.levelUp ? (

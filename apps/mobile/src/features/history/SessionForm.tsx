@@ -16,7 +16,7 @@ import { focusText } from '../focus/text';
 import { typedMinutes } from '../focus/typed-minutes';
 import { historyText } from './text';
 
-export interface SessionValues {
+interface SessionValues {
   minutes: number;
   taskId: string | null;
   note: string;
