@@ -7,6 +7,7 @@ import { petStatus } from '../pet/status';
 import type { State } from '../store/state';
 import { inMonth, monthsOf } from '../tasks/by-month';
 import { finishedOn, type TaskEntry } from '../tasks/progress';
+import { remembered } from '../tasks/remembered';
 import type { TaskType } from '../tasks/schema';
 import { bestStreak } from '../tasks/streak';
 import { type MonthSummary, summariesAt } from '../wallet/month-summary';
@@ -26,14 +27,16 @@ const monthly = <T>({ state, now }: Moment, read: (month: MonthSummary) => T): T
 const tasksOf = ({ state }: Moment, type: TaskType): TaskEntry[] =>
   [...state.tasks.values()].filter((entry) => entry.task.type === type);
 
-function ticksUpTo({ marks }: TaskEntry, today: Day): number {
+// These two walk a habit's whole history, and badges are checked after every change.
+const bestStreakOf = remembered(bestStreak);
+const ticksUpTo = remembered(({ marks }, today) => {
   const counts = monthsOf(marks).map((month) => {
     const done = inMonth(marks, month)![0];
     if (month > monthOf(today)) return 0;
     return countDays(month === monthOf(today) ? done & maskUpTo(dayOfMonth(today)) : done);
   });
   return sum(counts);
-}
+});
 
 // A run's instants are network time, and a check-in allows this device's clock to be a little behind it.
 const hasCome = (networkTime: number, now: number): boolean => networkTime <= now + CLOCK_TOLERANCE;
@@ -53,7 +56,7 @@ export const MEASURES = {
   eveningSessions: (at) => sum(monthly(at, (month) => month.evening)),
   focusStreak: ({ state, now, today }) => longestFocusStreak(summariesAt(state, now), today),
   habitTicks: (at) => sum(tasksOf(at, 'habit').map((entry) => ticksUpTo(entry, at.today))),
-  habitStreak: (at) => most(tasksOf(at, 'habit').map((entry) => bestStreak(entry, at.today))),
+  habitStreak: (at) => most(tasksOf(at, 'habit').map((entry) => bestStreakOf(entry, at.today))),
   goals: (at) =>
     tasksOf(at, 'goal')
       .map(finishedOn)

@@ -13,6 +13,12 @@ test('a named zone has the offset that @date-fns/tz finds', () => {
   }
 });
 
+test('the offset changes at the very minute at which summer time begins', () => {
+  const zone = namedZone('Europe/Berlin')!;
+  const change = Date.parse('2027-03-28T01:00Z');
+  expect([change - 1, change, change + 86_400_000].map(zone)).toEqual([60, 120, 120]);
+});
+
 test('an unknown or empty name is no zone', () => {
   expect([namedZone('Mars/Olympus'), namedZone('')]).toEqual([null, null]);
 });

@@ -17,11 +17,12 @@ const PLAIN_MONTHS = 3;
 
 const unpacked = new WeakMap<Packed, Months<unknown>>();
 
-// Single quotes need no escapes inside a stored string, which keeps reading it a plain copy.
-const pack = <T>(months: [Month, T][]): Packed => [
-  months.at(-1)![0],
-  JSON.stringify(Object.fromEntries(months)).replaceAll('"', "'"),
-];
+/** Adds later months, oldest first, without parsing what is packed already. */
+function pack(packed: Packed | undefined, months: [Month, unknown][]): Packed {
+  // Single quotes need no escapes inside a stored string, which keeps reading it a plain copy.
+  const text = JSON.stringify(Object.fromEntries(months)).replaceAll('"', "'");
+  return [months.at(-1)![0], packed ? `${packed[1].slice(0, -1)},${text.slice(1)}` : text];
+}
 
 function unpack<T>(packed: Packed): Months<T> {
   if (!unpacked.has(packed)) unpacked.set(packed, JSON.parse(packed[1].replaceAll("'", '"')));
@@ -54,13 +55,14 @@ export type MonthChange<T> = readonly [Month, T | undefined];
 export function withMonths<T>(values: ByMonth<T>, changes: readonly MonthChange<T>[]): ByMonth<T> {
   if (changes.length === 0) return values;
   const reachesBack = changes.some(([month]) => isPacked(values, month));
-  const next = { ...(reachesBack ? everyMonth(values) : values) } as Record<Month, T>;
+  const next = { ...(reachesBack ? everyMonth(values) : values) } as Record<Month, T> & ByMonth<T>;
   for (const [month, value] of changes) {
     if (value === undefined) delete next[month];
     else next[month] = value;
   }
-  if (Object.keys(next).length - Number('earlier' in next) <= PLAIN_MONTHS) return next;
-  const months = Object.entries(everyMonth<T>(next)).sort((a, b) => (a[0] < b[0] ? -1 : 1));
+  if (Object.keys(next).length <= PLAIN_MONTHS + (next.earlier ? 1 : 0)) return next;
+  const { earlier, ...plain } = next;
+  const months = Object.entries(plain).sort((a, b) => (a[0] < b[0] ? -1 : 1)) as [Month, T][];
   const latest = Object.fromEntries(months.splice(-PLAIN_MONTHS));
-  return { earlier: pack(months as [Month, T][]), ...latest };
+  return { earlier: pack(earlier, months), ...latest };
 }

@@ -1,5 +1,6 @@
 import { addDays, type Day, daysIn, mondayOf } from '../calendar/day';
 import { finishedOn, isDone, isRest, oneOffTickDays, type TaskEntry, ticksOn } from './progress';
+import { remembered } from './remembered';
 import { isScheduled, latestRepeat, nextRepeat, repeats, scheduleOn, termsOf } from './schedule';
 import { weekProgress } from './weekly-quota';
 
@@ -63,14 +64,7 @@ function repeatStanding(entry: TaskEntry, today: Day): Standing {
   return tickDays.at(-1) === today ? { ...open, group: 'done', day: today } : waiting(entry, today);
 }
 
-// An entry keeps its identity until it changes, so a tick works out one standing, not thousands.
-const known = new WeakMap<TaskEntry, { today: Day; found: Standing }>();
-
-export function standingOf(entry: TaskEntry, today: Day): Standing {
-  const held = known.get(entry);
-  if (held?.today === today) return held.found;
+export const standingOf = remembered((entry, today): Standing => {
   const repeating = entry.task.type === 'habit' ? habitStanding : repeatStanding;
-  const found = (repeats(entry.task) ? repeating : oneOffStanding)(entry, today);
-  known.set(entry, { today, found });
-  return found;
-}
+  return (repeats(entry.task) ? repeating : oneOffStanding)(entry, today);
+});
