@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './accounts/routes';
 import { aiRoutes } from './ai/routes';
 import type { Context } from './context';
+import { sharedCommits } from './database/shared-commits';
 import { sweepExpired } from './database/upkeep';
 import type { Routes } from './http/api';
 import { answerError, Refused } from './http/errors';
@@ -49,7 +50,10 @@ async function addApi(api: Routes, context: Context): Promise<void> {
   api.addHook('preValidation', async ({ body }) => {
     if (nestsDeeperThan(body, MAX_NESTING)) throw new Refused(400, 'too-deep');
   });
-  for (const routes of SUBJECTS) await api.register(async (own: Routes) => routes(own, context));
+  const commits = sharedCommits(api, context);
+  for (const routes of SUBJECTS) {
+    await api.register(async (own: Routes) => routes(own, context, commits));
+  }
 }
 
 /** Closing the app also closes the context's database. */
@@ -62,9 +66,14 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
     bodyLimit: 64 * 1024,
     requestTimeout: MINUTE,
     frameworkErrors: answerError,
+    // Given here, they also keep Fastify from loading its own compilers.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler as never,
+        buildSerializer: () => serializerCompiler as never,
+      },
+    },
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.removeContentTypeParser('text/plain');
   app.decorateRequest('account');

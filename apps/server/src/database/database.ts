@@ -28,10 +28,16 @@ async function postgresDialect(connectionString: string): Promise<PostgresDialec
   return new PostgresDialect({ pool });
 }
 
-/** Opens SQLite in `DATA_DIR`, or PostgreSQL at `DATABASE_URL`, and brings its tables up to date. */
-export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {
-  const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR);
-  const db = new Kysely<Tables>({ dialect });
+/** Connects to SQLite in `DATA_DIR`, or PostgreSQL at `DATABASE_URL`, at the first query. */
+export const connect = async ({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> =>
+  new Kysely<Tables>({
+    dialect: DATABASE_URL ? await postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR),
+  });
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(settings: Settings): Promise<Database> {
+  const { DATA_DIR, DATABASE_URL } = settings;
+  const db = await connect(settings);
   try {
     await migrate(db);
     return db;

@@ -3,7 +3,7 @@ import { accountsMigration } from '../accounts/migration';
 import { rateLimitsMigration } from '../http/shared-counts';
 import { leaderboardMigration } from '../leaderboard/migration';
 import { membershipMigration } from '../membership/migration';
-import { syncMigration } from '../sync/migration';
+import { segmentsMigration, syncMigration } from '../sync/migration';
 import type { Database } from './database';
 
 /** They run in the order of their names. A released one never changes: add another. */
@@ -13,10 +13,13 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-membership': membershipMigration,
   '004-sync': syncMigration,
   '005-leaderboard': leaderboardMigration,
+  '006-segments': segmentsMigration,
 };
 
+export const migratorOf = (db: Database): Migrator =>
+  new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+
 export async function migrate(db: Database): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (error) throw error;
 }

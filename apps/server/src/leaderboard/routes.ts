@@ -9,7 +9,7 @@ import { signedIn } from '../accounts/tokens';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { repeatWhileOpen } from '../database/upkeep';
-import { sharedCommits } from '../database/shared-commits';
+import type { Commits } from '../database/shared-commits';
 import type { Routes } from '../http/api';
 import { Refused } from '../http/errors';
 import { readHead } from '../sync/heads';
@@ -45,9 +45,8 @@ async function addName(
     .execute();
 }
 
-export function leaderboardRoutes(api: Routes, context: Context): void {
+export function leaderboardRoutes(api: Routes, context: Context, { atomically }: Commits): void {
   const { db, now } = context;
-  const atomically = sharedCommits(context);
   const ranking = createRanking(context);
   const tallyAll = (accountIds: Iterable<string>): Promise<unknown> =>
     Promise.all([...accountIds].map((id) => atomically((trx) => tally(trx, id, now()))));

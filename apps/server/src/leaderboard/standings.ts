@@ -1,7 +1,8 @@
 import { DAY } from '@focus/core/calendar/day';
 import type { Session } from '@focus/core/focus/schema';
-import { tallyMinutes } from '@focus/core/leaderboard/minutes';
+import { tallyMinutes, type Timed } from '@focus/core/leaderboard/minutes';
 import type { Database } from '../database/database';
+import { chunksOf } from '../database/prepared';
 import { lockHead, readHead, saveHead } from '../sync/heads';
 import type { LeaderboardTables } from './migration';
 
@@ -10,19 +11,37 @@ export const RANKED_FOR = 17 * DAY;
 /** More five-minute sessions than fit in that time. */
 const MOST_SESSIONS = 5000;
 
+async function rankedSessions(trx: Database, accountId: string, since: number): Promise<Timed[]> {
+  const own = trx.selectFrom('segments').where('account_id', '=', accountId);
+  const segments = await own
+    .select('seq')
+    .where('ranked_at', '>', since)
+    .orderBy('ranked_at')
+    .limit(MOST_SESSIONS)
+    .execute();
+  const sessions: Timed[] = [];
+  // A few at a time, and without their notes, so that long sessions cannot fill the memory.
+  for (const seqs of chunksOf(
+    segments.map(({ seq }) => seq),
+    20,
+  )) {
+    if (sessions.length >= MOST_SESSIONS) break;
+    for (const { bodies } of await own.select('bodies').where('seq', 'in', seqs).execute()) {
+      for (const { startedAt, endedAt, actualMin, xp, day } of JSON.parse(
+        `[${bodies}]`,
+      ) as Session[]) {
+        if (startedAt > since) sessions.push({ startedAt, endedAt, actualMin, xp, day });
+      }
+    }
+  }
+  return sessions;
+}
+
 /** Works an account's minutes out again. A push only marks them as due, which keeps it quick. */
 export async function tally(trx: Database, account_id: string, now: number): Promise<void> {
   const [head] = await lockHead(trx, account_id);
   if (!head) return;
-  const rows = await trx
-    .selectFrom('records')
-    .select('body')
-    .where('account_id', '=', account_id)
-    .where('ranked_at', '>', now - RANKED_FOR)
-    .orderBy('ranked_at')
-    .limit(MOST_SESSIONS)
-    .execute();
-  const sessions = rows.map(({ body }) => JSON.parse(body) as Session);
+  const sessions = await rankedSessions(trx, account_id, now - RANKED_FOR);
   const { minutesByWeek, changesAt } = tallyMinutes(sessions, now);
   const listed = (await unlistingsOf(trx, account_id)).length === 0 ? 1 : 0;
 

@@ -1,13 +1,19 @@
+import { fdatasync, readdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApi } from '@focus/core/api/client';
 import { createRemoteSyncStore } from '@focus/core/sync/sync-store';
 import { taskDraft } from '@focus/core/testing/drafts';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { pullAll, pushTo, recordsOf, stamped } from '../testing/records';
 import { startServerProcess } from '../testing/server-process';
 import { createTestDatabase, ENGINES } from '../testing/test-database';
 import { callServer, PASSWORD, startTestServer } from '../testing/test-server';
+
+vi.mock('node:fs', async (load) => {
+  const fs = await load();
+  return { ...fs, fdatasync: vi.fn(fs.fdatasync) };
+});
 
 const task = (id) => stamped(taskDraft(id, '2020-01-01'));
 const remoteAt = (origin, { token }) =>
@@ -38,7 +44,8 @@ test('killing the server 20 times under load loses no acknowledged write, and sp
   async function writeUntilKilled(who, lineage) {
     for (;;) {
       const push = pushes++;
-      const records = [0, 1, 2].map((part) => task(`${push}.${part}`));
+      // Every tenth is long enough for the checking thread, and they add up to checkpoints.
+      const records = Array.from({ length: push % 10 ? 3 : 300 }, (_, i) => task(`${push}.${i}`));
       const receipt = await remotes[who].push(records, lineage).catch((error) => error);
       if (receipt.code === 'unreachable') return;
       expect(receipt.refused).toEqual([]);
@@ -51,7 +58,7 @@ test('killing the server 20 times under load loses no acknowledged write, and sp
     const lineages = await Promise.all(remotes.map((remote) => remote.holdings()));
     const before = acknowledged.flat().length;
     const writers = [0, 1, 2, 3, 0, 1, 2, 3].map((who) => writeUntilKilled(who, lineages[who]));
-    while (acknowledged.flat().length < before + 60) await sleep(1);
+    while (acknowledged.flat().length < before + 600) await sleep(1);
     await sleep(kill * 3);
     await server.end('SIGKILL');
     await Promise.all(writers);
@@ -65,12 +72,69 @@ test('killing the server 20 times under load loses no acknowledged write, and sp
   }
 }, 300_000);
 
-test('SQLite waits for the disk at each commit, and a refused push spoils no other in its commit', async () => {
+test('neither a receipt nor a page goes out before the disk has the write, or after it has failed', async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
+  const account = await server.register({ memberDays: 1 });
+  const lineage = await account.api.request('GET', '/sync');
+  let finishFlush;
+  vi.mocked(fdatasync).mockImplementationOnce((_file, done) => (finishFlush = done));
+
+  const push = pushTo(account, [task('t')], lineage);
+  await vi.waitUntil(() => finishFlush);
+  const replies = [push, recordsOf(account), account.api.request('GET', '/sync')];
+  expect(await Promise.race([...replies, sleep(200, 'waiting')])).toBe('waiting');
+  finishFlush(null);
+  expect((await Promise.all(replies))[1]).toEqual([task('t')]);
+  // Every other write is flushed by SQLite itself.
   expect((await sql`pragma synchronous`.execute(server.context.db)).rows).toEqual([
     { synchronous: 2 },
   ]);
+
+  vi.mocked(fdatasync).mockImplementationOnce((_file, done) => done(new Error('EIO')));
+  for (let tries = 0; tries < 2; tries++) {
+    await expect(pushTo(account, [task('u')], lineage)).rejects.toThrow('server-error');
+  }
+  await expect(recordsOf(account)).rejects.toThrow('server-error');
+});
+
+test('long pushes get the answers that short ones do, and a clean stop leaves one file', async () => {
+  const { env, accounts } = await withMembers('sqlite', 1);
+  const server = await start(env);
+  const remote = remoteAt(() => server.url, accounts[0]);
+  const { epoch, logId } = await remote.holdings();
+  const push = (records) =>
+    callServer(
+      server.url,
+      'POST',
+      '/sync/records',
+      `{"epoch":${epoch},"logId":"${logId}","records":[${records}]}`,
+      { authorization: `Bearer ${accounts[0].token}` },
+    );
+  const tasks = Array.from({ length: 2400 }, (_, i) => task(`t${i}`));
+  const text = (from) => JSON.stringify(tasks.slice(from, from + 400)).slice(1, -1);
+  const answers = await Promise.all([
+    push(`${text(0)},`),
+    push(`${text(0)},{"__proto__":{}}`),
+    push(`${text(0)},${text(0)}`),
+    push(`[${'{},'.repeat(690_000)}${'['.repeat(20)}${']'.repeat(20)}]`),
+    push('['.repeat(1e6) + ']'.repeat(1e6)),
+    ...[0, 400, 800, 1200, 1600, 2000].map((from) => push(`${text(from)},null`)),
+  ]);
+  expect(answers.map(({ body }) => body.code ?? body.refused)).toEqual([
+    ...Array(3).fill('invalid-request'),
+    ...Array(2).fill('too-deep'),
+    ...Array(6).fill([{ index: 400, reason: 'invalid-record' }]),
+  ]);
+  const byId = (a, b) => a.id.slice(1) - b.id.slice(1);
+  expect((await pullAll(remote)).sort(byId)).toEqual(tasks);
+  expect(await server.end('SIGTERM')).toBe(0);
+  expect(readdirSync(env.DATA_DIR)).toEqual(['data.sqlite']);
+});
+
+test('a refused push spoils no other in its commit', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
   const account = await server.register({ memberDays: 1 });
   const lineage = await account.api.request('GET', '/sync');
   const pushes = Array.from({ length: 12 }, (_, i) =>

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Lineage } from '@focus/core/sync/schema';
 import type { Database } from '../database/database';
 import { prepared } from '../database/prepared';
+import { isSqlite } from '../database/sqlite';
 import { Refused } from '../http/errors';
 import type { SyncTables } from './migration';
 
@@ -9,9 +10,10 @@ type Head = SyncTables['sync_heads'];
 
 export const EMPTY = { seq: 0, bytes: 0, latest_stamp: 0 };
 
-const findHead = prepared((db, id: string) =>
-  db.selectFrom('sync_heads').selectAll().where('account_id', '=', id),
-);
+const headOf = (db: Database, id: string) =>
+  db.selectFrom('sync_heads').selectAll().where('account_id', '=', id);
+
+const findHead = prepared(headOf);
 
 /** Makes the head when the account first syncs. */
 export async function readHead(db: Database, account_id: string): Promise<Head> {
@@ -19,19 +21,24 @@ export async function readHead(db: Database, account_id: string): Promise<Head> 
   if (head) return head;
   await db
     .insertInto('sync_heads')
-    .values({ account_id, epoch: 0, log_id: randomUUID(), tally_at: null, ...EMPTY })
+    .values({
+      account_id,
+      number: randomInt(2 ** 47),
+      epoch: 0,
+      log_id: randomUUID(),
+      tally_at: null,
+      ...EMPTY,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return (await findHead(db, account_id))[0]!;
+  // Another request may have made it first, or the number may have been taken.
+  return readHead(db, account_id);
 }
 
 /** Holds the account's other writers until the transaction ends, so its changes commit in order. */
 export const lockHead = prepared((trx, id: string) =>
-  trx
-    .updateTable('sync_heads')
-    .set((eb) => ({ epoch: eb.ref('epoch') }))
-    .where('account_id', '=', id)
-    .returningAll(),
+  // A transaction on SQLite holds every other writer already.
+  isSqlite(trx) ? headOf(trx, id) : headOf(trx, id).forNoKeyUpdate(),
 );
 
 /** Like `lockHead`, for a device that must be following the account's present history. */

@@ -1,10 +1,13 @@
-import type { Migration } from 'kysely';
+import { type Migration, sql } from 'kysely';
 import { ownedByAccount, required } from '../accounts/migration';
+import { isSqlite } from '../database/sqlite';
 
 export interface SyncTables {
   /** One row an account. Every write to its records locks this row first. */
   sync_heads: {
     account_id: string;
+    /** Stands for the account in `versions`, where its id would be half of each row. */
+    number: number;
     epoch: number;
     log_id: string;
     /** Rises by each change's size, so a range of it bounds the bytes of a page. */
@@ -14,8 +17,9 @@ export interface SyncTables {
     /** When the account's leaderboard minutes are next out of date. */
     tally_at: number | null;
   };
-  records: {
-    account_id: string;
+  /** Which version of each record an account holds. */
+  versions: {
+    head: number;
     /** The kind, a space and the id. */
     key: string;
     seq: number;
@@ -23,9 +27,18 @@ export interface SyncTables {
     device_id: string;
     deleted: 0 | 1;
     size: number;
-    /** The start of a session that can count on the leaderboard. */
+  };
+  /** The records themselves: see `segments.ts`. */
+  segments: {
+    account_id: string;
+    /** The `seq` before its first record. */
+    after: number;
+    /** That of its last record. */
+    seq: number;
+    count: number;
+    /** Set if it holds sessions that can count on the leaderboard. None of them started later. */
     ranked_at: number | null;
-    body: string;
+    bodies: string;
   };
 }
 
@@ -71,5 +84,60 @@ export const syncMigration: Migration = {
       .columns(['account_id', 'ranked_at'])
       .where('ranked_at', 'is not', null)
       .execute();
+  },
+};
+
+/** Splits `records` into `versions` and `segments`. Cursors stay as they were. */
+export const segmentsMigration: Migration = {
+  async up(db) {
+    const { schema } = db;
+    await schema.alterTable('sync_heads').addColumn('number', 'bigint').execute();
+    await sql`update sync_heads set number = numbered.place
+      from (select account_id, row_number() over () as place from sync_heads) as numbered
+      where numbered.account_id = sync_heads.account_id`.execute(db);
+    await schema
+      .createIndex('heads_by_number')
+      .on('sync_heads')
+      .column('number')
+      .unique()
+      .execute();
+
+    await schema
+      .createTable('versions')
+      .addColumn('head', 'bigint', (column) =>
+        column.notNull().references('sync_heads.number').onDelete('cascade'),
+      )
+      .addColumn('key', 'text', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('updated_at', 'bigint', required)
+      .addColumn('device_id', 'text', required)
+      .addColumn('deleted', 'integer', required)
+      .addColumn('size', 'integer', required)
+      .addPrimaryKeyConstraint('versions_by_key', ['head', 'key'])
+      .modifyEnd(sql.raw(isSqlite(db) ? 'without rowid' : ''))
+      .execute();
+    await sql`insert into versions
+      select number, key, records.seq, updated_at, device_id, deleted, size
+      from records join sync_heads using (account_id)`.execute(db);
+
+    await schema
+      .createTable('segments')
+      .addColumn('account_id', 'text', ownedByAccount)
+      .addColumn('after', 'bigint', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('count', 'integer', required)
+      .addColumn('ranked_at', 'bigint')
+      .addColumn('bodies', 'text', required)
+      .addPrimaryKeyConstraint('segments_in_order', ['account_id', 'seq'])
+      .execute();
+    await sql`insert into segments
+      select account_id, seq - size, seq, 1, ranked_at, body from records`.execute(db);
+    await schema
+      .createIndex('ranked_segments')
+      .on('segments')
+      .columns(['account_id', 'ranked_at'])
+      .where('ranked_at', 'is not', null)
+      .execute();
+    await schema.dropTable('records').execute();
   },
 };

@@ -16,8 +16,8 @@ test('a page is read from the index, without sorting the rest of the account', a
   const { sql, parameters } = queries.mock.calls[0]![0] as CompiledQuery;
   const explain = CompiledQuery.raw(`explain query plan ${sql}`, [...parameters]);
   const plan = JSON.stringify((await context.db.executeQuery(explain)).rows);
-  expect(plan).toContain('records_in_order');
-  expect(plan).not.toMatch(/TEMP B-TREE|SCAN records/);
+  expect(plan).toContain('SEARCH segments USING INDEX');
+  expect(plan).not.toMatch(/TEMP B-TREE|SCAN segments/);
 });
 
 test.each(ENGINES)('a page carries any text as it was pushed, on %s', async (engine) => {

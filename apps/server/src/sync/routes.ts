@@ -8,15 +8,18 @@ import {
   receiptSchema,
 } from '@focus/core/sync/schema';
 import type { Context } from '../context';
-import { sharedCommits } from '../database/shared-commits';
+import type { Commits } from '../database/shared-commits';
 import type { Routes } from '../http/api';
+import { free } from '../http/free';
+import type { CheckedPush } from './checking';
 import { membersOnly } from './members-only';
+import { parsePushes } from './push-parser';
 import { readHoldings, readPage } from './reading';
 import { clearRecords, type Writer, writeRecords } from './writing';
 
-export function syncRoutes(api: Routes, context: Context): void {
+export function syncRoutes(api: Routes, context: Context, commits: Commits): void {
   const { db, now, settings } = context;
-  const atomically = sharedCommits(context);
+  const { atomically, durable } = commits;
   const quota = Math.floor(settings.ACCOUNT_QUOTA_MB * 1_000_000);
   const writer = (accountId: string): Writer => ({ accountId, now: now(), quota });
 
@@ -26,7 +29,11 @@ export function syncRoutes(api: Routes, context: Context): void {
       onRequest: membersOnly(context),
       schema: { summary: 'What the account holds', response: { 200: accountHoldingsSchema } },
     },
-    async ({ account }) => ({ ...(await readHoldings(db, account.id)), quota }),
+    async ({ account }) => {
+      const holdings = await readHoldings(db, account.id);
+      await durable();
+      return { ...holdings, quota };
+    },
   );
 
   api.get(
@@ -41,19 +48,26 @@ export function syncRoutes(api: Routes, context: Context): void {
     },
     async ({ account, query }, reply) => {
       const page = await readPage(db, account.id, query.cursor, query.limit);
+      // A cursor that a power cut took back would skip the changes that are given its numbers.
+      await durable();
+      reply.raw.once('finish', () => free(page));
       return reply.type('application/json; charset=utf-8').send(page as never);
     },
   );
 
-  api.post(
-    '/sync/records',
-    {
-      onRequest: membersOnly(context),
-      bodyLimit: PUSH_BYTES,
-      schema: { summary: 'Push records', body: pushSchema, response: { 200: receiptSchema } },
-    },
-    ({ account, body }) => atomically((trx) => writeRecords(trx, writer(account.id), body)),
-  );
+  api.register(async (own: Routes) => {
+    parsePushes(own);
+    own.post(
+      '/sync/records',
+      {
+        onRequest: membersOnly(context),
+        bodyLimit: PUSH_BYTES,
+        schema: { summary: 'Push records', body: pushSchema, response: { 200: receiptSchema } },
+      },
+      ({ account, body }) =>
+        atomically((trx) => writeRecords(trx, writer(account.id), body as CheckedPush)),
+    );
+  });
 
   api.post(
     '/sync/epochs',

@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -15,14 +16,15 @@ function command(): string {
   if (bundled) return bundled;
   const folder = here(`../../../../node_modules/.cache/server-${process.env.VITEST_POOL_ID ?? 0}`);
   buildSync({
-    entryPoints: [here('../cli.ts')],
-    outfile: (bundled = `${folder}/server/cli.mjs`),
+    entryPoints: [here('../cli.ts'), here('../sync/checking-thread.ts')],
+    outdir: `${folder}/server`,
     bundle: true,
     platform: 'node',
     format: 'esm',
     external: Object.keys(manifest.dependencies),
   });
-  return bundled;
+  writeFileSync(`${folder}/package.json`, JSON.stringify({ type: 'module' }));
+  return (bundled = `${folder}/server/cli.js`);
 }
 
 export interface ServerProcess {

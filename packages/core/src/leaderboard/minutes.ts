@@ -14,15 +14,15 @@ export const isRanked = (session: Session): boolean =>
   !session.deleted &&
   Math.abs(Date.parse(session.day) / DAY - Math.floor(session.startedAt / DAY)) <= 1;
 
+export type Timed = Pick<Session, 'startedAt' | 'endedAt' | 'actualMin' | 'xp' | 'day'>;
+
 /** The two ends of a session are read from the clock a moment apart. */
 const SLACK_MS = 1000;
 
-/** Leaderboard minutes. A stretch of time counts once, however many devices timed it. */
-export function tallyMinutes(sessions: readonly Session[], now: number): Tally {
+/** The minutes of ranked sessions. A stretch of time counts once, however many devices timed it. */
+export function tallyMinutes(sessions: readonly Timed[], now: number): Tally {
   const tally: Tally = { minutesByWeek: new Map(), changesAt: null };
-  const ranked = sessions
-    .filter(isRanked)
-    .sort((a, b) => a.startedAt - b.startedAt || a.endedAt - b.endedAt);
+  const ranked = [...sessions].sort((a, b) => a.startedAt - b.startedAt || a.endedAt - b.endedAt);
   let countedUntil = 0;
   for (const { startedAt, endedAt, actualMin, xp, day } of ranked) {
     if (endedAt > now) {
@@ -32,8 +32,9 @@ export function tallyMinutes(sessions: readonly Session[], now: number): Tally {
     const fresh = Math.floor((endedAt - Math.max(startedAt, countedUntil) + SLACK_MS) / MINUTE);
     const minutes = Math.min(actualMin, xp, fresh);
     countedUntil = Math.max(countedUntil, endedAt);
+    if (minutes <= 0) continue;
     const week = isoWeekOf(day);
-    if (minutes > 0) tally.minutesByWeek.set(week, (tally.minutesByWeek.get(week) ?? 0) + minutes);
+    tally.minutesByWeek.set(week, (tally.minutesByWeek.get(week) ?? 0) + minutes);
   }
   return tally;
 }

@@ -72,6 +72,5 @@ export type Lineage = z.infer<typeof lineageSchema>;
 export type Holdings = z.infer<typeof holdingsSchema>;
 export type AccountHoldings = z.infer<typeof accountHoldingsSchema>;
 export type Pulled = z.infer<typeof pulledSchema>;
-export type Push = z.infer<typeof pushSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type RefusalReason = z.infer<typeof reasonSchema>;
