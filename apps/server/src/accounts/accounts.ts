@@ -19,6 +19,9 @@ export async function findAccount(db: Database, name: string): Promise<AccountRo
     .executeTakeFirst();
 }
 
+export const accountExists = async (db: Database, id: string): Promise<boolean> =>
+  (await db.selectFrom('accounts').select('id').where('id', '=', id).execute()).length > 0;
+
 function hashNewPassword(password: string): Promise<string> {
   const problem = passwordProblem(password);
   if (problem) throw new Refused(400, problem);

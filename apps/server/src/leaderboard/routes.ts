@@ -5,6 +5,7 @@ import {
   otherUserSchema,
   visibilitySchema,
 } from '@focus/core/leaderboard/schema';
+import { accountExists } from '../accounts/accounts';
 import { signedIn } from '../accounts/tokens';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
@@ -26,12 +27,9 @@ async function addName(
   account_id: string,
   other_id: string,
 ): Promise<void> {
-  const other = await db
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', '=', other_id)
-    .executeTakeFirst();
-  if (!other || other_id === account_id) throw new Refused(404, 'not-found');
+  if (other_id === account_id || !(await accountExists(db, other_id))) {
+    throw new Refused(404, 'not-found');
+  }
   const names = await db
     .selectFrom(list)
     .select('other_id')

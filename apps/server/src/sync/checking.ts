@@ -1,5 +1,5 @@
 import { isRanked } from '@focus/core/leaderboard/minutes';
-import { compileIsSound, type Lineage, pushSchema } from '@focus/core/sync/schema';
+import { compileIsSound, type Position, pushSchema } from '@focus/core/sync/schema';
 import { safeParse } from 'secure-json-parse';
 import { MAX_NESTING, nestsDeeperThan } from '../http/nesting';
 
@@ -15,7 +15,7 @@ export type Arrival = [
   body: string,
 ];
 
-export interface CheckedPush extends Lineage {
+export interface CheckedPush extends Position {
   /** Null stands for a record that is not sound. */
   records: (Arrival | null)[];
 }

@@ -93,7 +93,7 @@ export async function readPage(
 export async function readHoldings(
   db: Database,
   userId: string,
-): Promise<Omit<AccountHoldings, 'quota'>> {
+): Promise<Omit<AccountHoldings, 'quota' | 'ownerGone'>> {
   const head = await readHead(db, userId);
   const own = db.selectFrom('versions').where('head', '=', head.number);
   const count = (kind: string) =>

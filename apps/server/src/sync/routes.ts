@@ -1,12 +1,14 @@
 import { PUSH_BYTES } from '@focus/core/sync/limits';
 import {
   accountHoldingsSchema,
+  holdingsQuerySchema,
   lineageSchema,
   pulledSchema,
   pullQuerySchema,
   pushSchema,
   receiptSchema,
 } from '@focus/core/sync/schema';
+import { accountExists } from '../accounts/accounts';
 import type { Context } from '../context';
 import type { Commits } from '../database/shared-commits';
 import type { Routes } from '../http/api';
@@ -27,12 +29,17 @@ export function syncRoutes(api: Routes, context: Context, commits: Commits): voi
     '/sync',
     {
       onRequest: membersOnly(context),
-      schema: { summary: 'What the account holds', response: { 200: accountHoldingsSchema } },
+      schema: {
+        summary: 'What the account holds',
+        querystring: holdingsQuerySchema,
+        response: { 200: accountHoldingsSchema },
+      },
     },
-    async ({ account }) => {
+    async ({ account, query: { owner } }) => {
       const holdings = await readHoldings(db, account.id);
+      const ownerGone = owner !== undefined && !(await accountExists(db, owner));
       await durable();
-      return { ...holdings, quota };
+      return { ...holdings, quota, ownerGone };
     },
   );
 

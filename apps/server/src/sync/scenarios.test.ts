@@ -1,4 +1,7 @@
 import { chatHistory } from '@focus/core/ai/chat-history';
+import { createBackup } from '@focus/core/backup/create';
+import { inspectBackup } from '@focus/core/backup/inspect';
+import { restoreBackup } from '@focus/core/backup/restore';
 import { DAY, HOUR, MINUTE } from '@focus/core/calendar/day';
 import { petStatus } from '@focus/core/pet/status';
 import { backgroundImage, setBackground } from '@focus/core/settings/background';
@@ -9,13 +12,14 @@ import { createTask, deleteTask, undoDelete } from '@focus/core/tasks/commands';
 import { completionOf, setDone } from '@focus/core/tasks/ticks';
 import { localTime } from '@focus/core/testing/device';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
+import { QUIET } from '@focus/core/testing/exports';
 import { generateHistory, HISTORIES } from '@focus/core/testing/histories';
 import { coinsOf } from '@focus/core/wallet/wallet';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { pushTo, recordsOf, stamped } from '../testing/records';
 import { signedInDevice } from '../testing/synced-device';
 import { ENGINES } from '../testing/test-database';
-import { startTestServer } from '../testing/test-server';
+import { PASSWORD, startTestServer } from '../testing/test-server';
 
 const NOW = localTime('2027-03-01 09:00');
 const PHOTO = 'data:image/png;base64,AAAA';
@@ -114,6 +118,26 @@ describe.each(ENGINES)('on %s', (engine) => {
       await b.store.run(setDone(taskId, a.today(), false));
       await settle();
       expect(await a.live('completion')).toEqual([]);
+    },
+  );
+
+  test.each(['check-in', 'tick'])(
+    'a check-in outlasts a later tick when the %s is pushed between the other’s pull and push',
+    async (between) => {
+      const tick = completionOf(await addHabit(a), a.today());
+      await join();
+      await put(a, { ...tick, checkedInAt: NOW });
+      b.passMinutes(1);
+      await put(b, tick);
+      const [quick, slow] = between === 'check-in' ? [a, b] : [b, a];
+      slow.link.wire = async (send, method) => {
+        if (method === 'POST') await quick.sync();
+        return send();
+      };
+      await slow.sync();
+      expect(slow.waiting()).toBe(0);
+      await settle();
+      expect(await b.live('completion')).toMatchObject([{ checkedInAt: NOW }]);
     },
   );
 
@@ -232,6 +256,43 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect([await recordsOf(other), await a.records()]).toEqual([[], []]);
     await a.store.revert();
     expect(await titles(a)).toEqual(['Private']);
+  });
+
+  describe('a backup of one account’s records', () => {
+    const restoreOn = async (device, from) => {
+      const { bytes } = await createBackup(from.store, QUIET);
+      await restoreBackup(device.store, await inspectBackup(bytes, QUIET), QUIET);
+    };
+    let other;
+    beforeEach(async () => {
+      other = await server.register({ memberDays: 30 });
+      await addHabit(a, 'Private');
+      await a.turnOn();
+      await restoreOn(b, a);
+    });
+
+    test('goes back into that account, with the usual choices', async () => {
+      expect((await b.turnOn('merge')).choices).toHaveLength(3);
+      await settle();
+    });
+
+    test('never reaches another, even through a second backup', async () => {
+      await restoreOn(b, b);
+      await b.signIn(other);
+      expect(await turnSyncOn(b.sides())).toMatchObject({ choices: ['use-account'], unsent: 0 });
+      await expect(b.turnOn('merge')).rejects.toThrow('other-account');
+      expect(await recordsOf(other)).toEqual([]);
+    });
+
+    test('can move, like the data on its devices, once that account is deleted and the user agrees', async () => {
+      await account.call('POST', '/account/deletion', { password: PASSWORD });
+      for (const device of [b, a]) {
+        await device.signIn(other);
+        expect(await device.turnOn('merge')).toMatchObject({ account: { ownerGone: true } });
+      }
+      await settle();
+      expect(await recordsOf(other)).toContainEqual(expect.objectContaining({ title: 'Private' }));
+    });
   });
 
   test('what a clock in 2099 wrote is restamped, and does not beat later edits', async () => {

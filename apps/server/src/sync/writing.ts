@@ -3,6 +3,7 @@ import { RECORD_BYTES, STAMP_LEEWAY } from '@focus/core/sync/limits';
 import type { Lineage, Receipt, RefusalReason } from '@focus/core/sync/schema';
 import type { Database } from '../database/database';
 import { chunksOf, insertRows, prepared } from '../database/prepared';
+import { Refused } from '../http/errors';
 import { RANKED_FOR } from '../leaderboard/standings';
 import type { Arrival, CheckedPush } from './checking';
 import { EMPTY, lockLineage, saveHead } from './heads';
@@ -25,6 +26,12 @@ const stampOf = (held: Version): Stamp => ({
   updatedAt: held.updated_at,
   deviceId: held.device_id,
 });
+
+/** Stamps alone must not settle this: the earlier version may hold a check-in that the later one lacks. */
+const isUnseenRival = (held: Version | undefined, sent: Stamp, cursor = Infinity): boolean =>
+  held !== undefined &&
+  held.seq > cursor &&
+  (held.updated_at !== sent.updatedAt || held.device_id !== sent.deviceId);
 
 const selectVersions = prepared((db, head: number, ...keys: string[]) =>
   db.selectFrom('versions').selectAll().where('head', '=', head).where('key', 'in', keys),
@@ -69,7 +76,9 @@ export async function writeRecords(
     const [key, updatedAt, deviceId, deleted, rankedAt, size, body] = arrival;
     if (updatedAt > stampLimit) return 'future-stamp';
     const old = rows.get(key) ?? held.get(key);
-    if (old && !isLater({ updatedAt, deviceId }, stampOf(old))) return;
+    const stamp = { updatedAt, deviceId };
+    if (isUnseenRival(held.get(key), stamp, push.cursor)) throw new Refused(409, 'pull-first');
+    if (old && !isLater(stamp, stampOf(old))) return;
     if (size > RECORD_BYTES) return 'record-too-large';
     const growth = size - (old?.size ?? 0);
     if (growth > 0 && head.bytes + growth > (old ? quota * EDIT_ROOM : quota)) return 'over-quota';

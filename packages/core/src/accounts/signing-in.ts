@@ -1,6 +1,7 @@
 import type { Command } from '../store/command';
 import { syncEnabled } from '../sync/enabled';
 import { syncLink } from '../sync/link';
+import { ownerOf, restoredOwner } from '../sync/owner';
 import { type Account, account } from './account';
 
 /** Signing in moves no data, and signing out keeps it: either way sync is off afterwards. */
@@ -16,4 +17,6 @@ export const setAccount =
 /** Once its account is deleted, the data on the device belongs to no account. */
 export const forgetAccount =
   (userId: string): Command =>
-  (state) => ({ slots: syncLink.get(state)?.userId === userId ? [syncLink.set(null)] : [] });
+  (state) => ({
+    slots: ownerOf(state) === userId ? [syncLink.set(null), restoredOwner.set(null)] : [],
+  });

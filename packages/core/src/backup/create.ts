@@ -6,6 +6,7 @@ import { backgroundImage } from '../settings/background';
 import type { Query } from '../store/command';
 import { isTaskPage, MONTHLY_KINDS } from '../store/pages';
 import type { Store } from '../store/store';
+import { ownerOf } from '../sync/owner';
 import { BACKUP_ENDING, BACKUP_FORMAT, BACKUP_VERSION } from './format';
 
 const LINES_A_PIECE = 200;
@@ -28,7 +29,7 @@ function lineOf({ dirty: _dirty, ...record }: Stored): object {
 
 const readLines =
   (pace: Pace): Query<{ pieces: Uint8Array[]; date: string }> =>
-  async ({ catalog }, { history, now, date }) => {
+  async (state, { history, now, date }) => {
     const encoder = new TextEncoder();
     const pieces: Uint8Array[] = [];
     let count = 0;
@@ -47,8 +48,9 @@ const readLines =
       format: BACKUP_FORMAT,
       version: BACKUP_VERSION,
       createdAt,
+      owner: ownerOf(state) ?? undefined,
     }));
-    const pages = Object.keys(catalog.pages).sort(
+    const pages = Object.keys(state.catalog.pages).sort(
       (a, b) => rankOf(a) - rankOf(b) || (a < b ? -1 : 1),
     );
     for (const [i, page] of pages.entries()) {

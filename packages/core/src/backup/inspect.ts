@@ -5,7 +5,7 @@ import { type Pace, stageOf } from '../files/file';
 import { orRefusal, refuse } from '../files/refusal';
 import { isZip, readZip } from '../files/zip';
 import type { Pet } from '../pet/schema';
-import { instantSchema, stampFields } from '../records/fields';
+import { idSchema, instantSchema, stampFields } from '../records/fields';
 import { type AnyRecord, recordSchema } from '../records/schema';
 import { photoProblem } from '../settings/background';
 import { BACKUP_FORMAT, BACKUP_LIMITS, BACKUP_VERSION, type BackupRefusal } from './format';
@@ -27,12 +27,15 @@ export interface BackupContents {
 export interface CheckedBackup {
   bytes: Uint8Array;
   contents: BackupContents;
+  /** The account that its records were synced with. */
+  owner?: string;
   refused?: undefined;
 }
 
 const KINDS: readonly string[] = recordSchema.options.map((option) => option.shape.kind.value);
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const originSchema = z.object({ createdAt: instantSchema, owner: idSchema.optional() });
 
 /** Sync keeps records of kinds from a newer app, so a backup does too. */
 const unknownSchema = z.union([
@@ -56,11 +59,10 @@ export type BodyLine =
 
 const stop = (refusal: BackupRefusal): never => refuse(refusal);
 
-function createdAtIn(value: unknown): number {
+function originIn(value: unknown): z.infer<typeof originSchema> {
   const header = headerSchema.safeParse(value).data ?? stop({ refused: 'not-a-backup' });
   if (header.version > BACKUP_VERSION) stop({ refused: 'newer' });
-  const stated = (value as { createdAt?: unknown }).createdAt;
-  return instantSchema.safeParse(stated).data ?? stop({ refused: 'damaged', line: 1 });
+  return originSchema.safeParse(value).data ?? stop({ refused: 'damaged', line: 1 });
 }
 
 function count(contents: BackupContents, record: AnyRecord): void {
@@ -86,10 +88,11 @@ async function check(bytes: Uint8Array, pace: Pace): Promise<CheckedBackup> {
     lastDay: null,
   };
   let [line, end] = [0, 0];
+  let owner: string | undefined;
   await forEachLines(bytes, pace, (values) => {
     for (const value of values) {
       if (++line === 1) {
-        contents.createdAt = createdAtIn(value);
+        ({ createdAt: contents.createdAt, owner } = originIn(value));
         continue;
       }
       const isRecord = typeof value === 'object' && value !== null && 'kind' in value;
@@ -103,7 +106,7 @@ async function check(bytes: Uint8Array, pace: Pace): Promise<CheckedBackup> {
     }
   });
   if (end === 0) stop({ refused: line === 0 ? 'not-a-backup' : 'cut-short' });
-  return { bytes, contents };
+  return { bytes, contents, owner };
 }
 
 /** Takes a backup, or an automatic export's zip with one inside. Changes nothing. */

@@ -4,6 +4,7 @@ import type { Pace } from '../files/file';
 import { type Stored, withFields } from '../records/record';
 import { backgroundSlots } from '../settings/background';
 import type { Store } from '../store/store';
+import { restoredOwner } from '../sync/owner';
 import type { BodyLine, CheckedBackup } from './inspect';
 import { forEachLines } from './lines';
 
@@ -29,6 +30,10 @@ export const restoreBackup = (store: Store, backup: CheckedBackup, pace: Pace): 
     });
     await add({
       write: records,
-      slots: [chatHistory.set(chat), ...backgroundSlots(photo, backup.contents.createdAt)],
+      slots: [
+        chatHistory.set(chat),
+        ...backgroundSlots(photo, backup.contents.createdAt),
+        restoredOwner.set(backup.owner ?? null),
+      ],
     });
   });

@@ -8,6 +8,7 @@ import { adoptAccountData } from './adopting';
 import { commit, type Guard, SyncError } from './commit';
 import { syncEnabled } from './enabled';
 import { newLink, syncLink, type Target } from './link';
+import { ownerOf } from './owner';
 import type { Sides } from './pull';
 import { heldBack, isDefault } from './receive';
 import type { AccountHoldings, Holdings } from './schema';
@@ -19,7 +20,7 @@ export type JoinChoice = 'merge' | 'use-account' | 'replace-account';
 export interface JoinQuestion {
   device: Holdings;
   account: AccountHoldings;
-  /** The first is the default. Data that belongs to another account can only be put aside. */
+  /** The first is the default. Data that belongs to another account, which still exists, can only be put aside. */
   choices: readonly JoinChoice[];
   /** Changes that the other account never received. */
   unsent: number;
@@ -83,16 +84,19 @@ export async function answerJoin(
 /** Turns sync on, or returns the question that must be answered first. */
 export async function turnSyncOn(sides: Sides): Promise<JoinQuestion | null> {
   const { store, remote } = sides;
-  const held = await remote.holdings();
+  const owner = ownerOf(store.getState());
+  const held = await remote.holdings(owner);
   const device = await createLocalSyncStore(store).holdings();
   const state = store.getState();
   const link = syncLink.get(state);
-  const foreign = link !== null && link.userId !== held.userId;
+  if (ownerOf(state) !== owner) throw new SyncError('other-account');
+  const moving = owner !== null && owner !== held.userId;
+  const foreign = moving && !held.ownerGone;
   const question: JoinQuestion = {
     device,
     account: held,
     choices: foreign ? ['use-account'] : ['merge', 'use-account', 'replace-account'],
-    unsent: foreign ? dirtyCount(state.catalog) : 0,
+    unsent: foreign && link ? dirtyCount(state.catalog) : 0,
     profile: state.profile,
   };
 
@@ -101,7 +105,7 @@ export async function turnSyncOn(sides: Sides): Promise<JoinQuestion | null> {
       guardOf(question)(now);
       return { slots: [syncEnabled.set(true)] };
     });
-  } else if (foreign || (device.hasHistory && held.hasHistory)) return question;
+  } else if (moving || (device.hasHistory && held.hasHistory)) return question;
   else await answerJoin(sides, question, 'merge');
   return null;
 }

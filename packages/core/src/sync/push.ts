@@ -79,12 +79,12 @@ export async function pushChanges(sides: Sides, sent: Link): Promise<RefusalReas
   const refused: Refused = new Map();
   const waiting = dirtyCount(store.getState().catalog);
   for (;;) {
-    const batch = await store.query((state, context) => {
-      stillLinked(state, sent);
-      return nextBatch(state, context, refused);
-    });
+    const [link, batch] = await store.query(
+      async (state, context) =>
+        [stillLinked(state, sent), await nextBatch(state, context, refused)] as const,
+    );
     if (batch.length === 0) return [...refused.values()][0] ?? null;
-    const receipt = await remote.push(batch, sent);
+    const receipt = await remote.push(batch, link);
     await commit(store, (state, context) =>
       acknowledge(batch, receipt, stillLinked(state, sent), context),
     );

@@ -29,7 +29,9 @@ export async function syncOnce(sides: Sides): Promise<Leftover> {
   try {
     return (await pushChanges(sides, link)) ?? (unread > 0 ? 'newer-records' : null);
   } catch (error) {
-    const overtaken = error instanceof ApiError && error.code === 'stale-epoch';
-    throw overtaken ? new SyncError('interrupted') : error;
+    const code = error instanceof ApiError && error.code;
+    // Another device has just changed one of the records, and only a pull can weigh the two versions.
+    if (code === 'pull-first') return syncOnce(sides);
+    throw code === 'stale-epoch' ? new SyncError('interrupted') : error;
   }
 }

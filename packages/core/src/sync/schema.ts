@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { stampFields } from '../records/fields';
+import { idSchema, stampFields } from '../records/fields';
 import { type AnyRecord, recordSchema } from '../records/schema';
 import { PAGE_RECORDS } from './limits';
 
@@ -38,10 +38,15 @@ export const holdingsSchema = z.object({
   petName: z.string().nullable(),
 });
 
+export const holdingsQuerySchema = z.object({
+  owner: idSchema.optional().describe('The account that the device’s data was last synced with'),
+});
+
 export const accountHoldingsSchema = ownedSchema.extend({
   ...holdingsSchema.shape,
   bytes: counter,
   quota: counter,
+  ownerGone: z.boolean().describe('This server has no account with the id in `owner`'),
 });
 
 export const pullQuerySchema = z.object({
@@ -57,7 +62,14 @@ export const pulledSchema = ownedSchema.extend({
 });
 
 /** Each record is checked by itself, so that one bad record never blocks the rest. */
-export const pushSchema = lineageSchema.extend({ records: z.array(z.unknown()).max(PAGE_RECORDS) });
+export const pushSchema = lineageSchema.extend({
+  records: z.array(z.unknown()).max(PAGE_RECORDS),
+  cursor: counter
+    .optional()
+    .describe(
+      'How far the device has pulled. If one of these records changed since, the push is refused with `pull-first`.',
+    ),
+});
 
 const reasonSchema = z.enum(['invalid-record', 'record-too-large', 'over-quota', 'future-stamp']);
 
@@ -72,5 +84,7 @@ export type Lineage = z.infer<typeof lineageSchema>;
 export type Holdings = z.infer<typeof holdingsSchema>;
 export type AccountHoldings = z.infer<typeof accountHoldingsSchema>;
 export type Pulled = z.infer<typeof pulledSchema>;
+/** What a device knew of the account when it chose the records of a push. */
+export type Position = Omit<z.infer<typeof pushSchema>, 'records'>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type RefusalReason = z.infer<typeof reasonSchema>;

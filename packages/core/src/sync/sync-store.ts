@@ -5,29 +5,29 @@ import { liveCount } from '../store/catalog';
 import { isTaskPage } from '../store/pages';
 import type { Store } from '../store/store';
 import { commit } from './commit';
-import type { AccountHoldings, Holdings, Lineage, Pulled, Receipt } from './schema';
+import type { AccountHoldings, Holdings, Lineage, Position, Pulled, Receipt } from './schema';
 
 /** Where records are kept. Of two versions it keeps the later, and every call is safe to repeat. */
 export interface SyncStore {
   holdings(): Promise<Holdings>;
   /** A bounded page. Following the cursor from 0 gives every record. */
   pull(cursor: number): Promise<Pick<Pulled, 'records' | 'cursor' | 'more'>>;
-  push(records: readonly AnyRecord[], lineage: Lineage): Promise<Pick<Receipt, 'refused'>>;
+  push(records: readonly AnyRecord[], position: Position): Promise<Pick<Receipt, 'refused'>>;
 }
 
 export interface RemoteSyncStore extends SyncStore {
-  holdings(): Promise<AccountHoldings>;
+  holdings(owner?: string | null): Promise<AccountHoldings>;
   pull(cursor: number): Promise<Pulled>;
-  push(records: readonly AnyRecord[], lineage: Lineage): Promise<Receipt>;
+  push(records: readonly AnyRecord[], position: Position): Promise<Receipt>;
   /** Deletes the account's records and raises its epoch. */
   clear(lineage: Lineage): Promise<Lineage>;
 }
 
 export const createRemoteSyncStore = (api: Api): RemoteSyncStore => ({
-  holdings: () => api.request('GET', '/sync'),
+  holdings: (owner) => api.request('GET', owner ? `/sync?owner=${owner}` : '/sync'),
   pull: (cursor) => api.request('GET', `/sync/records?cursor=${cursor}`),
-  push: (records, { epoch, logId }) =>
-    api.request('POST', '/sync/records', { epoch, logId, records }),
+  push: (records, { epoch, logId, cursor }) =>
+    api.request('POST', '/sync/records', { epoch, logId, cursor, records }),
   clear: ({ epoch, logId }) => api.request('POST', '/sync/epochs', { epoch, logId }),
 });
 

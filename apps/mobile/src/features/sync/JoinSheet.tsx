@@ -54,18 +54,22 @@ export function JoinSheet({
   const [choice, setChoice] = useState(question.choices[0]!);
   const [progress, onProgress] = useState<Progress | null>(null);
   const foreign = !question.choices.includes('merge');
+  const { ownerGone } = question.account;
   const restored = useStore(restoredProfile.get) === question.profile;
   const answer = (): Promise<void> =>
     attempt.run(() => answerJoin({ ...sides, onProgress }, question, choice).then(onClose));
 
   return (
     <Sheet
-      title={foreign ? t.foreignTitle : t.joinTitle}
+      title={foreign ? t.foreignTitle : ownerGone ? t.orphanTitle : t.joinTitle}
       onClose={() => attempt.busy || onClose()}
       testID="sync-join"
     >
       {foreign && <Text tone="muted">{t.foreignBody}</Text>}
-      {restored && !foreign && <Banner text={t.restored} testID="sync-restored" />}
+      {ownerGone && <Text tone="muted">{t.orphanBody}</Text>}
+      {restored && !foreign && question.account.hasHistory && (
+        <Banner text={t.restored} testID="sync-restored" />
+      )}
       {question.unsent > 0 && <Banner text={t.unsent(question.unsent)} />}
       <Row wrap style={styles.sides}>
         <Side title={t.device} glyph={Smartphone} held={question.device} />

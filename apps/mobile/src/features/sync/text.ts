@@ -20,7 +20,10 @@ export const syncText = defineText(
     joinTitle: 'Both sides have history',
     foreignTitle: 'This data is another account’s',
     foreignBody:
-      'It is never uploaded to the account that you are now signed in to. If it is yours and you want it there, save a backup and restore it first.',
+      'It is never uploaded to the account that you are now signed in to. If it is yours and you want it here, sign in to the other account and delete that account first.',
+    orphanTitle: 'This data’s account is gone',
+    orphanBody:
+      'It was synced with an account that has been deleted, or is on another server. Bring it into this account only if it is yours.',
     restored:
       'This device holds a restored backup. Merging applies the account’s later edits and deletes to it. To keep the backup as it is, replace the account’s data.',
     unsent: (count: number) => `That account has not received ${counted(count, 'change')} yet.`,
@@ -68,7 +71,9 @@ export const syncText = defineText(
     joinTitle: '本机和云端都有记录',
     foreignTitle: '本机数据属于另一个账号',
     foreignBody:
-      '这些数据不会上传到当前账号。如果是你自己的数据，想转到这个账号，请先保存一份备份，再从备份恢复。',
+      '这些数据不会上传到当前账号。如果是你自己的数据，想转到这个账号，请先登录原账号并将其注销。',
+    orphanTitle: '本机数据的原账号已不存在',
+    orphanBody: '原账号已注销，或在另一台服务器上。请确认这些是你自己的数据，再转入当前账号。',
     restored:
       '本机数据来自备份。合并后，云端较新的修改和删除仍会生效；想保持备份原样，请选择覆盖云端数据。',
     unsent: (count) => `还有 ${count} 项更改没有同步到原账号。`,
