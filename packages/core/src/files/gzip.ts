@@ -2,7 +2,7 @@ import { FlateErrorCode, Gunzip, Gzip, ZipPassThrough } from 'fflate';
 import type { Refusal } from '../store/command';
 import { forEachPiece, joinBytes, type Pace, startsWith } from './file';
 import { attempt, refuse } from './refusal';
-import { PACKED_PIECE } from './zip';
+import { DEFLATE, PACKED_PIECE, PLAIN_PIECE } from './zip';
 
 type GzipRefusal = Refusal<'cut-short' | 'damaged'>;
 
@@ -11,11 +11,11 @@ export const isGzip = (bytes: Uint8Array): boolean => startsWith(bytes, '\x1f\x8
 /** Empties `pieces` as it goes, so that their memory is freed. */
 export async function gzip(pieces: Uint8Array[], pace: Pace): Promise<Uint8Array> {
   const packed: Uint8Array[] = [];
-  const stream = new Gzip({ level: 1, mtime: 0 }, (piece) => packed.push(piece));
+  const stream = new Gzip({ ...DEFLATE, mtime: 0 }, (piece) => packed.push(piece));
   const total = pieces.length;
   const quiet = { ...pace, onProgress: () => undefined };
   for (pieces.reverse(); pieces.length > 0;) {
-    await forEachPiece(pieces.pop()!, 32_768, quiet, (piece) => stream.push(piece));
+    await forEachPiece(pieces.pop()!, PLAIN_PIECE, quiet, (piece) => stream.push(piece));
     pace.onProgress(1 - pieces.length / total);
   }
   stream.push(new Uint8Array(), true);

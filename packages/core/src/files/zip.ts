@@ -9,7 +9,10 @@ const ZIP_ENTRIES_MAX = 10_000;
 
 /** Small, because a piece can unpack to a thousand times its size. */
 export const PACKED_PIECE = 4096;
-const PLAIN_PIECE = 16_384;
+export const PLAIN_PIECE = 16_384;
+
+/** An empty dictionary changes nothing in the format. Without one, fflate packs the first 96 kB in one long step. */
+export const DEFLATE = { level: 1, dictionary: new Uint8Array() } as const;
 
 export const isZip = (bytes: Uint8Array): boolean =>
   startsWith(bytes, 'PK\x03\x04') || startsWith(bytes, 'PK\x05\x06');
@@ -81,9 +84,7 @@ export async function writeZip(files: readonly NamedFile[], pace: Pace): Promise
     pieces.push(piece);
   });
   for (const [i, { name, bytes }] of files.entries()) {
-    const entry = name.endsWith('.gz')
-      ? new ZipPassThrough(name)
-      : new ZipDeflate(name, { level: 1 });
+    const entry = name.endsWith('.gz') ? new ZipPassThrough(name) : new ZipDeflate(name, DEFLATE);
     zip.add(entry);
     const stage = stageOf(pace, i / files.length, (i + 1) / files.length);
     await forEachPiece(bytes, PLAIN_PIECE, stage, (piece, last) => entry.push(piece, last));
