@@ -1,4 +1,4 @@
-import { GRACE_MS } from '@focus/core/focus/lock';
+import { GRACE_MS, READ_EVERY_MS } from '@focus/core/focus/lock';
 import type { DeviceEvent, ReadDevice } from '@focus/core/focus/moment';
 import { clock } from './clock';
 import { newId } from './ids';
@@ -10,6 +10,8 @@ const EVENTS = 'device-log/events';
 const LAST_READING = 'device-log/last-reading';
 const VISIBLE = 'device-log/visible/';
 const OWN_KEY = VISIBLE + newId();
+/** A tab that has been silent for this long has been gone for longer than the grace. */
+const DEAD_AFTER_MS = GRACE_MS + READ_EVERY_MS;
 const KEPT_EVENTS = 100;
 /** Two tabs may read the clock this far apart without its having been changed. */
 const TAB_SKEW_MS = 2000;
@@ -46,7 +48,7 @@ function record(now: number): DeviceEvent[] {
   // Only a tab that comes or goes looks for dead ones: after a sleep, every tab seems dead at first.
   if (visible !== last?.visible) {
     const seenAt = (key: string): number => Number(localStorage.getItem(key));
-    const dead = others.filter((key) => Math.abs(now - seenAt(key)) > GRACE_MS);
+    const dead = others.filter((key) => Math.abs(now - seenAt(key)) > DEAD_AFTER_MS);
     others = others.filter((key) => !dead.includes(key));
     if (dead.length > 0 && others.length === 0 && !last?.visible) {
       show('background', Math.max(...dead.map(seenAt)));

@@ -3,6 +3,9 @@ import type { DeviceEvent } from './moment';
 /** How long a locked session may be out of sight. */
 export const GRACE_MS = 10_000;
 
+/** An app in view reads the device about this often while a timer runs. */
+export const READ_EVERY_MS = 5000;
+
 /** Where the user is. `since` is the session's elapsed time when they went to another app. */
 export type Presence =
   | { place: 'app' }

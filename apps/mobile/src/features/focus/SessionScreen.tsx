@@ -60,7 +60,7 @@ function useCaption(running: RunningSession, reached: boolean): string {
   return t.endsAt(clockTime(minuteOfDay(instantOf(watch, plannedMs(running)), clock.zone)));
 }
 
-/** Only the digits render each second. */
+/** Only the digits change each second. */
 export function SessionScreen({ running }: { running: RunningSession }): ReactNode {
   const t = useText(sessionText);
   const setup = useText(focusText);

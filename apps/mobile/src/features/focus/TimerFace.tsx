@@ -4,15 +4,17 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { clockTime } from '../../i18n/dates';
 import { useText } from '../../i18n/text';
+import { LiveWords } from '../../platform/LiveWords';
 import { Column } from '../../ui/layout';
 import { Ring } from '../../ui/progress';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
 import { type LiveTimer, shownSeconds, useLiveTimer } from './live-timer';
 import { sessionText } from './session-text';
 
-/** The ring is drawn again only when it has moved by about two points. */
-const RING_STEPS = 400;
+/** The ring is drawn again only when it has moved by two degrees. */
+const RING_STEPS = 180;
 
 /** A countdown drains the ring, a count-up fills it, and with no target it goes round once an hour. */
 function ringShare({ running, rest }: LiveTimer): number {
@@ -24,10 +26,37 @@ function ringShare({ running, rest }: LiveTimer): number {
   return Math.ceil(share * RING_STEPS) / RING_STEPS;
 }
 
-function Digits({ dimmed }: { dimmed?: boolean }): ReactNode {
+function LiveRing({
+  size,
+  full,
+  children,
+}: {
+  size: number;
+  full?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const share = useLiveTimer((live) => (full ? 1 : ringShare(live)));
   return (
-    <Text variant="display" tone={dimmed ? 'muted' : 'ink'} role="timer" testID="focus-clock">
-      {clockTime(useLiveTimer(shownSeconds))}
+    <Ring size={size} progress={share} thickness={12}>
+      {children}
+    </Ring>
+  );
+}
+
+const readDigits = (): string => clockTime(shownSeconds(useLiveTimer.getState()));
+
+function Digits({ width, dimmed }: { width: number; dimmed?: boolean }): ReactNode {
+  const { lineHeight } = useTheme().type.display;
+  return (
+    <Text
+      variant="display"
+      tone={dimmed ? 'muted' : 'ink'}
+      center
+      style={{ width, maxWidth: width }}
+      role="timer"
+      testID="focus-clock"
+    >
+      <LiveWords read={readDigits} subscribe={useLiveTimer.subscribe} lineHeight={lineHeight} />
     </Text>
   );
 }
@@ -53,24 +82,27 @@ interface Props {
 export function TimerFace({ caption, dimmed, hideDigits }: Props): ReactNode {
   const t = useText(sessionText);
   const { ring } = useTimerSizes();
-  const share = useLiveTimer((live) => (hideDigits ? 1 : ringShare(live)));
   return (
-    <Ring size={ring} progress={share} thickness={12}>
+    <LiveRing size={ring} full={hideDigits}>
       <Column center style={{ width: ring - 40 }}>
         {hideDigits ? (
           <Text variant="title" center>
             {t.inTheFlow}
           </Text>
         ) : (
-          <Digits dimmed={dimmed} />
+          <Digits width={ring} dimmed={dimmed} />
         )}
         <Text variant="caption" tone="muted" center>
           {caption}
         </Text>
       </Column>
-    </Ring>
+    </LiveRing>
   );
 }
 
 /** Spreads a timer's parts over the screen, and lets them scroll where they do not fit. */
-export const TIMER_COLUMN = { flexGrow: 1, justifyContent: 'space-evenly' } as const;
+export const TIMER_COLUMN = {
+  flexGrow: 1,
+  justifyContent: 'space-evenly',
+  paddingTop: space.md,
+} as const;

@@ -1,6 +1,8 @@
 import { catchUpBreak } from '@focus/core/focus/breaks';
 import { settleSession } from '@focus/core/focus/commands';
+import { READ_EVERY_MS } from '@focus/core/focus/lock';
 import { catchUp, plannedMs } from '@focus/core/focus/progress';
+import { advance } from '@focus/core/focus/stopwatch';
 import {
   type RunningBreak,
   runningBreak,
@@ -9,6 +11,7 @@ import {
 } from '@focus/core/focus/timer';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { clock } from '../../platform/clock';
 import { readDevice } from '../../platform/device-log';
 import { perform } from '../../state/perform';
 import { store } from '../../state/store';
@@ -17,10 +20,16 @@ import { store } from '../../state/store';
 export interface LiveTimer {
   running: RunningSession | null;
   rest: RunningBreak | null;
+  /** Carried forward from the last reading of the device, so that nothing but the time has changed. */
+  carried: boolean;
 }
 
 /** Changes every second while either runs, so select only what is shown. */
-export const useLiveTimer = create<LiveTimer>(() => ({ running: null, rest: null }));
+export const useLiveTimer = create<LiveTimer>(() => ({
+  running: null,
+  rest: null,
+  carried: false,
+}));
 
 const SECOND = 1000;
 const RETRY_MS = 10 * SECOND;
@@ -38,20 +47,39 @@ async function settle(): Promise<void> {
   else settling = false;
 }
 
+function show(live: LiveTimer, next: () => void): void {
+  const watch = (live.running ?? live.rest)?.watch;
+  clearTimeout(nextSecond);
+  if (watch) {
+    nextSecond = setTimeout(next, watch.paused ? SECOND : SECOND - (watch.elapsedMs % SECOND));
+  }
+  useLiveTimer.setState(live);
+}
+
 function tick(): void {
   const state = store.getState();
   const [stored, storedRest] = [runningSession.get(state), runningBreak.get(state)];
   const progress = stored && catchUp(stored, readDevice);
   const running = progress?.running ?? null;
   const rest = storedRest && catchUpBreak(storedRest, readDevice);
-  const watch = (running ?? rest)?.watch;
-
-  clearTimeout(nextSecond);
-  if (watch) {
-    nextSecond = setTimeout(tick, watch.paused ? SECOND : SECOND - (watch.elapsedMs % SECOND));
-  }
-  useLiveTimer.setState({ running, rest });
+  const read = { running, rest, carried: false };
+  show(read, AppState.currentState === 'active' ? () => carryForward(read) : tick);
   if (progress?.end || running?.watch.eventsRead !== stored?.watch.eventsRead) void settle();
+}
+
+/** Most seconds only move the digits. It reads the device again when that is due, a clock jumped or time is up. */
+function carryForward(read: LiveTimer): void {
+  const { running, rest } = read;
+  const timer = (running ?? rest)!;
+  const at = clock.now();
+  const passed = at - timer.watch.mark.at;
+  const watch = advance(timer.watch, { at, steady: null });
+  const endsNow = isOver({ ...timer, watch }) !== isOver(timer);
+  if (passed < 0 || passed > READ_EVERY_MS - SECOND / 2 || endsNow) return tick();
+  show(
+    { running: running && { ...running, watch }, rest: rest && { ...rest, watch }, carried: true },
+    () => carryForward(read),
+  );
 }
 
 // A hidden tab runs a chain of timers once a minute, but a single long one on time.

@@ -26,9 +26,10 @@ function titleOf(live: LiveTimer): string | null {
 
 // What is heard, notified and titled is a function of the timer, whichever tab changed it.
 useLiveTimer.subscribe((live) => {
+  setWindowTitle(titleOf(live));
+  if (live.carried) return;
   syncAmbience();
   syncAlerts(live);
-  setWindowTitle(titleOf(live));
 });
 
 /** Call it in a tap. Returns what is wrong with the plan, if that is why it did not start. */
