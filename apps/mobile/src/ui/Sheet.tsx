@@ -59,7 +59,7 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, dark }) => ({
   scrim: {
     flex: 1,
     justifyContent: 'flex-end',
@@ -73,6 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopLeftRadius: radius.lg + space.xs,
     borderTopRightRadius: radius.lg + space.xs,
     backgroundColor: colors.ground,
+    boxShadow: dark ? `0 0 0 1px ${colors.line}` : undefined,
   },
   content: { gap: space.md, paddingTop: space.md, paddingHorizontal: space.xl - space.xs },
   close: { marginRight: -space.sm },

@@ -44,7 +44,7 @@ export function Stepper({
           onPress={() => move(-step)}
           testID={testID && `${testID}-less`}
         />
-        <Text variant="label" center aria-live="polite" testID={testID} style={{ minWidth: 56 }}>
+        <Text variant="label" center aria-live="polite" testID={testID} style={{ minWidth: 72 }}>
           {shown ?? value}
         </Text>
         <IconButton

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type Glyph, Icon, IconTile } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { makeStyles, useTheme } from './theme';
 import { radius, space } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,9 +20,11 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
 /** A line of a `<Card flush>` that leads somewhere or does something. */
 export function ListRow({ title, detail, glyph, tone, end, style, ...rest }: RowProps): ReactNode {
   const styles = useStyles();
+  // Large text needs the icon's room.
+  const roomy = useTheme().scale <= 1.2;
   return (
     <Touchable style={[styles.row, style]} {...rest}>
-      {glyph && <IconTile glyph={glyph} tone={tone} />}
+      {glyph && roomy && <IconTile glyph={glyph} tone={tone} />}
       <Column grow>
         <Text variant="label" tone={tone === 'danger' ? 'danger' : 'ink'}>
           {title}

@@ -34,7 +34,11 @@ export function EmptyState({ title, body, glyph, art, children, testID }: EmptyP
           {body}
         </Text>
       ) : null}
-      {children}
+      {children ? (
+        <Column center gap="md" style={styles.next}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -100,6 +104,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  next: { alignSelf: 'stretch', marginTop: space.sm },
   banner: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.md },
   actions: { justifyContent: 'flex-end', marginBottom: -space.sm, marginRight: -space.sm },
 });
