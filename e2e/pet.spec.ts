@@ -3,6 +3,7 @@ import { ACTIONS } from '@focus/core/pet/interactions';
 import { completionOf } from '@focus/core/tasks/ticks';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { expect, test } from './support/app';
+import { everyKindOfTask } from './support/tasks';
 
 const focused = (fields) => ({
   prepare: ({ store, clock }) =>
@@ -165,6 +166,16 @@ test('idling renders nothing, and stops off screen and with reduced motion', asy
   await expect.poll(() => loopsIn(page)).toBe(4);
   await app.tap('tab-me', 'me-settings');
   await expect.poll(() => loopsIn(page)).toBe(0);
+});
+
+test('the greeting stands still while it is scrolled out of the list', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.open('/tasks', { member: true, prepare: everyKindOfTask() });
+  await expect.poll(() => loopsIn(page)).toBe(4);
+  await app.id('task-list').evaluate((list) => (list.scrollTop = 200));
+  await expect.poll(() => loopsIn(page)).toBe(0);
+  await app.id('task-list').evaluate((list) => (list.scrollTop = 60));
+  await expect.poll(() => loopsIn(page)).toBe(4);
 });
 
 test('the greeting loads one species and one language, and the list does not move', async ({

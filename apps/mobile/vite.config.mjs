@@ -17,6 +17,7 @@ const extensions = [
   '.json',
 ];
 
+const OPTIONAL = /require\(['"]react-native-(reanimated|worklets)['"]\)/;
 const require = createRequire(import.meta.url);
 // Its built files are CommonJS, in which the worklets plugin does not recognise its calls.
 const victorySource = path.join(path.dirname(require.resolve('victory-native')), '../src/index.ts');
@@ -58,6 +59,46 @@ const compileHints = () => ({
   },
 });
 
+/**
+ * Skia and gesture-handler `require` these two in case they are missing. That would make all of
+ * react-native-web, which they import, one unit that the first load has to fetch and run whole.
+ */
+const requiresAsImports = () => ({
+  name: 'requires-as-imports',
+  apply: 'build',
+  transform: {
+    filter: { id: /node_modules/, code: OPTIONAL },
+    handler(code) {
+      const imports = new Set();
+      const body = code.replace(new RegExp(OPTIONAL, 'g'), (_call, name) => {
+        imports.add(`import * as required_${name} from 'react-native-${name}';`);
+        return `required_${name}`;
+      });
+      return { code: [body, ...imports].join('\n'), map: null };
+    },
+  },
+});
+
+/** Has the page itself ask for what main.web.ts imports, and for the font, which spares a round trip each. */
+const preloadFirstScreen = () => ({
+  name: 'preload-first-screen',
+  apply: 'build',
+  transformIndexHtml(_html, { bundle, chunk }) {
+    const link = (file, attrs) => ({
+      tag: 'link',
+      attrs: { ...attrs, crossorigin: true, href: `/${file}` },
+      injectTo: 'head',
+    });
+    const font = Object.keys(bundle).find((file) => file.includes('nunito-latin-wght'));
+    const code = new Set(chunk.dynamicImports.flatMap((file) => [file, ...bundle[file].imports]));
+    for (const file of [chunk.fileName, ...chunk.imports]) code.delete(file);
+    return [
+      ...[...code].map((file) => link(file, { rel: 'modulepreload' })),
+      link(font, { rel: 'preload', as: 'font', type: 'font/woff2' }),
+    ];
+  },
+});
+
 export default defineConfig(async ({ mode }) => ({
   root: import.meta.dirname,
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
@@ -65,6 +106,10 @@ export default defineConfig(async ({ mode }) => ({
     extensions,
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^react-native-svg$/,
+        replacement: path.join(import.meta.dirname, 'src/platform/svg.web.tsx'),
+      },
       { find: /^victory-native$/, replacement: victorySource },
       {
         find: 'react-native/Libraries/Image/AssetRegistry',
@@ -79,12 +124,15 @@ export default defineConfig(async ({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,
     assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
     // CanvasKit requires these two only when it runs under Node.
     rolldownOptions: { external: ['fs', 'path'], checks: { bundlerTimings: false } },
   },
   plugins: [
     react(),
+    requiresAsImports(),
     compileHints(),
+    preloadFirstScreen(),
     { ...(await worklets()), apply: 'build' },
     VitePWA({
       injectRegister: false,

@@ -1,10 +1,9 @@
 import '@fontsource-variable/nunito/wght.css';
-import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
-import { App } from './app/App';
-import { followVersions } from './app/updates.web';
+import { store } from './state/store';
 
-createRoot(document.getElementById('root')!).render(createElement(App));
-
-// Without a service worker the app still works, while it is online.
-if (!__DEV__) followVersions().catch(() => undefined);
+// The user's data is read while the screens' code is still arriving. The app reports a failure.
+const opening = store.refresh().then(
+  () => true,
+  () => false,
+);
+void Promise.all([import('./app/mount.web'), opening]).then(([{ mount }, opened]) => mount(opened));

@@ -4,7 +4,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common';
 import { deviceLanguage } from '../i18n/text';
-import { onForeignCommit } from '../platform/storage';
 import { store } from '../state/store';
 import { followTime } from '../state/time';
 import { Screen } from '../ui/Screen';
@@ -13,9 +12,6 @@ import { Look } from './Look';
 import { Shell } from './Shell';
 
 type Opening = { status: 'opening' | 'open' } | { status: 'failed'; error: unknown };
-
-// A failure here loses nothing, and the next command reports it.
-onForeignCommit(() => void store.refresh().catch(() => undefined));
 
 function OpenFailed({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const language = deviceLanguage();
@@ -32,27 +28,25 @@ function OpenFailed({ error, onRetry }: { error: unknown; onRetry(): void }): Re
   );
 }
 
-export function App(): ReactNode {
-  const [opening, setOpening] = useState<Opening>({ status: 'opening' });
-  const [attempt, setAttempt] = useState(0);
+/** `opened` says that the store has been read already. */
+export function App({ opened = false }: { opened?: boolean }): ReactNode {
+  const [opening, setOpening] = useState<Opening>({ status: opened ? 'open' : 'opening' });
+  const { status } = opening;
 
   useEffect(() => {
-    const following = store.refresh().then(
-      () => {
-        const stop = followTime();
-        setOpening({ status: 'open' });
-        return stop;
-      },
+    if (status === 'open') return followTime();
+    if (status !== 'opening') return;
+    store.refresh().then(
+      () => setOpening({ status: 'open' }),
       (error: unknown) => setOpening({ status: 'failed', error }),
     );
-    return () => void following.then((stop) => stop?.());
-  }, [attempt]);
+  }, [status]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {opening.status === 'open' && <Shell />}
       {opening.status === 'failed' && (
-        <OpenFailed error={opening.error} onRetry={() => setAttempt(attempt + 1)} />
+        <OpenFailed error={opening.error} onRetry={() => setOpening({ status: 'opening' })} />
       )}
     </SafeAreaProvider>
   );

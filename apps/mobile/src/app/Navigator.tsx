@@ -1,11 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
 import { linking, navigationRef, type StackParams, type TabParams } from '../navigation/routes';
-import { useKeptFocus } from '../platform/keyboard-focus';
-import { CONCEALED, PAGE_PRESENTATION } from '../platform/shell';
+import { createBottomTabNavigator, createNativeStackNavigator } from '../platform/navigators';
 import { useTheme } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { PAGES, TABS } from './screens';
@@ -15,24 +11,16 @@ const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
 const NO_HEADER = { headerShown: false };
-const PAGE_OPTIONS = { ...NO_HEADER, presentation: PAGE_PRESENTATION };
 
-function Scene({ children }: { children: ReactNode }): ReactNode {
-  const shown = useIsFocused();
-  return (
-    <View ref={useKeptFocus(shown)} style={[{ flex: 1 }, !shown && CONCEALED]}>
-      <CrashBoundary>{children}</CrashBoundary>
-    </View>
-  );
-}
-
-const inScene = ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>;
+const guarded = ({ children }: { children: ReactNode }): ReactElement => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
 
 function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
-      screenLayout={inScene}
+      screenLayout={guarded}
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -60,7 +48,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={PAGE_OPTIONS} screenLayout={inScene}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(PAGES).map(([name, component]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={component} />

@@ -6,6 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/text';
 import type { TabParams } from '../navigation/routes';
@@ -50,7 +51,8 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabProps): ReactNo
   );
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -46,7 +46,6 @@ export async function followVersions(): Promise<void> {
   for (const type of ['pointerdown', 'keydown']) {
     addEventListener(type, () => (isTouched = true), { capture: true, once: true });
   }
-  await new Promise((resolve) => addEventListener('load', resolve));
   const registration = await navigator.serviceWorker.register('/sw.js');
   await store.refresh();
   if (!isTouched) switchVersion(registration);

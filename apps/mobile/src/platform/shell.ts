@@ -13,8 +13,3 @@ export interface ShellLook {
 export function dressShell({ dark }: ShellLook): void {
   StatusBar.setBarStyle(dark ? 'light-content' : 'dark-content');
 }
-
-/** For a view that another covers completely. A phone needs no more than the cover. */
-export const CONCEALED: object = {};
-
-export const PAGE_PRESENTATION: 'card' | 'transparentModal' = 'card';

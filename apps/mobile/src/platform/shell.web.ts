@@ -11,9 +11,3 @@ export function dressShell({ dark, ground, accent, locale }: ShellLook): void {
   root.style.setProperty('--accent', accent);
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', ground);
 }
-
-// Keeps the layout and scroll position, and takes the view out of the keyboard's reach.
-export const CONCEALED: object = { visibility: 'hidden' };
-
-// A card hides the screens under it with `display: none`. A list there measures 0 and mounts every row.
-export const PAGE_PRESENTATION = 'transparentModal';

@@ -4,7 +4,7 @@ import { createStore } from '@focus/core/store/store';
 import { useSyncExternalStore } from 'react';
 import { clock } from '../platform/clock';
 import { newId } from '../platform/ids';
-import { openStorage } from '../platform/storage';
+import { onForeignCommit, openStorage } from '../platform/storage';
 import { nextTurn } from '../platform/turns';
 
 export const storage = openStorage();
@@ -15,6 +15,9 @@ export const store = createStore({
   newId,
   breathe: createBreathing(() => Date.now(), nextTurn),
 });
+
+// A failure here loses nothing, and the next command reports it.
+onForeignCommit(() => void store.refresh().catch(() => undefined));
 
 /** Renders again when the selected value changes. Return a field or a primitive, never a new object. */
 export const useStore = <T>(select: (state: State) => T): T =>

@@ -1,8 +1,7 @@
 import { isCovered } from '@focus/core/focus/timer';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeptFocus } from '../../platform/keyboard-focus';
-import { CONCEALED } from '../../platform/shell';
+import { Coverable } from '../../platform/Coverable';
 import { useStore } from '../../state/store';
 import { deferred } from '../../ui/deferred';
 
@@ -17,13 +16,9 @@ export function FocusGate({ children }: { children: ReactNode }): ReactNode {
   }, [covered]);
   return (
     <>
-      <View
-        ref={useKeptFocus(!covered)}
-        aria-hidden={covered}
-        style={[{ flex: 1 }, covered && CONCEALED]}
-      >
+      <Coverable covered={covered} style={{ flex: 1 }}>
         {children}
-      </View>
+      </Coverable>
       {covered && (
         <View style={StyleSheet.absoluteFill}>
           <FocusCover />

@@ -2,18 +2,16 @@ import { type Month, monthOf } from '@focus/core/calendar/day';
 import { type HistoryDay, historyMonth } from '@focus/core/focus/history';
 import type { Session } from '@focus/core/focus/schema';
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useText } from '../../i18n/text';
 import { openTab, type StackParams } from '../../navigation/routes';
-import { ListCell } from '../../platform/ListCell';
+import { List } from '../../platform/List';
 import { useHistory } from '../../state/history';
 import { Button, IconButton } from '../../ui/Button';
 import { deferred } from '../../ui/deferred';
-import { useFirstDraw } from '../../ui/first-draw';
 import { Column, Row } from '../../ui/layout';
 import { gutter, Screen } from '../../ui/Screen';
 import { EmptyState, FailedState, LoadingState } from '../../ui/states';
@@ -28,6 +26,9 @@ const AddSheet = deferred(async () => (await import('./SessionSheets')).AddSheet
 const EditSheet = deferred(async () => (await import('./SessionSheets')).EditSheet);
 
 type Item = { day: HistoryDay; session?: Session };
+
+const keyOf = ({ day, session }: Item): string => session?.id ?? day.day;
+const kindOf = ({ session }: Item): string => (session ? 'session' : 'day');
 
 const CONTENT = { ...gutter, paddingBottom: space.xl };
 
@@ -50,7 +51,6 @@ export function HistoryScreen(): ReactNode {
       ]),
     [data],
   );
-  const firstDraw = useFirstDraw();
   const close = (): void => setSheet(null);
   const titleOf = (id: string | null): string | undefined => data?.titles.get(id ?? '');
   const hasAny = Boolean(data && (data.sessions > 0 || data.earlier || data.later));
@@ -98,14 +98,12 @@ export function HistoryScreen(): ReactNode {
     >
       {failed && <FailedState onRetry={retry} />}
       {!failed && !data && <LoadingState />}
-      {data && (
-        <FlashList
-          {...firstDraw}
-          data={items}
-          keyExtractor={({ day, session }) => session?.id ?? day.day}
-          getItemType={({ session }) => (session ? 'session' : 'day')}
-          CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={{ disabled: true }}
+      {items && (
+        <List
+          items={items}
+          keyOf={keyOf}
+          kindOf={kindOf}
+          rowHeight={64}
           renderItem={({ item: { day, session } }) =>
             session ? (
               <SessionRow
@@ -120,8 +118,8 @@ export function HistoryScreen(): ReactNode {
             )
           }
           contentContainerStyle={CONTENT}
-          ListHeaderComponent={header || null}
-          ListEmptyComponent={empty}
+          header={header || null}
+          empty={empty}
         />
       )}
       {sheet === 'filter' && (

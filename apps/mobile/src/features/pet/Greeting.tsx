@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { makeStyles, useTheme } from '../../ui/theme';
-import { CONTENT_WIDTH, radius, space } from '../../ui/tokens';
+import { CONTENT_WIDTH, radius, space, type Variant } from '../../ui/tokens';
 import { PetFigure } from './PetFigure';
 import { LINE_WIDTH } from './voice/lines';
 import { useSpeech } from './voice/speech';
@@ -11,20 +11,25 @@ import { useSpeech } from './voice/speech';
 /** An average letter's width in ems, with the room that wrapping wastes. */
 const LETTER = 0.56;
 
-/** The pet and its line, at the top of Tasks. It keeps room for the longest line, so the list never shifts. */
-export const Greeting = memo(function Greeting() {
-  const styles = useStyles();
+/** It keeps room for the longest line, so the list never shifts. */
+export function useGreetingLayout(): { size: number; variant: Variant; height: number } {
   const { type, scale } = useTheme();
   const { width } = useWindowDimensions();
-  const line = useSpeech();
-
   const [size, variant] = scale > 1.15 ? ([68, 'caption'] as const) : ([104, 'body'] as const);
   const { fontSize, lineHeight } = type[variant];
   const room = Math.min(width, CONTENT_WIDTH) - 2 * space.lg - size - space.sm - 2 * space.md;
   const rows = Math.ceil((LINE_WIDTH * LETTER * fontSize) / room);
+  return { size, variant, height: Math.max(size, rows * lineHeight + 2 * space.md) };
+}
+
+/** The pet and its line, at the top of Tasks. */
+export const Greeting = memo(function Greeting({ still }: { still: boolean }) {
+  const styles = useStyles();
+  const { size, variant, height } = useGreetingLayout();
+  const line = useSpeech();
   return (
-    <Row style={{ minHeight: rows * lineHeight + 2 * space.md }}>
-      <PetFigure size={size} />
+    <Row style={{ minHeight: height }}>
+      <PetFigure size={size} still={still} />
       {line !== '' && (
         <View style={styles.bubble}>
           <View style={styles.tail} />

@@ -58,6 +58,8 @@ export function useFigure({
 
 export interface PuppetProps extends Subject {
   size: number;
+  /** For a pet that is scrolled out of view. */
+  still?: boolean;
   /** Moves the whole pet above its shadow. */
   move?: Animation;
   /** Layers in the figure's frame, in front of the pet. */
@@ -65,9 +67,9 @@ export interface PuppetProps extends Subject {
 }
 
 /** A pet that breathes, nods, blinks and sways its tail while it is in view. */
-export function Puppet({ size, move, extras, ...subject }: PuppetProps): ReactNode {
+export function Puppet({ size, still, move, extras, ...subject }: PuppetProps): ReactNode {
   const figure = useFigure(subject);
-  const alive = useOnScreen();
+  const alive = useOnScreen() && !still;
   const { expression = 'content' } = subject;
   const canvas = { frame: FIGURE_FRAME, width: size };
   const tail = expression === 'happy' || expression === 'joyful' ? WAG : SWAY;

@@ -1,7 +1,6 @@
 import { matching } from '@focus/core/tasks/agenda';
 import { type ArchiveItem, readArchive } from '@focus/core/tasks/archive';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Search from 'lucide-react-native/icons/search';
@@ -10,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { dateText } from '../../i18n/dates';
 import { defineText, useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
-import { ListCell } from '../../platform/ListCell';
+import { List } from '../../platform/List';
 import { useHistory } from '../../state/history';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -79,6 +78,8 @@ function ArchiveRow({ task, finished }: ArchiveItem): ReactNode {
   );
 }
 
+const keyOf = ({ task }: ArchiveItem): string => task.id;
+
 export function TaskArchiveScreen(): ReactNode {
   const t = useText(archiveText);
   const list = useText(tasksText);
@@ -108,15 +109,13 @@ export function TaskArchiveScreen(): ReactNode {
       ) : !items ? (
         <LoadingState />
       ) : (
-        <FlashList
-          data={items}
-          keyExtractor={({ task }) => task.id}
+        <List
+          items={items}
+          keyOf={keyOf}
+          rowHeight={76}
           renderItem={({ item }) => <ArchiveRow {...item} />}
-          CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={gutter}
-          ListEmptyComponent={
+          empty={
             search.trim() ? (
               <EmptyState glyph={Search} title={list.noMatch} body={t.noMatchBody} />
             ) : (

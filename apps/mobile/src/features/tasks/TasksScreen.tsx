@@ -1,4 +1,3 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -8,15 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
-import { ListCell } from '../../platform/ListCell';
+import { List } from '../../platform/List';
 import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { useFirstDraw } from '../../ui/first-draw';
 import { Row } from '../../ui/layout';
 import { gutter, Screen } from '../../ui/Screen';
 import { space } from '../../ui/tokens';
-import { Greeting } from '../pet/Greeting';
+import { Greeting, useGreetingLayout } from '../pet/Greeting';
 import { TasksBackdrop } from '../settings/TasksBackdrop';
 import { openArchive } from './archive-search';
 import { EmptyList } from './list/EmptyList';
@@ -27,21 +25,21 @@ import { tasksText } from './text';
 
 const keyOf = (item: Item): string => item.key;
 const kindOf = (item: Item): string => item.kind;
-// The view stays put when a ticked row leaves for Done, and does not follow it.
-const STAY_PUT = { disabled: true };
 
 function TaskList({ search, greet }: { search: string; greet: boolean }): ReactNode {
   const today = useToday();
   const tasks = useSettledTasks();
   const [folds, setFolds] = useState<Record<string, boolean>>({});
   const items = useMemo(() => itemsOf(tasks, today, search, folds), [tasks, today, search, folds]);
+  const { height } = useGreetingLayout();
+  const [scrolledAway, setScrolledAway] = useState(false);
   const toggle = useCallback(
     (group: string) => setFolds((held) => ({ ...held, [group]: !held[group] })),
     [],
   );
 
-  const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item }) => {
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => {
       if (item.kind === 'today') return <TodayHeading today={today} />;
       if (item.kind === 'clear') return <ClearDay today={today} />;
       if (item.kind !== 'fold') return <TaskRow taskId={item.key} today={today} />;
@@ -58,18 +56,16 @@ function TaskList({ search, greet }: { search: string; greet: boolean }): ReactN
   );
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
+    <List
+      items={items}
+      keyOf={keyOf}
+      kindOf={kindOf}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={STAY_PUT}
-      {...useFirstDraw()}
-      keyboardShouldPersistTaps="handled"
+      rowHeight={80}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={greet ? Greeting : null}
-      ListEmptyComponent={<EmptyList search={search} />}
+      header={greet ? <Greeting still={scrolledAway} /> : null}
+      empty={<EmptyList search={search} />}
+      onScroll={({ nativeEvent }) => setScrolledAway(nativeEvent.contentOffset.y >= height)}
       testID="task-list"
     />
   );

@@ -1,6 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { PanResponder, Platform, StyleSheet, View } from 'react-native';
+import type { Animation } from '../../../platform/keyframes';
+import { Motion } from '../../../platform/Motion';
 import { Icon } from '../../../ui/Icon';
 import { useTheme } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
@@ -11,6 +13,20 @@ const BUTTON_WIDTH = 72;
 const THRESHOLD = 110;
 const SLOP = 12;
 const OFF_SCREEN = 640;
+const SLIDE_MS = 160;
+
+/** Where a row stands that is not at rest, and how it gets there. */
+interface Shift {
+  x: number;
+  slide: Animation | null;
+}
+
+const slidTo =
+  (x: number) =>
+  (from: Shift | null): Shift => ({
+    x,
+    slide: { duration: SLIDE_MS, frames: [{ x: (from?.x ?? 0) - x }, {}] },
+  });
 
 interface Props {
   label: string;
@@ -23,54 +39,55 @@ interface Props {
 /** The button under the row is there for screen readers, and slides into view for the keyboard. */
 export function SwipeToDelete({ label, onDelete, children, testID }: Props): ReactNode {
   const { colors } = useTheme();
-  const [open, setOpen] = useState(false);
+  const [shift, setShift] = useState<Shift | null>(null);
   const latest = useRef(onDelete);
   useLayoutEffect(() => void (latest.current = onDelete));
 
-  const [{ offset, handlers, slideTo }] = useState(() => {
-    const x = new Animated.Value(0);
-    const slide = (toValue: number): void =>
-      Animated.timing(x, { toValue, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start(
-        ({ finished }) => finished && toValue === 0 && setOpen(false),
-      );
+  useEffect(() => {
+    if (shift?.x !== 0 || !shift.slide) return;
+    const timer = setTimeout(() => setShift(null), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [shift]);
+
+  const [{ panHandlers }] = useState(() => {
     async function remove(): Promise<void> {
-      slide(-OFF_SCREEN);
+      setShift(slidTo(-OFF_SCREEN));
       await latest.current();
-      // The list reuses this view for another task.
-      x.setValue(0);
-      setOpen(false);
+      // A phone's list reuses this view for another task.
+      setShift(null);
     }
-    const { panHandlers } = PanResponder.create({
+    return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -SLOP && -dx > Math.abs(dy) * 2,
-      onPanResponderGrant: () => setOpen(true),
-      onPanResponderMove: (_, { dx }) => x.setValue(Math.min(0, dx)),
+      onPanResponderGrant: () => setShift({ x: 0, slide: null }),
+      onPanResponderMove: (_, { dx }) => setShift({ x: Math.min(0, dx), slide: null }),
       onPanResponderTerminationRequest: () => false,
-      onPanResponderRelease: (_, { dx }) => (dx < -THRESHOLD ? void remove() : slide(0)),
-      onPanResponderTerminate: () => slide(0),
+      onPanResponderRelease: (_, { dx }) => (dx < -THRESHOLD ? void remove() : setShift(slidTo(0))),
+      onPanResponderTerminate: () => setShift(slidTo(0)),
     });
-    return { offset: { transform: [{ translateX: x }] }, handlers: panHandlers, slideTo: slide };
   });
 
   return (
     <View
       testID={testID}
-      style={[styles.frame, open && { backgroundColor: colors.dangerSoft }]}
-      {...handlers}
+      style={[styles.frame, shift && { backgroundColor: colors.dangerSoft }]}
+      {...panHandlers}
     >
       {/* Without pointer events, the end of a drag with a mouse is no click on the row. */}
-      <Animated.View style={[styles.front, offset, open && styles.inert]}>{children}</Animated.View>
+      <Motion
+        animation={shift?.slide ?? null}
+        style={[styles.front, shift && [styles.inert, { left: shift.x }]]}
+      >
+        {children}
+      </Motion>
       <Touchable
         aria-label={label}
         testID="task-delete"
         style={styles.button}
-        onPress={() => void onDelete().then(() => slideTo(0))}
-        onBlur={() => slideTo(0)}
-        onFocus={() => {
-          setOpen(true);
-          slideTo(-BUTTON_WIDTH);
-        }}
+        onPress={() => void onDelete().then(() => setShift(slidTo(0)))}
+        onBlur={() => setShift(slidTo(0))}
+        onFocus={() => setShift(slidTo(-BUTTON_WIDTH))}
       >
-        {open && <Icon glyph={Trash} size={22} tone="danger" />}
+        {shift && <Icon glyph={Trash} size={22} tone="danger" />}
       </Touchable>
     </View>
   );
