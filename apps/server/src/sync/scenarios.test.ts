@@ -389,6 +389,21 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect([isCatchingUp(state(b)), state(b).summaries]).toEqual([false, state(a).summaries]);
   });
 
+  test('finished tasks travel just before their ticks, so a new device never lists them as open', async () => {
+    const ids = Array.from({ length: 1200 }, (_, i) => `done${i}`);
+    await put(
+      a,
+      ...ids.flatMap((id) => [taskDraft(id, '2026-01-05'), completionOf(id, '2026-01-05')]),
+    );
+    await a.turnOn();
+    const order = (await recordsOf(account)).map(({ id }) => id);
+    expect(ids.filter((id) => order.indexOf(id) > order.indexOf(`${id}:2026-01-05`))).toEqual([]);
+    let most = 0;
+    b.store.subscribe(() => (most = Math.max(most, state(b).tasks.size)));
+    await b.turnOn();
+    expect([most <= 1, await b.live('task')]).toMatchObject([true, { length: 1200 }]);
+  });
+
   test('a full account refuses new records, and still takes a delete', async () => {
     const small = await startTestServer({ engine, env: { ACCOUNT_QUOTA_MB: '0.01' } });
     onTestFinished(small.close);

@@ -6,10 +6,20 @@ import { monthsOf } from '../tasks/by-month';
 
 type Fact = RecordOf<'completion' | 'session'> & { taskId: string };
 
-const isFact = (record: AnyRecord): record is Fact =>
+export const isFact = (record: AnyRecord): record is Fact =>
   (record.kind === 'completion' || record.kind === 'session') &&
   record.taskId !== null &&
   isLive(record);
+
+/** The facts' tasks by id, deleted ones included. */
+export async function tasksOf(
+  facts: readonly Fact[],
+  history: History,
+): Promise<Map<string, Stored>> {
+  const ids = [...new Set(facts.map((fact) => fact.taskId))];
+  const tasks = await history.find(ids.map((id) => ({ kind: 'task', id }) as Draft));
+  return new Map(tasks.filter((task) => task !== undefined).map((task) => [task.id, task]));
+}
 
 /** The pages on which these arrivals could leave a fact without its task. Ask before writing them. */
 export async function pagesToSweep(
@@ -33,11 +43,9 @@ export async function pagesToSweep(
  */
 export async function sweep(page: string, history: History): Promise<Stored[]> {
   const facts = (await history.page(page)).filter(isFact);
-  const taskIds = [...new Set(facts.map((fact) => fact.taskId))];
-  const tasks = await history.find(taskIds.map((id) => ({ kind: 'task', id }) as Draft));
-  const deleted = new Set(tasks.flatMap((task) => (task?.deleted ? task.id : [])));
+  const tasks = await tasksOf(facts, history);
   return facts
-    .filter((fact) => deleted.has(fact.taskId))
+    .filter((fact) => tasks.get(fact.taskId)?.deleted)
     .map((fact) => ({
       ...(fact.kind === 'session' ? { ...fact, taskId: null } : tombstone(fact)),
       // The next possible stamp. Every device makes the same one, and an undo of the delete beats it.

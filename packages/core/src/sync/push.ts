@@ -2,11 +2,13 @@ import { isLater, type Stored } from '../records/record';
 import type { AnyRecord } from '../records/schema';
 import { dirtyCount } from '../store/catalog';
 import type { Change, Context } from '../store/command';
-import { isTaskPage } from '../store/pages';
+import type { History } from '../store/history';
+import { isTaskPage, OPEN_PAGES } from '../store/pages';
 import type { State } from '../store/state';
 import { commit, stillLinked } from './commit';
 import { PAGE_RECORDS, PUSH_BYTES, RECORD_BYTES } from './limits';
 import { type Link, syncLink } from './link';
+import { isFact, tasksOf } from './orphans';
 import type { Sides } from './pull';
 import type { Receipt, RefusalReason } from './schema';
 import { withoutMark } from './sync-store';
@@ -16,11 +18,23 @@ type Refused = Map<string, RefusalReason>;
 
 const keyOf = ({ kind, id }: AnyRecord): string => `${kind} ${id}`;
 
-/** The pet first, then each task before its facts, and a challenge after its check-ins. */
+/** The pet first, and a challenge after its check-ins. Most finished tasks go with their facts. */
 function turnOf(page: string): number {
   if (page === 'pet' || page === 'settings') return 0;
-  if (isTaskPage(page)) return 1;
-  return page.includes('/') ? 2 : 3;
+  if (isTaskPage(page)) return OPEN_PAGES.includes(page) ? 1 : 3;
+  return page.includes('/') ? 2 : 4;
+}
+
+/**
+ * Puts each fact's task just before it. Any later, and another device could sweep the fact away.
+ * Much earlier, and a new device would hold years of finished tasks as open until their ticks came.
+ */
+async function withTasks(records: readonly Stored[], history: History): Promise<Stored[]> {
+  const tasks = await tasksOf(records.filter(isFact), history);
+  return records.flatMap((record) => {
+    const task = isFact(record) && tasks.get(record.taskId);
+    return task ? [task, record] : record;
+  });
 }
 
 /** A UTF-16 unit is at most three bytes of UTF-8. */
@@ -34,18 +48,23 @@ async function nextBatch(
   const pages = Object.keys(state.catalog.pages)
     .filter((name) => state.catalog.pages[name]![1] > 0)
     .sort((a, b) => turnOf(a) - turnOf(b) || (a < b ? -1 : 1));
-  const batch: AnyRecord[] = [];
+  const batch = new Map<string, AnyRecord>();
+  const waits = (record: Stored): boolean =>
+    record.dirty === true && !refused.has(keyOf(record)) && !batch.has(keyOf(record));
   let total = 0;
   for (const page of pages) {
-    for (const record of await history.page(page)) {
-      if (!record.dirty || refused.has(keyOf(record))) continue;
+    // One more than fits, so that a full batch ends here.
+    const queued = (await history.page(page)).filter(waits).slice(0, PAGE_RECORDS + 1 - batch.size);
+    for (const record of await withTasks(queued, history)) {
+      if (!waits(record)) continue;
       const { length } = JSON.stringify(record);
       if (length > RECORD_BYTES) refused.set(keyOf(record), 'record-too-large');
-      else if (batch.length === PAGE_RECORDS || (total += length) > BATCH_LENGTH) return batch;
-      else batch.push(withoutMark(record));
+      else if (batch.size === PAGE_RECORDS || (total += length) > BATCH_LENGTH)
+        return [...batch.values()];
+      else batch.set(keyOf(record), withoutMark(record));
     }
   }
-  return batch;
+  return [...batch.values()];
 }
 
 async function acknowledge(

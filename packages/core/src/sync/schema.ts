@@ -31,7 +31,7 @@ export const lineageSchema = z.object({
 
 const ownedSchema = lineageSchema.extend({ userId: z.string() });
 
-export const holdingsSchema = z.object({
+const holdingsSchema = z.object({
   hasHistory: z.boolean(),
   tasks: counter,
   sessions: counter,
