@@ -12,6 +12,7 @@ import { HOUR } from '@focus/core/calendar/day';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Routes } from '../http/api';
+import { isFromThisMachine } from '../http/loopback';
 import { byAddress, rateLimit } from '../http/rate-limits';
 import {
   checkPassword,
@@ -23,10 +24,6 @@ import {
 } from './accounts';
 import { throttleGuessing } from './guessing';
 import { revokeOtherTokens, signedIn } from './tokens';
-
-/** From this machine itself, and not through a proxy on it. */
-const isLocal = ({ ip, headers }: FastifyRequest): boolean =>
-  /^(127\.|::1$|::ffff:127\.)/.test(ip) && !headers['x-forwarded-for'] && !headers.forwarded;
 
 export function accountRoutes(api: Routes, context: Context): void {
   const { db } = context;
@@ -41,7 +38,7 @@ export function accountRoutes(api: Routes, context: Context): void {
       // A class behind one address can register together.
       preHandler: rateLimit(api, {
         name: 'register',
-        max: (request) => (isLocal(request) ? 2000 : 60),
+        max: (request) => (isFromThisMachine(request) ? 2000 : 60),
         windowMs: HOUR,
         by: byAddress,
       }),

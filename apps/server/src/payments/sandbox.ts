@@ -4,7 +4,7 @@ import { HOUR } from '@focus/core/calendar/day';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { Refused } from '../http/errors';
-import { isFromThisMachine } from './loopback';
+import { isFromThisMachine } from '../http/loopback';
 import type { PaymentTables } from './migration';
 import { isPayable } from './orders';
 import { SANDBOX_OUTCOMES, sandboxPage } from './pages';

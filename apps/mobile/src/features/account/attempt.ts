@@ -10,7 +10,6 @@ export interface Attempt {
   error(about?: RegExp): string | null;
   /** The last problem in words, unless its code matches. */
   otherError(shownElsewhere: RegExp): string | null;
-  clear(): void;
 }
 
 /** The state of a form or button that calls the server. */
@@ -31,6 +30,5 @@ export function useAttempt(): Attempt {
     },
     error: (about = /./) => (code && about.test(code) ? explain(code) : null),
     otherError: (shownElsewhere) => (code && !shownElsewhere.test(code) ? explain(code) : null),
-    clear: () => setState({ busy }),
   };
 }

@@ -6,5 +6,5 @@ export const isLoopback = (host: string): boolean =>
 const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
 
 /** A server on loopback can still be published through a proxy or a tunnel on the same machine. */
-export const isFromThisMachine = ({ hostname, headers }: FastifyRequest): boolean =>
-  isLoopback(hostname) && !PROXY_HEADERS.some((name) => name in headers);
+export const isFromThisMachine = ({ ip, hostname, headers }: FastifyRequest): boolean =>
+  isLoopback(ip) && isLoopback(hostname) && !PROXY_HEADERS.some((name) => name in headers);
