@@ -16,14 +16,19 @@ export function prepared<Values extends unknown[], Row>(
   return async (db, ...values) => {
     const engine = db.getExecutor().adapter.constructor;
     const byCount = byEngine.get(engine) ?? byEngine.set(engine, []).get(engine)!;
-    const query = (byCount[values.length] ??= build(
+    const {
+      query,
+      queryId,
+      sql,
+      parameters: places,
+    } = (byCount[values.length] ??= build(
       db,
       ...(values.map((_, position) => new Argument(position)) as Values),
     ).compile());
-    const parameters = query.parameters.map((each) =>
+    const parameters = places.map((each) =>
       each instanceof Argument ? values[each.position] : each,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ query, queryId, sql, parameters })).rows;
   };
 }
 

@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import { closeSync, fdatasync, openSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { Worker } from 'node:worker_threads';
+import { createThread } from '../thread';
 
 /** The two waits for the disk that SQLite's write-ahead log needs, taken off the event loop. */
 export interface Wal {
@@ -22,11 +22,7 @@ const CHECKPOINTER = `
   const { parentPort, workerData } = require('node:worker_threads');
   const sqlite = require(workerData.library)(workerData.file, { fileMustExist: true });
   sqlite.pragma('synchronous = FULL');
-  parentPort.on('close', () => sqlite.close());
-  parentPort.on('message', (order) => {
-    if (order === 'close') parentPort.close();
-    else parentPort.postMessage(sqlite.pragma('wal_checkpoint(passive)'));
-  });
+  parentPort.on('message', () => parentPort.postMessage(sqlite.pragma('wal_checkpoint(passive)')));
 `;
 
 const syncToDisk = promisify(fdatasync);
@@ -36,16 +32,11 @@ export function openWal(file: string, onError: (error: Error) => void): Wal {
   const descriptor = openSync(`${file}-wal`, 'r+');
   // A killed process may have left commits that it never flushed.
   let flushed = syncToDisk(descriptor);
-  let thread: Worker | undefined;
-  let [copying, copiedAt] = [false, 0];
-
-  function startThread(): Worker {
+  const checkpointer = createThread<null, unknown>(() => {
     const library = createRequire(import.meta.url).resolve('better-sqlite3');
-    return new Worker(CHECKPOINTER, { eval: true, workerData: { file, library } })
-      .on('message', () => (copying = false))
-      .on('error', onError)
-      .on('exit', () => ([thread, copying] = [undefined, false]));
-  }
+    return new Worker(CHECKPOINTER, { eval: true, workerData: { file, library } });
+  });
+  let [copying, copiedAt] = [false, 0];
 
   return {
     flush: () => (flushed = Promise.all([flushed, syncToDisk(descriptor)]).then(() => undefined)),
@@ -53,11 +44,13 @@ export function openWal(file: string, onError: (error: Error) => void): Wal {
     checkpoint(changes) {
       if (copying || changes - copiedAt < CHANGES_PER_CHECKPOINT) return;
       [copying, copiedAt] = [true, changes];
-      (thread ??= startThread()).postMessage('checkpoint');
+      void checkpointer
+        .ask(null)
+        .catch(onError)
+        .finally(() => (copying = false));
     },
     async close() {
-      thread?.postMessage('close');
-      await Promise.allSettled([flushed, thread && once(thread, 'exit')]);
+      await Promise.allSettled([flushed, checkpointer.close()]);
       closeSync(descriptor);
     },
   };

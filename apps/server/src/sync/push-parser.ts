@@ -1,36 +1,24 @@
 import { Worker } from 'node:worker_threads';
 import type { FastifyInstance } from 'fastify';
+import { createThread } from '../thread';
 import { type CheckedPush, checkPush } from './checking';
 
 /** The build puts it beside the server. Run from its source, the server does without it. */
-const THREAD_FILE = import.meta.url.endsWith('.ts')
-  ? null
-  : new URL('./sync/checking-thread.js', import.meta.url);
+const THREAD_FILE = new URL('./sync/checking-thread.js', import.meta.url);
+const IS_BUILT = !import.meta.url.endsWith('.ts');
 /** A shorter push is checked sooner than it could be handed over. */
 const THREAD_FROM_LENGTH = 16 * 1024;
 /** A small heap is collected early. This one holds the densest JSON that fits in a push. */
 const THREAD_HEAP = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 128 };
 
-type Check = (text: string) => Promise<CheckedPush | null>;
-
-/** Checks long pushes on a thread, which the first of them starts, while earlier ones are stored. */
-function checkerOf(api: FastifyInstance): Check {
-  const waiting: { resolve(push: CheckedPush | null): void; reject(error: Error): void }[] = [];
-  let thread: Worker | undefined;
-  const start = (file: URL): Worker =>
-    new Worker(file, { resourceLimits: THREAD_HEAP })
-      .on('message', (push: CheckedPush | null) => waiting.shift()!.resolve(push))
-      .on('error', (error) => {
-        thread = undefined;
-        for (const { reject } of waiting.splice(0)) reject(error);
-      });
-  api.addHook('onClose', async () => void (await thread?.terminate()));
-
-  return async (text) => {
-    if (!THREAD_FILE || text.length < THREAD_FROM_LENGTH) return checkPush(text);
-    (thread ??= start(THREAD_FILE)).postMessage(text);
-    return new Promise((resolve, reject) => waiting.push({ resolve, reject }));
-  };
+/** Checks long pushes on a thread, while earlier ones are stored. */
+function checkerOf(api: FastifyInstance): (text: string) => Promise<CheckedPush | null> {
+  const thread = createThread<string, CheckedPush | null>(
+    () => new Worker(THREAD_FILE, { resourceLimits: THREAD_HEAP }),
+  );
+  api.addHook('onClose', thread.close);
+  return async (text) =>
+    IS_BUILT && text.length >= THREAD_FROM_LENGTH ? thread.ask(text) : checkPush(text);
 }
 
 /** Makes each body under `api` a `CheckedPush`. Any other goes the usual way, to be refused. */
