@@ -37,6 +37,7 @@ const SOURCE_FILES = [
   'scripts/build.js',
   'apps/mobile/index.html',
   'apps/mobile/vite.config.mjs',
+  'apps/mobile/vite-plugins.mjs',
 ];
 
 export function ensureBuilt() {

@@ -1,9 +1,14 @@
 import '@fontsource-variable/nunito/wght.css';
 import { store } from './state/store';
 
-// The user's data is read while the screens' code is still arriving. The app reports a failure.
+// The user's data is read while the rest of the code arrives. The app reports a failure.
 const opening = store.refresh().then(
   () => true,
   () => false,
 );
-void Promise.all([import('./app/mount.web'), opening]).then(([{ mount }, opened]) => mount(opened));
+
+// Two files, which the browser compiles side by side.
+void Promise.all([import('react-dom/client'), import('./app/launch.web'), opening]).then(
+  ([{ createRoot }, { launch }, opened]) =>
+    createRoot(document.getElementById('root')!).render(launch(opened)),
+);

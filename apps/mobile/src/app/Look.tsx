@@ -1,7 +1,7 @@
 import type { Draft } from '@focus/core/records/record';
 import type { Settings } from '@focus/core/settings/schema';
 import { accentOf } from '@focus/core/settings/themes';
-import { type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { type ReactNode, useInsertionEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { LanguageContext, LOCALES } from '../i18n/text';
 import { dressShell } from '../platform/shell';
@@ -25,7 +25,8 @@ export function Look({ settings, member, children }: Props): ReactNode {
     [accent, dark, fontSize, lineSpacing],
   );
 
-  useLayoutEffect(() => {
+  // Before any list measures its rows, or a browser would style and lay out the page twice.
+  useInsertionEffect(() => {
     const { ground, accent: readable } = theme.colors;
     dressShell({ dark: theme.dark, ground, accent: readable, locale: LOCALES[language] });
   }, [theme, language]);

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { App } from './App';
+import { followVersions } from './updates.web';
+
+export function launch(opened: boolean): ReactNode {
+  // Without a service worker the app still works, while it is online.
+  if (!__DEV__) followVersions().catch(() => undefined);
+  return <App opened={opened} />;
+}
