@@ -7,14 +7,17 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../../i18n/text';
 import { openTab } from '../../../navigation/routes';
+import type { Animation } from '../../../platform/keyframes';
 import { Motion } from '../../../platform/Motion';
-import { POP } from '../../../ui/animations';
 import { Icon } from '../../../ui/Icon';
 import { makeStyles } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { toggleTask } from '../actions';
 import { tasksText } from '../text';
+
+/** It does not fade in, since the first frame is the answer to the finger. */
+const BOUNCE: Animation = { duration: 280, frames: [{ scale: 0.7 }, { scale: 1.12, at: 0.6 }, {}] };
 
 /** A checkbox. A goal's counts up, and a goal in focus time has a start button instead. */
 export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): ReactNode {
@@ -28,7 +31,13 @@ export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): 
   // The mark answers the finger at once. The row, and `aria-checked`, follow when the tick is stored.
   const saving = tapped?.entry === entry && !tapped.failed;
   const marked = saving ? !done && ticks + 1 >= target : done;
-  const check = <View style={styles.check} testID="task-mark" />;
+  const counts = target > 1;
+  const check = (
+    <View
+      style={[styles.check, !marked && styles.unseen]}
+      testID={marked ? 'task-mark' : undefined}
+    />
+  );
 
   if (task.targetMinutes !== null) {
     return (
@@ -60,20 +69,17 @@ export function TickButton({ entry, today }: { entry: TaskEntry; today: Day }): 
       style={styles.target}
       testID="task-tick"
     >
-      {marked ? (
-        <Motion
-          animation={tapped?.entry.task === task ? POP : null}
-          style={[styles.disc, styles.done]}
-        >
-          {check}
-        </Motion>
-      ) : target > 1 ? (
-        <View style={[styles.disc, styles.soft]}>
-          <Icon glyph={Plus} size={16} tone="accent" />
-        </View>
-      ) : (
-        <View style={[styles.disc, styles.empty, !tickable && styles.waiting]} />
-      )}
+      {/* The same views in the same places either way, so that the mark needs no layout. */}
+      <Motion
+        animation={marked && tapped?.entry.task === task ? BOUNCE : null}
+        style={[
+          styles.disc,
+          marked ? styles.done : counts ? styles.soft : styles.empty,
+          !tickable && !marked && styles.waiting,
+        ]}
+      >
+        {counts && !marked ? <Icon glyph={Plus} size={16} tone="accent" /> : check}
+      </Motion>
     </Touchable>
   );
 }
@@ -84,10 +90,12 @@ const useStyles = makeStyles(({ colors }) => ({
     width: 28,
     height: 28,
     borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: 'transparent',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  empty: { borderWidth: 2, borderColor: colors.outline },
+  empty: { borderColor: colors.outline },
   waiting: { borderStyle: 'dashed' },
   soft: { backgroundColor: colors.accentSoft },
   done: { backgroundColor: colors.accent },
@@ -101,4 +109,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.onAccent,
     transform: [{ rotate: '45deg' }],
   },
+  unseen: { borderColor: 'transparent' },
 }));
