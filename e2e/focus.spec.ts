@@ -1,3 +1,5 @@
+import { DAY } from '@focus/core/calendar/day';
+import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { driveApp, expect, test } from './support/app';
 import { chimesPlayed, loopsPlaying, watchSounds } from './support/sounds';
 
@@ -167,4 +169,21 @@ test('a forgotten count-up asks for its length, then a break leads to the next r
   await expect(page).toHaveTitle('Break is over');
   await app.tap('break-next', 'focus-stop', 'result-done', 'tab-focus', 'focus-history');
   await expect(app.id('history-row')).toHaveText([/Stopped early/, /Chapter 3.*50 min/]);
+});
+
+test('the task focused on most lately is offered first, whatever the others’ past', async ({
+  app,
+}) => {
+  const daysAgo = { old: [200, 160, 120, 80, 40], new: [2] };
+  await app.open('/focus', {
+    prepare: ({ store, clock }) =>
+      store.run(() => ({
+        put: Object.entries(daysAgo).flatMap(([taskId, days]) => [
+          taskDraft(taskId, '2026-01-01', { title: taskId }),
+          ...days.map((n) => sessionDraft(`s${n}`, clock.now() - n * DAY, clock.zone, { taskId })),
+        ]),
+      })),
+  });
+  await app.tap('focus-task');
+  await expect(app.id('task-choice')).toHaveText([/./, 'new', 'old']);
 });

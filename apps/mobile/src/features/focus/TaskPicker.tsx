@@ -1,3 +1,4 @@
+import { valuesOf } from '@focus/core/tasks/by-month';
 import { finishedOn } from '@focus/core/tasks/progress';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -35,7 +36,7 @@ export function TaskPicker({ noneLabel, value, onChange, closedToo }: Props): Re
         .filter((entry) => closedToo || (!entry.task.archived && !finishedOn(entry)))
         .map(({ task, focus }) => ({
           task,
-          lastDay: Object.values(focus).reduce<string>((a, [, day]) => (a > day ? a : day), ''),
+          lastDay: valuesOf(focus).reduce<string>((a, [, day]) => (a > day ? a : day), ''),
         }))
         .sort((a, b) =>
           a.lastDay === b.lastDay

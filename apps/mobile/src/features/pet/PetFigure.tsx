@@ -2,20 +2,16 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { onDemand } from './on-demand';
 import { useAppearance } from './own-pet';
-import type { PuppetProps } from './Puppet';
 
 const useRig = onDemand({ rig: () => import('./Puppet') });
 
 /** The user's own pet, which holds its place while its art loads. Decoration: the screen around it names the pet. */
-export const PetFigure = memo(function PetFigure({
-  size,
-  still,
-}: Pick<PuppetProps, 'size' | 'still'>) {
+export const PetFigure = memo(function PetFigure({ size }: { size: number }) {
   const rig = useRig('rig');
   const { mood, ...pet } = useAppearance();
   return (
     <View style={{ width: size, height: size }}>
-      {rig && <rig.Puppet {...pet} expression={mood} size={size} still={still} />}
+      {rig && <rig.Puppet {...pet} expression={mood} size={size} />}
     </View>
   );
 });
