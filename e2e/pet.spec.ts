@@ -205,3 +205,16 @@ test('the greeting loads one species and one language, and the list does not mov
   expect(await row.boundingBox()).toEqual(before);
   expect(loaded.sort()).toEqual(['cat', 'english']);
 });
+
+test('a sheet leaves with its screen, and comes back with what was typed', async ({
+  app,
+  page,
+}) => {
+  await app.open('/tasks');
+  await app.tap('tab-pet', 'pet-rename');
+  await app.id('pet-name').fill('Half a na');
+  await page.goBack();
+  await expect(app.id('pet-name')).toBeHidden();
+  await app.tap('tab-pet');
+  await expect(app.id('pet-name')).toHaveValue('Half a na');
+});

@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { linking, navigationRef, type StackParams, type TabParams } from '../navigation/routes';
 import { createBottomTabNavigator, createNativeStackNavigator } from '../platform/navigators';
+import { OnScreen } from '../ui/on-screen';
 import { useTheme } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { PAGES, TABS } from './screens';
@@ -12,15 +13,21 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const NO_HEADER = { headerShown: false };
 
-const guarded = ({ children }: { children: ReactNode }): ReactElement => (
-  <CrashBoundary>{children}</CrashBoundary>
-);
+function Scene({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <OnScreen when={useIsFocused()}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </OnScreen>
+  );
+}
+
+const inScene = ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>;
 
 function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
-      screenLayout={guarded}
+      screenLayout={inScene}
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -48,7 +55,7 @@ export function Navigator(): ReactNode {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={inScene}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(PAGES).map(([name, component]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={component} />

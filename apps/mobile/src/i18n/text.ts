@@ -26,3 +26,5 @@ export const deviceLanguage = (): Language =>
 /** English counting: `counted(2, 'day')` is "2 days". */
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
+
+export const signed = (change: number): string => (change < 0 ? `−${-change}` : `+${change}`);

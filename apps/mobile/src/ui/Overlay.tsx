@@ -2,6 +2,7 @@ import { type ReactNode, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useOnScreen } from './on-screen';
 import { ToastHost } from './toast';
 
 interface Props {
@@ -89,11 +90,13 @@ function SharedModal({ label, onClose, children }: Props): ReactNode {
   );
 }
 
-/** Lies over the whole app while it is rendered, and over the overlays that opened before it. */
+/** Lies over the whole app, and over the overlays that opened before it, while the screen that renders it is in view. */
 export function Overlay(props: Props): ReactNode {
+  const shown = useOnScreen();
   // The keyboard of a field underneath would cover a sheet. A browser moves the focus by itself.
   useLayoutEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-  }, []);
+    if (shown && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [shown]);
+  if (!shown) return null;
   return Platform.OS === 'ios' ? <SharedModal {...props} /> : <SystemModal {...props} />;
 }

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Coverable } from '../../platform/Coverable';
 import { useStore } from '../../state/store';
 import { deferred } from '../../ui/deferred';
+import { OnScreen } from '../../ui/on-screen';
 
 const FocusCover = deferred(async () => (await import('./FocusCover')).FocusCover);
 
@@ -17,7 +18,7 @@ export function FocusGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <Coverable covered={covered} style={{ flex: 1 }}>
-        {children}
+        <OnScreen when={!covered}>{children}</OnScreen>
       </Coverable>
       {covered && (
         <View style={StyleSheet.absoluteFill}>

@@ -27,7 +27,6 @@ import { BestTimeHint } from '../coach/BestTimeHint';
 import { Allowance } from './Allowance';
 import { BreaksSheet } from './BreaksSheet';
 import { useBreakMinutes } from './BreakStepper';
-import { InView } from './InView';
 import { LengthCard } from './LengthCard';
 import { beginSession } from './runtime';
 import { soundText } from './sound-text';
@@ -194,19 +193,17 @@ export function FocusScreen(): ReactNode {
         />
       </Card>
       <BestTimeHint />
-      <InView>
-        {sheet === 'task' && (
-          <TaskSheet
-            title={t.chooseTask}
-            noneLabel={t.noTask}
-            value={task?.id ?? null}
-            onChange={(id) => change({ taskId: id })}
-            onClose={close}
-          />
-        )}
-        {sheet === 'sound' && <SoundSheet onClose={close} />}
-        {sheet === 'breaks' && <BreaksSheet onClose={close} />}
-      </InView>
+      {sheet === 'task' && (
+        <TaskSheet
+          title={t.chooseTask}
+          noneLabel={t.noTask}
+          value={task?.id ?? null}
+          onChange={(id) => change({ taskId: id })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'sound' && <SoundSheet onClose={close} />}
+      {sheet === 'breaks' && <BreaksSheet onClose={close} />}
     </Screen>
   );
 }

@@ -16,7 +16,6 @@ import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { CONTENT_WIDTH, space } from '../../ui/tokens';
 import { Companion } from '../pet/Companion';
-import { InView } from './InView';
 import { focusText } from './text';
 import { typedMinutes } from './typed-minutes';
 
@@ -110,9 +109,7 @@ export function LengthCard(props: Props): ReactNode {
     <Card flush style={styles.card}>
       <View style={styles.banner}>
         <View style={{ position: 'absolute', bottom: -width * BANNER.sunk }}>
-          <InView>
-            <Companion width={width * BANNER.overscan} soundId={soundId} activity="resting" />
-          </InView>
+          <Companion width={width * BANNER.overscan} soundId={soundId} activity="resting" />
         </View>
       </View>
       <Column gap="sm" style={styles.body}>

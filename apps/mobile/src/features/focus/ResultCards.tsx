@@ -7,7 +7,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useText } from '../../i18n/text';
+import { signed, useText } from '../../i18n/text';
 import { Motion } from '../../platform/Motion';
 import { useStore } from '../../state/store';
 import { useTimed } from '../../state/time';
@@ -21,8 +21,6 @@ import { petText } from '../pet/text';
 import { resultText } from './session-text';
 
 const IN_TURN = [0, 1, 2].map((place) => ({ ...POP, delay: 120 * place }));
-
-const signed = (value: number): string => (value < 0 ? `−${-value}` : `+${value}`);
 
 export function Earnings({ result: { session, bonus } }: { result: SessionResult }): ReactNode {
   const t = useText(resultText);

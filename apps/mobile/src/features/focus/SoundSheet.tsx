@@ -17,6 +17,7 @@ import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
+import { useOnScreen } from '../../ui/on-screen';
 import { Sheet } from '../../ui/Sheet';
 import { SliderField } from '../../ui/SliderField';
 import { Banner } from '../../ui/states';
@@ -47,7 +48,8 @@ export function SoundSheet({ onClose }: { onClose(): void }): ReactNode {
     const { soundId, volume } = focusChoices.get(store.getState());
     return { soundId, volume };
   });
-  useEffect(() => () => previewSound(null), []);
+  const onScreen = useOnScreen();
+  useEffect(() => () => previewSound(null), [onScreen]);
 
   function hear(next: Preview): void {
     unlockSound();

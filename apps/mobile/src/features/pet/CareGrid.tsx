@@ -2,7 +2,7 @@ import type { Attribute } from '@focus/core/pet/attributes';
 import { type Action, ACTIONS, INTERACTIONS } from '@focus/core/pet/interactions';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../i18n/text';
+import { signed, useText } from '../../i18n/text';
 import { Coin } from '../../ui/Badge';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -13,8 +13,6 @@ import { PROP_FRAME, PROPS } from './art/props';
 import { AttributeMark } from './attribute-marks';
 import { Picture } from './Picture';
 import { petText } from './text';
-
-const signed = (change: number): string => (change > 0 ? `+${change}` : `−${-change}`);
 
 function CareButton({ action, onPress }: { action: Action; onPress(): void }): ReactNode {
   const t = useText(petText);

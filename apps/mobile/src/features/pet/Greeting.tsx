@@ -23,13 +23,13 @@ export function useGreetingLayout(): { size: number; variant: Variant; height: n
 }
 
 /** The pet and its line, at the top of Tasks. */
-export const Greeting = memo(function Greeting({ still }: { still: boolean }) {
+export const Greeting = memo(function Greeting() {
   const styles = useStyles();
   const { size, variant, height } = useGreetingLayout();
   const line = useSpeech();
   return (
     <Row style={{ minHeight: height }}>
-      <PetFigure size={size} still={still} />
+      <PetFigure size={size} />
       {line !== '' && (
         <View style={styles.bubble}>
           <View style={styles.tail} />

@@ -2,12 +2,12 @@ import type { Species } from '@focus/core/pet/species';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Animation } from '../../platform/keyframes';
+import { useOnScreen } from '../../ui/on-screen';
 import { blinks } from './art/face';
 import { assemble, type Figure, FIGURE_FRAME, flatten, type Portrait } from './art/rig';
 import type { Point } from './art/shapes';
 import { SPECIES_ART } from './art/species-art';
 import { onDemand } from './on-demand';
-import { useOnScreen } from './on-screen';
 import { Layer, Picture } from './Picture';
 
 export const FEET: Point = [0, 0];
@@ -58,8 +58,6 @@ export function useFigure({
 
 export interface PuppetProps extends Subject {
   size: number;
-  /** For a pet that is scrolled out of view. */
-  still?: boolean;
   /** Moves the whole pet above its shadow. */
   move?: Animation;
   /** Layers in the figure's frame, in front of the pet. */
@@ -67,9 +65,9 @@ export interface PuppetProps extends Subject {
 }
 
 /** A pet that breathes, nods, blinks and sways its tail while it is in view. */
-export function Puppet({ size, still, move, extras, ...subject }: PuppetProps): ReactNode {
+export function Puppet({ size, move, extras, ...subject }: PuppetProps): ReactNode {
   const figure = useFigure(subject);
-  const alive = useOnScreen() && !still;
+  const alive = useOnScreen();
   const { expression = 'content' } = subject;
   const canvas = { frame: FIGURE_FRAME, width: size };
   const tail = expression === 'happy' || expression === 'joyful' ? WAG : SWAY;

@@ -1,12 +1,12 @@
 import { roomIn } from '@focus/core/wardrobe/items';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnScreen } from '../../ui/on-screen';
 import { useTheme } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { FIGURE_FRAME } from './art/rig';
 import { ROOMS } from './art/rooms';
 import { type Scene, SCENE_FRAME, SPOT } from './art/scenery';
-import { useOnScreen } from './on-screen';
 import { Layer } from './Picture';
 
 export const roomOf = (wearing: readonly string[]): Scene => ROOMS[roomIn(wearing) ?? 'home'];

@@ -3,8 +3,8 @@ import type { Action } from '@focus/core/pet/interactions';
 import { claimLevel, levelIn, stagedLevel } from '@focus/core/pet/milestones';
 import { useCallback, useEffect, useState } from 'react';
 import { store, useStore } from '../../state/store';
+import { useOnScreen } from '../../ui/on-screen';
 import { EVOLUTION_MS } from './Evolution';
-import { useOnScreen } from './on-screen';
 import { usePetStatus } from './own-pet';
 import { REACTION_MS } from './reactions';
 

@@ -12,6 +12,7 @@ import { useToday } from '../../state/time';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/layout';
+import { OnScreen } from '../../ui/on-screen';
 import { gutter, Screen } from '../../ui/Screen';
 import { space } from '../../ui/tokens';
 import { Greeting, useGreetingLayout } from '../pet/Greeting';
@@ -63,7 +64,13 @@ function TaskList({ search, greet }: { search: string; greet: boolean }): ReactN
       renderItem={renderItem}
       rowHeight={80}
       contentContainerStyle={styles.list}
-      header={greet ? <Greeting still={scrolledAway} /> : null}
+      header={
+        greet ? (
+          <OnScreen when={!scrolledAway}>
+            <Greeting />
+          </OnScreen>
+        ) : null
+      }
       empty={<EmptyList search={search} />}
       onScroll={({ nativeEvent }) => setScrolledAway(nativeEvent.contentOffset.y >= height)}
       testID="task-list"
