@@ -21,15 +21,28 @@ const chatOn = (store) => store.query((_state, { history }) => history.large(cha
 describe.each(readdirSync(FIXTURES))('what release %s stored', (version) => {
   const read = (file) => readFileSync(path.join(FIXTURES, version, file));
   const portrait = JSON.parse(read('portrait.json'));
+  const openDevice = () =>
+    createDevice({
+      ...FRESH,
+      storage: createMemoryStorage(new Map(JSON.parse(gunzipSync(read('device-store.json.gz'))))),
+    });
 
   test('a device’s data opens whole', async () => {
-    const storage = createMemoryStorage(
-      new Map(JSON.parse(gunzipSync(read('device-store.json.gz')))),
-    );
-    const { store } = await createDevice({ ...FRESH, storage });
+    const { store } = await openDevice();
     expect(await portraitOf(store)).toEqual(portrait);
     expect(await chatOn(store)).toMatchObject([{ text: '你好' }]);
     expect(damageNotice.get(store.getState())).toBe(false);
+  });
+
+  test('a device’s data stays whole when this version writes every record again', async () => {
+    const { store } = await openDevice();
+    for (const page of Object.keys(store.getState().catalog.pages)) {
+      const { refused } = await store.run(async (_state, { history }) => ({
+        write: await history.page(page),
+      }));
+      expect(refused).toBeUndefined();
+    }
+    expect(await portraitOf(store)).toEqual(portrait);
   });
 
   test('a backup restores whole', async () => {
