@@ -3,6 +3,8 @@ import { createBackup } from '@focus/core/backup/create';
 import { inspectBackup } from '@focus/core/backup/inspect';
 import { restoreBackup } from '@focus/core/backup/restore';
 import { DAY, HOUR, MINUTE } from '@focus/core/calendar/day';
+import { importFile } from '@focus/core/import/commands';
+import { undoImport } from '@focus/core/import/undo';
 import { petStatus } from '@focus/core/pet/status';
 import { backgroundImage, setBackground } from '@focus/core/settings/background';
 import { changeSettings } from '@focus/core/settings/settings';
@@ -12,7 +14,7 @@ import { createTask, deleteTask, undoDelete } from '@focus/core/tasks/commands';
 import { completionOf, setDone } from '@focus/core/tasks/ticks';
 import { localTime } from '@focus/core/testing/device';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
-import { QUIET } from '@focus/core/testing/exports';
+import { QUIET, readOn } from '@focus/core/testing/exports';
 import { generateHistory, HISTORIES } from '@focus/core/testing/histories';
 import { coinsOf } from '@focus/core/wallet/wallet';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -293,6 +295,25 @@ describe.each(ENGINES)('on %s', (engine) => {
       await settle();
       expect(await recordsOf(other)).toContainEqual(expect.objectContaining({ title: 'Private' }));
     });
+  });
+
+  test('an import by a fast clock can be undone after it has synced, and takes nothing else', async () => {
+    await join();
+    a.setTime(NOW + 10 * MINUTE);
+    await addHabit(a, 'Made before');
+    const file = await readOn(
+      a.store,
+      'HabitName,CalendarDate,Value\nSwim,2026-12-01,1\nSwim,2026-12-02,1',
+    );
+    await a.store.run(importFile(file, { revive: false, active: [] }, QUIET));
+    await settle();
+    await addHabit(a, 'Made after');
+    await settle();
+    expect(await titles(b)).toEqual(['Made after', 'Made before', 'Swim']);
+    await a.store.run(undoImport(QUIET));
+    await settle();
+    expect(await titles(b)).toEqual(['Made after', 'Made before']);
+    expect(await b.live('completion')).toEqual([]);
   });
 
   test('what a clock in 2099 wrote is restamped, and does not beat later edits', async () => {

@@ -5,7 +5,7 @@ import type { Command } from '../store/command';
 import { startingOn } from '../tasks/revision';
 import type { Drafts } from './drafts';
 import { planImport } from './plan';
-import { lastImport, type Receipt } from './undo';
+import { lastImport, type Receipt } from './receipt';
 
 export interface ImportChoices {
   /** Whether records of an earlier import that were deleted here come back. */
@@ -39,6 +39,7 @@ export const importFile =
     const receipt: Receipt = {
       at: context.now,
       stamp: nextStamp(state.catalog.stamp, context.now),
+      restamped: {},
       counts,
       backdated: backdated.map(({ task, startDate }) => ({
         id: task.id,

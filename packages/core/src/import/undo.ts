@@ -1,33 +1,12 @@
-import { DAY, type Day } from '../calendar/day';
 import { countDays } from '../calendar/day-mask';
 import type { Pace } from '../files/file';
 import { type Draft, isLive, type Stored, tombstone } from '../records/record';
 import { pagesUnder } from '../store/catalog';
 import type { Command, Refusal } from '../store/command';
-import { defineSlot } from '../store/slot';
-import type { State } from '../store/state';
 import { monthsOf, valuesOf } from '../tasks/by-month';
 import type { TaskEntry } from '../tasks/progress';
 import { startingOn, taskTombstone } from '../tasks/revision';
-import type { Counts } from './plan';
-
-/** What an import did, which is all that undoing it needs. */
-export interface Receipt {
-  at: number;
-  /** Every record of the import has this `updatedAt`, until it is changed. */
-  stamp: number;
-  counts: Counts;
-  /** Habits that were here already, with the start dates that they had and were given. */
-  backdated: { id: string; was: Day; became: Day }[];
-}
-
-export const lastImport = defineSlot<Receipt | null>('lastImport', null);
-
-/** The last import, for a day after it was made. */
-export function undoableImport(state: State, now: number): Receipt | null {
-  const receipt = lastImport.get(state);
-  return receipt && Math.abs(now - receipt.at) < DAY ? receipt : null;
-}
+import { isUnchangedFrom, lastImport, undoableImport } from './receipt';
 
 /** Tasks come last, since whether one stays depends on what is left of its history. */
 const FOLDERS = ['completion/', 'session/', 'open/', 'shelf/'];
@@ -43,7 +22,7 @@ export const undoImport =
     if (!receipt) return { refused: 'nothing-to-undo' };
     const earlier = new Set(receipt.backdated.map(({ id }) => id));
     const wasAdded = (record: Stored): boolean =>
-      record.updatedAt === receipt.stamp &&
+      isUnchangedFrom(receipt, record) &&
       record.deviceId === state.deviceId &&
       isLive(record) &&
       !earlier.has(record.id);

@@ -1,3 +1,4 @@
+import { followRestamp } from '../import/receipt';
 import { isLater, type Stored } from '../records/record';
 import type { AnyRecord } from '../records/schema';
 import { dirtyCount } from '../store/catalog';
@@ -71,16 +72,19 @@ async function acknowledge(
   batch: readonly AnyRecord[],
   receipt: Receipt,
   link: Link,
+  state: State,
   { history }: Context,
 ): Promise<Change> {
   const reasons = new Map(receipt.refused.map(({ index, reason }) => [index, reason]));
   const held = await history.find(batch);
+  const ahead: Stored[] = [];
   const write = batch.flatMap((sent, i): Stored[] => {
     // A record that was edited while it travelled stays queued.
     if (!held[i] || isLater(held[i], sent) || isLater(sent, held[i])) return [];
-    if (reasons.get(i) === 'future-stamp') return [{ ...held[i], updatedAt: receipt.stamp }];
+    if (reasons.get(i) === 'future-stamp') ahead.push(held[i]);
     return reasons.has(i) ? [] : [sent];
   });
+  for (const record of ahead) write.push({ ...record, updatedAt: receipt.stamp });
   const restamped = [...reasons.values()].includes('future-stamp');
   // With no other device's change in between, there is no need to pull these back.
   const cursor = link.cursor === receipt.before ? receipt.after : link.cursor;
@@ -88,7 +92,10 @@ async function acknowledge(
   return {
     write,
     rewindStampTo: restamped ? receipt.stamp : undefined,
-    slots: [syncLink.set({ ...link, cursor, ownPetWins })],
+    slots: [
+      syncLink.set({ ...link, cursor, ownPetWins }),
+      ...followRestamp(state, ahead, receipt.stamp),
+    ],
   };
 }
 
@@ -105,7 +112,7 @@ export async function pushChanges(sides: Sides, sent: Link): Promise<RefusalReas
     if (batch.length === 0) return [...refused.values()][0] ?? null;
     const receipt = await remote.push(batch, link);
     await commit(store, (state, context) =>
-      acknowledge(batch, receipt, stillLinked(state, sent), context),
+      acknowledge(batch, receipt, stillLinked(state, sent), state, context),
     );
     const lasting = receipt.refused.filter(({ reason }) => reason !== 'future-stamp');
     for (const { index, reason } of lasting) refused.set(keyOf(batch[index]!), reason);

@@ -1,5 +1,5 @@
 import { DATE_ORDERS } from '@focus/core/import/dates';
-import { undoableImport } from '@focus/core/import/undo';
+import { undoableImport } from '@focus/core/import/receipt';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
