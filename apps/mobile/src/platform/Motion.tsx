@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { create } from 'zustand';
 import { type Animation, fullFrames, type MotionProps, type REST } from './keyframes';
@@ -52,7 +52,8 @@ export function Motion({ animation: wanted, style, children }: MotionProps): Rea
     [animation, moved, progress],
   );
 
-  useEffect(() => {
+  // Before the view is drawn, or a new animation would show its last frame first.
+  useLayoutEffect(() => {
     if (!animation) return;
     const { duration, delay = 0, loop } = animation;
     const once = Animated.timing(progress, {
