@@ -20,6 +20,11 @@ test('a thread that fails refuses what waits, and the next question starts anoth
   expect((await thread.ask('b'))[0]).toBe('B');
 });
 
+test('a thread that ends without a word refuses what waits', async () => {
+  const thread = createThread(() => new Worker('', { eval: true }));
+  await expect(thread.ask('a')).rejects.toThrow('ended');
+});
+
 test('a thread is kept while it has work, and ended once it is idle', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(() => vi.useRealTimers());

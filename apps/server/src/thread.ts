@@ -33,9 +33,17 @@ export function createThread<Question, Answer>(start: () => Worker): Thread<Ques
     for (const { reject } of waiting.splice(0)) reject(error);
   }
 
+  function begin(): Worker {
+    const own = start().on('message', onAnswer).on('error', onError);
+    return own.on(
+      'exit',
+      (code) => own === worker && onError(new Error(`A thread ended with code ${code}`)),
+    );
+  }
+
   return {
     ask(question) {
-      worker ??= start().on('message', onAnswer).on('error', onError);
+      worker ??= begin();
       worker.postMessage(question);
       return (latest = new Promise<Answer>((resolve, reject) => waiting.push({ resolve, reject })));
     },

@@ -34,6 +34,8 @@ function open(dataDir: string): SqliteDatabase {
   // A reply promises that the write is on the disk.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Or the text of a deleted account would stay readable in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
   // In pages. `wal.ts` usually comes first, and leaves this checkpoint little to copy.
   sqlite.pragma('wal_autocheckpoint = 4000');
 

@@ -1,4 +1,4 @@
-import { fdatasync, readdirSync } from 'node:fs';
+import { fdatasync, readdirSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApi } from '@focus/core/api/client';
 import { createRemoteSyncStore } from '@focus/core/sync/sync-store';
@@ -96,6 +96,23 @@ test('neither a receipt nor a page goes out before the disk has the write, or af
     await expect(pushTo(account, [task('u')], lineage)).rejects.toThrow('server-error');
   }
   await expect(recordsOf(account)).rejects.toThrow('server-error');
+  expect((await server.call('GET', '/health')).status).toBe(500);
+});
+
+test('a deleted account leaves none of its text in the file', async () => {
+  const { env, remove } = await createTestDatabase('sqlite');
+  onTestFinished(remove);
+  const server = await startTestServer({ env });
+  const account = await server.register({ memberDays: 1 });
+  await pushTo(
+    account,
+    Array.from({ length: 300 }, (_, i) => task(`a-secret-${i}`)),
+  );
+  expect((await account.call('POST', '/account/deletion', { password: PASSWORD })).status).toBe(
+    204,
+  );
+  await server.close();
+  expect(readFileSync(`${env.DATA_DIR}/data.sqlite`).includes('a-secret')).toBe(false);
 });
 
 test('long pushes get the answers that short ones do, and a clean stop leaves one file', async () => {
