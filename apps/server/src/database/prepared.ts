@@ -33,7 +33,7 @@ export function prepared<Values extends unknown[], Row>(
 }
 
 /** Few enough that a prepared statement can be kept for every length. */
-const ROWS_PER_QUERY = 50;
+const ROWS_PER_QUERY = 100;
 
 export const chunksOf = <T>(items: readonly T[], size = ROWS_PER_QUERY): T[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>

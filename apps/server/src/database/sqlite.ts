@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { type SqliteDatabase, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import type { Database } from './database';
 
-const STATEMENTS_KEPT = 300;
+const STATEMENTS_KEPT = 400;
 
 export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'data.sqlite');
 

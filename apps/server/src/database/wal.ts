@@ -15,8 +15,8 @@ export interface Wal {
   close(): Promise<void>;
 }
 
-/** About a megabyte of synced records. */
-const CHANGES_PER_CHECKPOINT = 2000;
+/** About three megabytes of synced records. */
+const CHANGES_PER_CHECKPOINT = 6000;
 
 const CHECKPOINTER = `
   const { parentPort, workerData } = require('node:worker_threads');

@@ -1,6 +1,7 @@
 import { isLater, type Stamp } from '@focus/core/records/record';
 import { RECORD_BYTES, STAMP_LEEWAY } from '@focus/core/sync/limits';
 import type { Lineage, Receipt, RefusalReason } from '@focus/core/sync/schema';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { chunksOf, insertRows, prepared } from '../database/prepared';
 import { Refused } from '../http/errors';
@@ -33,8 +34,16 @@ const isUnseenRival = (held: Version | undefined, sent: Stamp, cursor = Infinity
   held.seq > cursor &&
   (held.updated_at !== sent.updatedAt || held.device_id !== sent.deviceId);
 
+// For `in`, SQLite would first build an index of the keys, which takes as long as finding them.
 const selectVersions = prepared((db, head: number, ...keys: string[]) =>
-  db.selectFrom('versions').selectAll().where('head', '=', head).where('key', 'in', keys),
+  db
+    .selectFrom(
+      sql<{ column1: string }>`(values ${sql.join(keys.map((key) => sql`(${key})`))})`.as('wanted'),
+    )
+    .crossJoin('versions')
+    .selectAll('versions')
+    .where('head', '=', head)
+    .whereRef('key', '=', 'column1'),
 );
 
 const saveVersions = insertRows(
