@@ -1,4 +1,4 @@
-import { axeFindings, clippedText, keyboardFindings } from './support/access';
+import { axeFindings, clippedText, keyboardFindings, splitWords } from './support/access';
 import { expect, test } from './support/app';
 import { PATHS } from './support/paths';
 import { openSyncing } from './support/sync';
@@ -23,6 +23,7 @@ async function check(page, name) {
   await settle(page);
   const findings = [
     ...(await clippedText(page)),
+    ...(await splitWords(page)),
     ...(await axeFindings(page)),
     ...(await keyboardFindings(page)),
   ];

@@ -16,6 +16,7 @@ tour('onboarding', async ({ app, open, shot, language }) => {
 tour('the pet, its wardrobe and its badges', async ({ app, open, shot }) => {
   await open('/tasks', {
     history: 'light',
+    news: true,
     prepare: async ({ store, clock }) => {
       await store.run(() => ({
         put: [sessionDraft('s', clock.now() - HOUR, clock.zone, { locked: true })],

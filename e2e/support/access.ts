@@ -51,6 +51,25 @@ export const clippedText = (page) =>
     return found;
   });
 
+/** Ordinary words that had to be broken across two lines. */
+export const splitWords = (page) =>
+  page.evaluate(() => {
+    const found = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    while (texts.nextNode()) {
+      const node = texts.currentNode;
+      if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
+      for (const { 0: word, index } of node.data.matchAll(/\b[a-z]{2,12}\b/gi)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+        if (lines.size > 1) found.push(`split: "${word}"`);
+      }
+    }
+    return found;
+  });
+
 /** Runs in the page: notes each stop of the keyboard's focus, and what is wrong there. */
 function watchFocus() {
   const layer = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document;

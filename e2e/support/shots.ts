@@ -1,3 +1,5 @@
+import { unlockEarned } from '@focus/core/achievements/unlocks';
+import { announcedLevel, claimLevel } from '@focus/core/pet/milestones';
 import { axeFindings } from './access';
 import { expect, test } from './app';
 
@@ -14,9 +16,15 @@ const LOOKS = {
   },
 };
 
+/** Runs in the page. Skia draws a few frames after React. */
+async function letChartsDraw() {
+  for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+}
+
 /**
  * Walks through screens once in each look. `shot(name)` saves screenshots/LOOK/NAME.png,
- * and fails on a serious accessibility finding. `open` is `app.open` in that look.
+ * and fails on a serious accessibility finding. `open` is `app.open` in that look,
+ * with the data's badges and level already announced unless `news` is set.
  */
 export function tour(title, walk) {
   for (const [look, { language, colorScheme, width = 390, settings }] of Object.entries(LOOKS)) {
@@ -29,9 +37,20 @@ export function tour(title, walk) {
         contextOptions: { reducedMotion: 'reduce' },
       });
       test(title, async ({ app, page, server }) => {
-        const open = (path, data = {}) =>
-          app.open(path, { language, ...data, settings: { ...settings, ...data.settings } });
+        const open = (path, { news, ...data } = {}) =>
+          app.open(path, {
+            language,
+            ...data,
+            settings: { ...settings, ...data.settings },
+            async prepare(device) {
+              await data.prepare?.(device);
+              if (news) return;
+              await device.store.run(unlockEarned);
+              await device.store.run(claimLevel(announcedLevel));
+            },
+          });
         async function shot(name) {
+          await page.evaluate(letChartsDraw);
           await page.screenshot({ path: `screenshots/${look}/${name}.png` });
           expect.soft(await axeFindings(page), name).toEqual([]);
         }

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   name: { fontWeight: '800' },
   ask: { flexGrow: 1, fontWeight: '500' },
-  bar: { alignSelf: 'stretch', paddingHorizontal: space.xs },
+  bar: { alignSelf: 'stretch', paddingHorizontal: space.xs, paddingTop: space.xs },
 });

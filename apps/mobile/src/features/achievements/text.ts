@@ -149,9 +149,9 @@ export const achievementsText = defineText(
     },
     asks: {
       sessions: (n) => `完成 ${n} 次专注`,
-      hours: (n) => `累计专注 ${n} 小时`,
+      hours: (n) => `累计 ${n} 小时`,
       longestSession: (n) => `一次专注满 ${n} 分钟`,
-      lockedSessions: (n) => `完成 ${n} 次锁定专注`,
+      lockedSessions: (n) => `锁定专注 ${n} 次`,
       earlySessions: (n) => `早上 5 至 8 点开始，完成 ${n} 次专注`,
       eveningSessions: (n) => `晚上 8 至 12 点开始，完成 ${n} 次专注`,
       focusStreak: (n) => `连续专注 ${n} 天`,

@@ -23,6 +23,7 @@ import { Button } from '../../ui/Button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Banner } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { PetFigure } from '../pet/PetFigure';
 import { checkIn, confirmGivingUp, explainClock } from './challenge-guards';
 import { challengeText } from './text';
@@ -99,6 +100,17 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
   const broken = isBroken(progress) && !unsure;
   const over = !useMaybeElsewhere(progress) && broken;
   const wrongClock = clockProblem(clock.now(), at);
+  const roomy = useTheme().scale <= 1.2;
+  // Under a long trail, today's check-in would be off the screen.
+  const isLong = run.days > 21;
+  const standing = (
+    <>
+      {wrongClock && (
+        <Banner tone="danger" text={explainClock(wrongClock.offBy)} testID="clock-off" />
+      )}
+      <Standing progress={progress} at={at} unsure={unsure} onRestart={onRestart} />
+    </>
+  );
   async function end(): Promise<void> {
     if (over || (await confirmGivingUp(progress))) await perform(endRun(run.id));
   }
@@ -115,8 +127,9 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
             </Text>
             {habit && <Text variant="label">{habit.task.title}</Text>}
           </Column>
-          <PetFigure size={84} />
+          {roomy && <PetFigure size={84} />}
         </Row>
+        {isLong && standing}
         <Trail progress={progress} label={t.daysDone(progressDays, run.days)} />
         <Row wrap spread>
           <Text variant="caption" tone="muted" testID="challenge-progress">
@@ -124,10 +137,7 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
           </Text>
           <Badge tone="gold" glyph={Crown} label={t.reward(REWARD_DAYS[run.days])} />
         </Row>
-        {wrongClock && (
-          <Banner tone="danger" text={explainClock(wrongClock.offBy)} testID="clock-off" />
-        )}
-        <Standing progress={progress} at={at} unsure={unsure} onRestart={onRestart} />
+        {!isLong && standing}
       </Card>
       <Button
         small

@@ -53,7 +53,14 @@ export function AdviceWords({ name }: { name: string }): ReactNode {
   if (status === 'idle') {
     if (!online) return <Banner glyph={WifiOff} text={t.explainOffline} testID="advice-offline" />;
     return (
-      <Button small glyph={Sparkles} label={t.explain(name)} onPress={ask} testID="advice-ask" />
+      <Button
+        small
+        kind="soft"
+        glyph={Sparkles}
+        label={t.explain(name)}
+        onPress={ask}
+        testID="advice-ask"
+      />
     );
   }
   const reply = status === 'error' ? UNREACHABLE : (data ?? soFar);

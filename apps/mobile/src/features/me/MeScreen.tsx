@@ -26,7 +26,7 @@ function Totals(): ReactNode {
     ['badges', useStore((state) => state.unlocks.length)],
   ] as const;
   return (
-    <Row wrap style={{ padding: space.md }}>
+    <Row wrap gap="md" style={{ padding: space.md }}>
       {totals.map(([name, value]) => (
         <Column key={name} center accessible style={{ flexGrow: 1 }}>
           <Text variant="title" testID={`me-${name}`}>

@@ -1,5 +1,5 @@
 import Award from 'lucide-react-native/icons/award';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import History from 'lucide-react-native/icons/history';
 import Crown from 'lucide-react-native/icons/crown';
 import Database from 'lucide-react-native/icons/database';
 import Flag from 'lucide-react-native/icons/flag';
@@ -18,7 +18,7 @@ const GLYPHS = {
   Challenges: Flag,
   Achievements: Award,
   Leaderboard: Trophy,
-  History: CalendarClock,
+  History,
   Membership: Crown,
   Data: Database,
   Settings,

@@ -43,7 +43,7 @@ export function MembershipScreen(): ReactNode {
       {orders.length > 0 && <OrderList orders={orders} />}
       {isLoadingError && (
         <Banner text={t.ordersFailed}>
-          <Button small kind="plain" label={retry} onPress={refetch} />
+          <Button small kind="quiet" label={retry} onPress={refetch} />
         </Banner>
       )}
     </Screen>

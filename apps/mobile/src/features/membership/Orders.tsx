@@ -52,7 +52,7 @@ export function OrderNews({ order, onCancelled }: NewsProps): ReactNode {
             />
             <Button
               small
-              kind="plain"
+              kind="quiet"
               label={t.resume}
               onPress={() => resuming.mutate(order)}
               testID="order-resume"

@@ -122,7 +122,7 @@ export function Plans({ onOrdered }: Props): ReactNode {
       {!data && isFetching && <LoadingState />}
       {!data && !isFetching && (
         <Banner glyph={CloudOff} text={noAnswer} testID="plans-unreachable">
-          <Button small kind="plain" label={retry} onPress={refetch} />
+          <Button small kind="quiet" label={retry} onPress={refetch} />
         </Banner>
       )}
     </Section>

@@ -26,7 +26,7 @@ function RewardNote(): ReactNode {
   return (
     <Banner text={signedIn ? t.rewardWaiting : t.rewardSignedOut} testID="reward-unclaimed">
       {!signedIn && (
-        <Button small kind="plain" label={t.signIn} onPress={() => openPage('Account')} />
+        <Button small kind="quiet" label={t.signIn} onPress={() => openPage('Account')} />
       )}
     </Banner>
   );

@@ -22,6 +22,7 @@ import { Card, Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/rows';
 import { Banner } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { radius, space, TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { CustomColorSheet } from './CustomColorSheet';
@@ -53,6 +54,8 @@ export function ThemeCard(): ReactNode {
   const [mixing, setMixing] = useState(false);
   const inForce = themeInForce(themeId, member);
   const custom = inForce === CUSTOM_THEME;
+  // Large text needs the badge's room.
+  const cramped = useTheme().scale > 1.2;
 
   return (
     <Card flush>
@@ -85,7 +88,13 @@ export function ThemeCard(): ReactNode {
         glyph={Palette}
         title={t.custom}
         detail={custom ? customColor : t.customDetail}
-        end={member ? <Swatch color={customColor} chosen={custom} /> : <MembersBadge />}
+        end={
+          member || cramped ? (
+            <Swatch color={customColor} chosen={custom} locked={!member} />
+          ) : (
+            <MembersBadge />
+          )
+        }
         onPress={() => setMixing(requireMember('customColor'))}
         testID="theme-custom"
       />

@@ -3,7 +3,7 @@ import { isFreePeriod, type Period, THIS_WEEK } from '@focus/core/stats/period';
 import { type PeriodStats, periodStats } from '@focus/core/stats/period-stats';
 import type { Query } from '@focus/core/store/command';
 import { useIsFocused } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import History from 'lucide-react-native/icons/history';
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/text';
@@ -77,7 +77,7 @@ export function StatsScreen(): ReactNode {
         <Button
           small
           kind="soft"
-          glyph={CalendarClock}
+          glyph={History}
           label={t.history}
           onPress={() => openPage('History')}
           testID="stats-history"

@@ -7,7 +7,7 @@ import { type RouteProp, useNavigation, useRoute } from '@react-navigation/nativ
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -109,7 +109,7 @@ function Detail({ entry }: { entry: TaskEntry }): ReactNode {
       {focusMinutes(entry) > 0 && (
         <Card flush>
           <ListRow
-            glyph={Clock}
+            glyph={History}
             title={t.sessions}
             onPress={() => openPage('History', { taskId })}
           />

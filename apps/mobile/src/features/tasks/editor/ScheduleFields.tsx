@@ -17,6 +17,7 @@ import { Card, Row } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/rows';
 import { Stepper } from '../../../ui/Stepper';
 import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/tokens';
 import { INSET_SWITCH } from '../inset-switch';
 import { useWeekdays } from '../weekdays';
 import { DayPicker } from './DayPicker';
@@ -24,6 +25,9 @@ import type { Editing } from './draft';
 import { editorText } from './text';
 
 const MONTH_DAYS = Array.from({ length: 31 }, (_, i) => i + 1);
+
+/** Narrow enough for four to share a line, which they fill. */
+const RULE_CHIP = { flexGrow: 1, paddingHorizontal: space.xs };
 
 const UNANSWERED: { [R in Repeat as R['rule']]: R } = {
   none: { rule: 'none' },
@@ -101,13 +105,14 @@ export function RepeatFields(editing: Editing): ReactNode {
   return (
     <Card>
       <Text variant="label">{t.repeat}</Text>
-      <Row wrap role="radiogroup" aria-label={t.repeat}>
+      <Row wrap gap="xs" role="radiogroup" aria-label={t.repeat}>
         {repeatRulesFor(form).map((rule) => (
           <Chip
             key={rule}
             label={t.rules[rule]}
             chosen={rule === repeat.rule}
             onPress={() => choose(rule)}
+            style={RULE_CHIP}
             testID={`task-repeat-${rule}`}
           />
         ))}
