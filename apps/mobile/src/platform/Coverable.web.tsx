@@ -23,7 +23,10 @@ export function Coverable({ covered, style, ...rest }: CoverableProps): ReactNod
   );
 }
 
+// Unlike `display: none`, both keep the sizes and the scroll position. The first spares the browser
+// restyling everything inside, and walking through it in each frame. Safari has it from version 18.
 const styles = StyleSheet.create({
-  // Unlike `display: none`, these keep the sizes and the scroll position. The second spares each frame a walk through the view.
-  concealed: { visibility: 'hidden', contentVisibility: 'hidden' } as object,
+  concealed: (CSS.supports('content-visibility', 'hidden')
+    ? { contentVisibility: 'hidden', zIndex: -1 }
+    : { visibility: 'hidden' }) as object,
 });

@@ -1,11 +1,24 @@
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
-import { type ReactNode, startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AHEAD_AFTER_MS, type ListProps } from './list-props';
 
 const ROWS_AHEAD = 4;
 /** What a screen's title and tab bar usually take from the window, and a header from the list. */
 const [CHROME_HEIGHT, HEADER_HEIGHT] = [130, 130];
+
+/** The list renders again at every measurement and scroll, and a row need not. */
+const Row = memo(({ item, renderItem }: { item: unknown } & Pick<ListProps<never>, 'renderItem'>) =>
+  renderItem({ item: item as never }),
+);
 
 /**
  * The rows stay in the document's flow, so the first draw needs one layout where FlashList needs
@@ -56,7 +69,7 @@ export function List<Item>({
             marginTop: start - (rows[i - 1]?.end ?? 0),
           }}
         >
-          {index ? renderItem({ item: items[index - 1]! }) : header}
+          {index ? <Row item={items[index - 1]} renderItem={renderItem} /> : header}
         </div>
       ))}
       <div style={{ height: virtualizer.getTotalSize() - (rows.at(-1)?.end ?? 0) }} />
