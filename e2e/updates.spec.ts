@@ -54,7 +54,7 @@ function loadDuringTakeOver() {
   const { postMessage } = ServiceWorker.prototype;
   ServiceWorker.prototype.postMessage = async function (...args) {
     postMessage.apply(this, args);
-    for (const end = Date.now() + 1500; Date.now() < end; ) {
+    for (const end = Date.now() + 1500; Date.now() < end;) {
       void fetch('/icon.svg').catch(() => undefined);
       await new Promise((resolve) => setTimeout(resolve, 20));
     }

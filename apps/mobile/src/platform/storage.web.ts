@@ -33,7 +33,9 @@ export function openStorage(): Storage {
     async read(keys) {
       if (keys.length === 0) return [];
       // Requests end in order, and a failed one fails the rest, so only the last needs a promise.
-      const table = unwrap(await database()).transaction(TABLE).objectStore(TABLE);
+      const table = unwrap(await database())
+        .transaction(TABLE)
+        .objectStore(TABLE);
       const requests = keys.map((key) => table.get(key));
       await wrap(requests.at(-1)!);
       return requests.map(({ result }) =>
