@@ -21,7 +21,7 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({ title, detail, glyph, tone, end, style, ...rest }: RowProps): ReactNode {
   const styles = useStyles();
   // Large text needs the icon's room.
-  const roomy = useTheme().scale <= 1.2;
+  const roomy = !useTheme().largeText;
   return (
     <Touchable style={[styles.row, style]} {...rest}>
       {glyph && roomy && <IconTile glyph={glyph} tone={tone} />}

@@ -22,6 +22,8 @@ export interface Theme {
   colors: Palette;
   /** The user's font size over the default. */
   scale: number;
+  /** The text is large enough that rows give up their decoration, or stack. */
+  largeText: boolean;
   type: Record<Variant, TextStyle & { fontSize: number; lineHeight: number }>;
 }
 
@@ -42,7 +44,13 @@ export function createTheme({ accent, dark, fontSize, lineSpacing }: ThemeChoice
       },
     ];
   });
-  return { dark, scale, colors: paletteFor(accent, dark), type: Object.fromEntries(type) };
+  return {
+    dark,
+    scale,
+    largeText: scale > 1.2,
+    colors: paletteFor(accent, dark),
+    type: Object.fromEntries(type),
+  };
 }
 
 /** Screens are built to hold font size 24 at a width of 320. */

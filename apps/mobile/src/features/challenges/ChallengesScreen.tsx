@@ -34,7 +34,7 @@ function Offer({ days, onPress }: { days: ChallengeLength; onPress(): void }): R
   const t = useText(challengeText);
   const styles = useStyles();
   // Large text needs the medal's room.
-  const roomy = useTheme().scale <= 1.2;
+  const roomy = !useTheme().largeText;
   return (
     <Touchable onPress={onPress} testID={`challenge-join-${days}`}>
       <Card>

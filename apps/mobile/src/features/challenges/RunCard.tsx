@@ -100,7 +100,7 @@ export function RunCard({ progress, at, unsure, onRestart }: Props): ReactNode {
   const broken = isBroken(progress) && !unsure;
   const over = !useMaybeElsewhere(progress) && broken;
   const wrongClock = clockProblem(clock.now(), at);
-  const roomy = useTheme().scale <= 1.2;
+  const roomy = !useTheme().largeText;
   // Under a long trail, today's check-in would be off the screen.
   const isLong = run.days > 21;
   const standing = (

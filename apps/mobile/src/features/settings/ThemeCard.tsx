@@ -55,7 +55,7 @@ export function ThemeCard(): ReactNode {
   const inForce = themeInForce(themeId, member);
   const custom = inForce === CUSTOM_THEME;
   // Large text needs the badge's room.
-  const cramped = useTheme().scale > 1.2;
+  const cramped = useTheme().largeText;
 
   return (
     <Card flush>

@@ -82,11 +82,11 @@ export function TrendCard({ stats }: { stats: PeriodStats }): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors, scale }) => ({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   facts: { alignItems: 'stretch' },
   fact: {
     flexGrow: 1,
-    flexBasis: scale > 1.2 ? '100%' : '40%',
+    flexBasis: largeText ? '100%' : '40%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.md,

@@ -96,7 +96,7 @@ export const TaskRow = memo(function TaskRow({
   );
 });
 
-const useStyles = makeStyles(({ colors, scale }) => ({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   card: { flexDirection: 'row', gap: 0, minHeight: 60, padding: 0 },
   body: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: space.md },
   struck: { textDecorationLine: 'line-through' },
@@ -110,10 +110,10 @@ const useStyles = makeStyles(({ colors, scale }) => ({
   },
   // With large text the flame goes above the number, which leaves the title its room.
   streak: {
-    flexDirection: scale > 1.2 ? 'column' : 'row',
+    flexDirection: largeText ? 'column' : 'row',
     alignItems: 'center',
     columnGap: space.xs,
-    paddingHorizontal: scale > 1.2 ? space.xs + 2 : space.sm + 2,
+    paddingHorizontal: largeText ? space.xs + 2 : space.sm + 2,
     paddingVertical: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
