@@ -1,4 +1,6 @@
+import { completionOf } from '@focus/core/tasks/ticks';
 import { taskDraft } from '@focus/core/testing/drafts';
+import { createRandom } from '@focus/core/testing/random';
 import { expect, test } from './support/app';
 
 const COUNT = 2000;
@@ -49,4 +51,48 @@ test('a long list draws few rows, evenly and in order, wherever it is scrolled',
   await app.id('tasks-search-field').fill('Task 1234');
   await expect(app.id('task-row')).toHaveCount(1);
   await expect(app.id('task-row')).toBeInViewport();
+});
+
+/** Sixty tasks finished in February, and one two years before. */
+function finishedTasks({ store }) {
+  const finished = (title, day, n) => {
+    const id = createRandom(n).idAt(Date.parse(day));
+    return [taskDraft(id, day, { title }), completionOf(id, day)];
+  };
+  const recent = Array.from({ length: 60 }, (_, n) => finished(`Essay ${n}`, '2027-02-10', n));
+  const latest = finished('Latest', '2027-03-05', 60);
+  return store.run(() => ({
+    put: [...recent.flat(), ...latest, ...finished('Thesis', '2025-02-10', 61)],
+  }));
+}
+
+/** Runs in the page: notes which shelves are read. */
+function watchShelves() {
+  const { get } = IDBObjectStore.prototype;
+  window.shelves = new Set();
+  IDBObjectStore.prototype.get = function (key) {
+    if (String(key).includes('/shelf/')) window.shelves.add(key);
+    return get.call(this, key);
+  };
+}
+
+test('the archive reads its older tasks only for a search, or at the end of the list', async ({
+  app,
+  page,
+}) => {
+  const shelvesRead = () => page.evaluate(() => window.shelves.size);
+  await page.addInitScript(watchShelves);
+  await app.open('/tasks/archive', { prepare: finishedTasks });
+  await expect(app.id('archive-row').first()).toHaveText(/Latest/);
+  const atFirst = await shelvesRead();
+  await app.id('archive-search').fill('thesis');
+  await expect(app.id('archive-row')).toHaveText([/Thesis/]);
+  await expect(app.id('archive-older')).toBeHidden();
+  expect(await shelvesRead()).toBe(atFirst + 1);
+
+  await page.reload();
+  await expect(async () => {
+    await app.id('archive-list').evaluate((view) => (view.scrollTop = view.scrollHeight));
+    await expect(page.getByText('Thesis')).toBeInViewport({ timeout: 200 });
+  }).toPass();
 });

@@ -22,7 +22,7 @@ export const pagesUnder = (catalog: Catalog, prefix: string): string[] =>
 export const monthsWith = (catalog: Catalog, kind: MonthlyKind): Month[] =>
   pagesUnder(catalog, `${kind}/`).map((name) => name.slice(-7) as Month);
 
-export const liveCount = (catalog: Catalog, kind: MonthlyKind): number =>
+export const liveCount = (catalog: Catalog, kind: MonthlyKind | 'shelf'): number =>
   pagesUnder(catalog, `${kind}/`).reduce((sum, name) => sum + catalog.pages[name]![0], 0);
 
 export const dirtyCount = (catalog: Catalog): number =>

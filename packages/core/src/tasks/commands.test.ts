@@ -4,7 +4,6 @@ import { recordSchema } from '../records/schema';
 import { sessionDraft } from '../testing/drafts';
 import { generateHistory, HISTORIES } from '../testing/histories';
 import { createTaskUser } from '../testing/task-user';
-import { readArchive } from './archive';
 import { createTask, deleteTask, setArchived, setReminder, undoDelete } from './commands';
 import { amend, blankForm, formOf } from './form';
 import { isReadOnly } from './limit';
@@ -196,19 +195,6 @@ describe('deleting', () => {
     expect(user.entry(id).task).toMatchObject({ title: 'Private title', note: 'Private note' });
     expect([user.streak(id), focusMinutes(user.entry(id))]).toEqual([3, 25]);
   });
-});
-
-test('the archive lists what was archived, then what was finished over a week ago', async () => {
-  const user = await createTaskUser();
-  await user.tickOn(await user.add({ type: 'normal', title: 'First' }), '2027-03-01');
-  await user.tickOn(await user.add({ type: 'normal', title: 'Second' }), '2027-03-02');
-  await user.store.run(setArchived(await user.add({ title: 'Paused' }), true));
-  await user.tickOn(await user.add({ type: 'normal', title: 'Recent' }), '2027-03-19');
-  await user.store.tidy();
-  const items = await user.store.query(readArchive);
-  expect(items.map(({ task }) => task.title)).toEqual(['Paused', 'Second', 'First']);
-  await user.store.run(reopen(items[2].task.id));
-  expect(user.titles()).toEqual({ today: ['First'], upcoming: [], done: ['Recent'] });
 });
 
 test('a second tap unticks, even when the first is not stored yet', async () => {

@@ -1,11 +1,11 @@
 import { matching } from '@focus/core/tasks/agenda';
-import { type ArchiveItem, readArchive } from '@focus/core/tasks/archive';
+import { type ArchiveItem, latestArchive, wholeArchive } from '@focus/core/tasks/archive';
 import { useIsFocused } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { dateText } from '../../i18n/dates';
 import { defineText, useText } from '../../i18n/text';
 import { openPage } from '../../navigation/routes';
@@ -13,10 +13,12 @@ import { List } from '../../platform/List';
 import { useHistory } from '../../state/history';
 import { IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Card } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/rows';
 import { gutter, Screen } from '../../ui/Screen';
 import { EmptyState, FailedState, LoadingState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { archiveTask, removeTask } from './actions';
 import { useArchiveSearch } from './archive-search';
@@ -29,6 +31,7 @@ const archiveText = defineText(
     empty: 'The archive is empty',
     emptyBody: 'Tasks that you archive, and those finished over a week ago, are kept here.',
     noMatchBody: 'Try fewer words. Titles and notes are both searched.',
+    looking: 'Looking through older tasks…',
     archived: 'Archived',
     finished: (day: string) => `Finished ${day}`,
     bringBack: (title: string) => `Bring “${title}” back to the list`,
@@ -38,6 +41,7 @@ const archiveText = defineText(
     empty: '归档里还没有任务',
     emptyBody: '你归档的任务，以及完成超过一周的任务，都会收在这里。',
     noMatchBody: '换个关键词试试，标题和备注都能搜。',
+    looking: '正在查找更早的任务…',
     archived: '已归档',
     finished: (day) => `${day}完成`,
     bringBack: (title) => `把“${title}”放回列表`,
@@ -78,17 +82,40 @@ function ArchiveRow({ task, finished }: ArchiveItem): ReactNode {
   );
 }
 
-const keyOf = ({ task }: ArchiveItem): string => task.id;
+/** Stands for the tasks that are not read yet, and asks for them as soon as it is drawn. */
+function OlderTasks({ onWanted }: { onWanted(): void }): ReactNode {
+  useEffect(onWanted, [onWanted]);
+  return (
+    <Row role="status" style={styles.older} testID="archive-older">
+      <ActivityIndicator aria-hidden color={useTheme().colors.accent} />
+      <Text variant="caption" tone="muted">
+        {useText(archiveText).looking}
+      </Text>
+    </Row>
+  );
+}
+
+type Item = ArchiveItem | 'older';
+
+const keyOf = (item: Item): string => (item === 'older' ? item : item.task.id);
+const kindOf = (item: Item): string => (item === 'older' ? item : 'task');
 
 export function TaskArchiveScreen(): ReactNode {
   const t = useText(archiveText);
   const list = useText(tasksText);
   const typed = useArchiveSearch();
   const search = useDeferredValue(typed);
-  const { data, failed, retry } = useHistory(useIsFocused() ? readArchive : null);
-  const items = useMemo(() => {
+  const [whole, setWhole] = useState(false);
+  const readWhole = useCallback(() => setWhole(true), []);
+  const query = whole ? wholeArchive : latestArchive;
+  const { data, failed, retry } = useHistory(useIsFocused() ? query : null);
+  const items = useMemo((): Item[] | undefined => {
+    if (!data) return undefined;
     const wanted = matching(search);
-    return data?.filter(({ task }) => wanted(task));
+    const found = data.items.filter(({ task }) => wanted(task));
+    if (data.complete) return found;
+    // A search needs the rest at once, and scrolling only on nearing the end.
+    return search.trim() ? ['older', ...found] : [...found, 'older'];
   }, [data, search]);
 
   return (
@@ -112,8 +139,12 @@ export function TaskArchiveScreen(): ReactNode {
         <List
           items={items}
           keyOf={keyOf}
+          kindOf={kindOf}
           rowHeight={76}
-          renderItem={({ item }) => <ArchiveRow {...item} />}
+          renderItem={({ item }) =>
+            item === 'older' ? <OlderTasks onWanted={readWhole} /> : <ArchiveRow {...item} />
+          }
+          testID="archive-list"
           contentContainerStyle={gutter}
           empty={
             search.trim() ? (
@@ -130,6 +161,7 @@ export function TaskArchiveScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingBottom: space.md },
+  older: { justifyContent: 'center', paddingTop: space.sm, paddingBottom: space.lg },
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1 },
   restore: { marginRight: space.md },
