@@ -63,20 +63,28 @@ export const correctSession =
     return { put: [withNote(corrected, note)] };
   };
 
+/** The rest of a deleted session still counts, but its note stays on no device or server. */
+export const sessionTombstone = (session: Draft<Session>): Draft<Session> =>
+  tombstone(withNote(session, ''));
+
+/** `deleted` is what `undoDeleteSession` takes. */
 export const deleteSession =
-  (shown: Draft<Session>): Command =>
+  (shown: Draft<Session>): Command<never, { deleted: Draft<Session> }> =>
   async (_state, context) => {
     const session = await latest(shown, context);
-    return session ? { put: [tombstone(session)] } : {};
+    return session && isLive(session)
+      ? { put: [sessionTombstone(session)], deleted: session }
+      : { deleted: shown };
   };
 
 export const undoDeleteSession =
-  (shown: Draft<Session>): Command =>
+  (before: Draft<Session>): Command =>
   async (_state, context) => {
-    const found = await latest(shown, context);
-    if (!found) return {};
+    const found = await latest(before, context);
+    if (!found || isLive(found)) return {};
     const { deleted, ...session } = found;
-    return { put: [{ ...session, taskId: await liveTaskId(session.taskId, context) }] };
+    const taskId = await liveTaskId(session.taskId, context);
+    return { put: [withNote({ ...session, taskId }, before.note ?? '')] };
   };
 
 /** It counts in statistics and goals, and pays nothing. */

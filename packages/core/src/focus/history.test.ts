@@ -110,6 +110,15 @@ describe('corrections', () => {
     expect([(await month()).sessions, coinsOf(state())]).toEqual([1, 5]);
   });
 
+  test('a deleted session’s note is stored nowhere, and the undo brings it back', async () => {
+    const { device, run, month, sessions } = await withSessions(['2027-03-17 09:00']);
+    await run(correctSession(sessions[0], { note: 'A secret' }));
+    const { deleted } = await run(deleteSession(sessions[0]));
+    expect([...device.storage.data.values()].join()).not.toContain('A secret');
+    await run(undoDeleteSession(deleted));
+    expect((await month()).days[0].sessions).toMatchObject([{ note: 'A secret' }]);
+  });
+
   const BY_HAND = { date: '2027-03-17', startMinute: 90, minutes: 45, taskId: 'maths', note: '' };
 
   test('one added by hand counts for its goal and day, and earns nothing', async () => {

@@ -1,5 +1,6 @@
 import { countDays } from '../calendar/day-mask';
 import type { Pace } from '../files/file';
+import { sessionTombstone } from '../focus/corrections';
 import { type Draft, isLive, type Stored, tombstone } from '../records/record';
 import { pagesUnder } from '../store/catalog';
 import type { Command, Refusal } from '../store/command';
@@ -34,7 +35,7 @@ export const undoImport =
       const taskIds: string[] = [];
       for (const record of (await history.page(page)).filter(wasAdded)) {
         if (record.kind === 'task') taskIds.push(record.id);
-        else put.push(tombstone(record));
+        else put.push(record.kind === 'session' ? sessionTombstone(record) : tombstone(record));
         if (record.kind === 'completion') {
           removedDays.set(record.taskId, (removedDays.get(record.taskId) ?? 0) + 1);
         }

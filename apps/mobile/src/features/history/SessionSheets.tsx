@@ -37,11 +37,12 @@ export function EditSheet({ session, ...shared }: Shared & { session: Session })
   const { actualMin, taskId, note = '', coins, xp } = session;
 
   async function remove(): Promise<void> {
-    if ((await perform(deleteSession(session))).refused) return;
+    const outcome = await perform(deleteSession(session));
+    if (outcome.refused) return;
     shared.onClose();
     toast(t.deleted, {
       label: common.undo,
-      onPress: () => void perform(undoDeleteSession(session)),
+      onPress: () => void perform(undoDeleteSession(outcome.deleted)),
     });
   }
 
