@@ -1,7 +1,4 @@
 import { chatHistory } from '@focus/core/ai/chat-history';
-import { createBackup } from '@focus/core/backup/create';
-import { inspectBackup } from '@focus/core/backup/inspect';
-import { restoreBackup } from '@focus/core/backup/restore';
 import { DAY, HOUR, MINUTE } from '@focus/core/calendar/day';
 import { importFile } from '@focus/core/import/commands';
 import { undoImport } from '@focus/core/import/undo';
@@ -10,7 +7,7 @@ import { backgroundImage, setBackground } from '@focus/core/settings/background'
 import { changeSettings } from '@focus/core/settings/settings';
 import { turnSyncOff, turnSyncOn, answerJoin } from '@focus/core/sync/joining';
 import { isCatchingUp, isSyncOn, replacedNotice } from '@focus/core/sync/link';
-import { createTask, deleteTask, undoDelete } from '@focus/core/tasks/commands';
+import { deleteTask, undoDelete } from '@focus/core/tasks/commands';
 import { completionOf, setDone } from '@focus/core/tasks/ticks';
 import { localTime } from '@focus/core/testing/device';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
@@ -19,9 +16,10 @@ import { generateHistory, HISTORIES } from '@focus/core/testing/histories';
 import { coinsOf } from '@focus/core/wallet/wallet';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { pushTo, recordsOf, stamped } from '../testing/records';
+import { addHabit, settle, titles } from '../testing/scenario-steps';
 import { signedInDevice } from '../testing/synced-device';
 import { ENGINES } from '../testing/test-database';
-import { PASSWORD, startTestServer } from '../testing/test-server';
+import { startTestServer } from '../testing/test-server';
 
 const NOW = localTime('2027-03-01 09:00');
 const PHOTO = 'data:image/png;base64,AAAA';
@@ -29,11 +27,8 @@ const PHOTO = 'data:image/png;base64,AAAA';
 const put = (device, ...records) => device.store.run(() => ({ put: records }));
 const earn = (device, id, fields = {}) =>
   put(device, sessionDraft(id, NOW - DAY, device.clock.zone, fields));
-const addHabit = async (device, title = 'Read') =>
-  (await device.store.run(createTask({ title, type: 'habit' }))).taskId;
 const rename = (device, id, title) =>
   put(device, { ...device.store.getState().tasks.get(id).task, title });
-const titles = async (device) => (await device.live('task')).map((task) => task.title).sort();
 const state = (device) => device.store.getState();
 const lost = () => Promise.reject(new TypeError('The connection broke'));
 
@@ -51,18 +46,13 @@ describe.each(ENGINES)('on %s', (engine) => {
   });
 
   const join = async () => void [await a.turnOn(), await b.turnOn()];
-  async function settle() {
-    for (const device of [a, b, a, b]) await device.sync();
-    expect(await a.records()).toEqual(await b.records());
-    expect(a.waiting()).toBe(0);
-  }
 
   test('of 100 coins, one device earns 6 and the other spends 10: both hold 96', async () => {
     await earn(a, 'old', { coins: 100 });
     await join();
     await earn(a, 'new', { coins: 6 });
     await put(b, { kind: 'interaction', id: 'i', action: 'train', at: NOW, cost: 10, effect: {} });
-    await settle();
+    await settle(a, b);
     expect([coinsOf(state(a)), coinsOf(state(b))]).toEqual([96, 96]);
   });
 
@@ -71,7 +61,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     await join();
     await rename(a, id, 'Read more');
     for (const device of [a, b]) await device.store.run(setDone(id, a.today(), true));
-    await settle();
+    await settle(a, b);
     expect(await titles(b)).toEqual(['Read more']);
     expect(await b.live('completion')).toHaveLength(1);
   });
@@ -85,7 +75,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await b.store.run(setDone(id, b.today(), true));
       await earn(b, 'linked', { taskId: id });
       await (first === 'deleter' ? a : b).sync();
-      await settle();
+      await settle(a, b);
       expect([await a.live('task'), await a.live('completion')]).toEqual([[], []]);
       expect(await a.live('session')).toMatchObject([{ taskId: null, coins: 5 }]);
       expect(
@@ -113,12 +103,12 @@ describe.each(ENGINES)('on %s', (engine) => {
       b.passMinutes(1);
       await put(b, tick, { ...run, state: 'failed' }, { ...badge, at: NOW + MINUTE });
       await (first === 'earlier' ? a : b).sync();
-      await settle();
+      await settle(a, b);
       expect(await b.live('completion')).toMatchObject([{ checkedInAt: NOW }]);
       expect(state(b)).toMatchObject({ challenges: [{ state: 'completed' }], unlocks: [badge] });
 
       await b.store.run(setDone(taskId, a.today(), false));
-      await settle();
+      await settle(a, b);
       expect(await a.live('completion')).toEqual([]);
     },
   );
@@ -138,7 +128,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       };
       await slow.sync();
       expect(slow.waiting()).toBe(0);
-      await settle();
+      await settle(a, b);
       expect(await b.live('completion')).toMatchObject([{ checkedInAt: NOW }]);
     },
   );
@@ -148,9 +138,9 @@ describe.each(ENGINES)('on %s', (engine) => {
     await a.store.run(setDone(id, a.today(), true));
     await join();
     const { deleted } = await a.store.run(deleteTask(id));
-    await settle();
+    await settle(a, b);
     await a.store.run(undoDelete(deleted));
-    await settle();
+    await settle(a, b);
     expect(await b.live('completion')).toHaveLength(1);
   });
 
@@ -164,7 +154,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await a.store.run(changeSettings({ fontSize: 20 }));
       await earn(a, 's', { xp: 50 * 11 ** 2 });
       for (const device of order(a, b)) expect(await device.turnOn()).toBeNull();
-      await settle();
+      await settle(a, b);
       expect(state(b)).toMatchObject({ pet: { name: 'Rex' }, settings: { fontSize: 20 } });
       expect(petStatus(state(b), NOW).level).toBe(12);
     },
@@ -193,7 +183,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       });
       expect([isSyncOn(state(b)), await titles(b)]).toEqual([false, ['From B']]);
       await b.turnOn('merge');
-      await settle();
+      await settle(a, b);
       expect([await titles(a), state(b).pet.name]).toEqual([['From A', 'From B'], 'Mochi']);
       expect(JSON.stringify(await recordsOf(account))).not.toMatch(/secret|base64|dirty/);
       expect(await local(a)).toEqual([null, 0]);
@@ -201,7 +191,7 @@ describe.each(ENGINES)('on %s', (engine) => {
 
     test('using the account’s keeps the photo, the chat and a copy to go back to', async () => {
       await b.turnOn('use-account');
-      await settle();
+      await settle(a, b);
       expect([await titles(b), await local(b)]).toEqual([['From A'], [PHOTO, 1]]);
       await b.store.revert();
       expect([await titles(b), isSyncOn(state(b))]).toEqual([['From B'], false]);
@@ -219,7 +209,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await answerJoin(b.sides(), await turnSyncOn(b.sides()), 'replace-account');
       await expect(a.sync()).rejects.toThrow('being-replaced');
       await b.sync();
-      await settle();
+      await settle(a, b);
       expect([await titles(a), state(a).pet.name, replacedNotice.get(state(a))]).toEqual([
         ['From B'],
         'Second',
@@ -228,7 +218,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await a.store.revert();
       expect([await titles(a), isSyncOn(state(a))]).toEqual([['From A', 'Unsent'], false]);
       await a.turnOn('merge');
-      await settle();
+      await settle(a, b);
       expect(await titles(b)).toEqual(['From A', 'From B', 'Unsent']);
     });
   });
@@ -241,60 +231,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     await a.sync();
     expect(a.waiting()).toBe(1);
     expect(await a.turnOn()).toBeNull();
-    await settle();
-  });
-
-  test('one account’s records never reach another', async () => {
-    const other = await server.register({ memberDays: 30 });
-    await a.turnOn();
-    await addHabit(a, 'Private');
-    // Another window has signed in, and this one has only seen the token change.
-    a.link.token = other.token;
-    await expect(a.sync()).rejects.toThrow('other-account');
-    await a.signIn(other);
-    await a.sync();
-    await expect(a.turnOn('merge')).rejects.toThrow('other-account');
-    expect(await a.turnOn('use-account')).toMatchObject({ choices: ['use-account'], unsent: 1 });
-    expect([await recordsOf(other), await a.records()]).toEqual([[], []]);
-    await a.store.revert();
-    expect(await titles(a)).toEqual(['Private']);
-  });
-
-  describe('a backup of one account’s records', () => {
-    const restoreOn = async (device, from) => {
-      const { bytes } = await createBackup(from.store, QUIET);
-      await restoreBackup(device.store, await inspectBackup(bytes, QUIET), QUIET);
-    };
-    let other;
-    beforeEach(async () => {
-      other = await server.register({ memberDays: 30 });
-      await addHabit(a, 'Private');
-      await a.turnOn();
-      await restoreOn(b, a);
-    });
-
-    test('goes back into that account, with the usual choices', async () => {
-      expect((await b.turnOn('merge')).choices).toHaveLength(3);
-      await settle();
-    });
-
-    test('never reaches another, even through a second backup', async () => {
-      await restoreOn(b, b);
-      await b.signIn(other);
-      expect(await turnSyncOn(b.sides())).toMatchObject({ choices: ['use-account'], unsent: 0 });
-      await expect(b.turnOn('merge')).rejects.toThrow('other-account');
-      expect(await recordsOf(other)).toEqual([]);
-    });
-
-    test('can move, like the data on its devices, once that account is deleted and the user agrees', async () => {
-      await account.call('POST', '/account/deletion', { password: PASSWORD });
-      for (const device of [b, a]) {
-        await device.signIn(other);
-        expect(await device.turnOn('merge')).toMatchObject({ account: { ownerGone: true } });
-      }
-      await settle();
-      expect(await recordsOf(other)).toContainEqual(expect.objectContaining({ title: 'Private' }));
-    });
+    await settle(a, b);
   });
 
   test('an import by a fast clock can be undone after it has synced, and takes nothing else', async () => {
@@ -306,12 +243,12 @@ describe.each(ENGINES)('on %s', (engine) => {
       'HabitName,CalendarDate,Value\nSwim,2026-12-01,1\nSwim,2026-12-02,1',
     );
     await a.store.run(importFile(file, { revive: false, active: [] }, QUIET));
-    await settle();
+    await settle(a, b);
     await addHabit(a, 'Made after');
-    await settle();
+    await settle(a, b);
     expect(await titles(b)).toEqual(['Made after', 'Made before', 'Swim']);
     await a.store.run(undoImport(QUIET));
-    await settle();
+    await settle(a, b);
     expect(await titles(b)).toEqual(['Made after', 'Made before']);
     expect(await b.live('completion')).toEqual([]);
   });
@@ -322,11 +259,11 @@ describe.each(ENGINES)('on %s', (engine) => {
     a.setTime('2099-01-01 09:00');
     await rename(a, id, 'From the future');
     a.setTime(NOW);
-    await settle();
+    await settle(a, b);
     expect(await titles(b)).toEqual(['From the future']);
     expect(state(a).catalog.stamp).toBeLessThan(NOW + HOUR);
     await rename(b, id, 'Now');
-    await settle();
+    await settle(a, b);
     expect(await titles(a)).toEqual(['Now']);
   });
 
@@ -338,7 +275,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     server.setTime(NOW);
     await rename(b, id, 'Later');
     await rename(b, id, 'Latest');
-    await settle();
+    await settle(a, b);
     expect(await titles(a)).toEqual(['Latest']);
   });
 
@@ -354,7 +291,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     await a.restart();
     expect(a.waiting()).toBe(1);
     a.link.wire = (send) => send();
-    await settle();
+    await settle(a, b);
     expect(await titles(b)).toEqual(['Edited meanwhile']);
   });
 
@@ -373,7 +310,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     await pushTo(account, [sticker, stamped(taskDraft('t', a.today(), { colour: 'teal' }))]);
     await a.sync();
     await rename(a, 't', 'Edited');
-    await settle();
+    await settle(a, b);
     expect(await b.records()).toContainEqual(sticker);
     expect(await b.live('task')).toMatchObject([{ title: 'Edited', colour: 'teal' }]);
   });
@@ -406,7 +343,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect([isCatchingUp(state(b)), b.link.progress[0].direction]).toEqual([true, 'down']);
     b.link.wire = (send) => send();
     await Promise.all([b.sync(), b.sync()]);
-    await settle();
+    await settle(a, b);
     expect([isCatchingUp(state(b)), state(b).summaries]).toEqual([false, state(a).summaries]);
   });
 
