@@ -3,6 +3,7 @@ import { ACTIONS } from '@focus/core/pet/interactions';
 import { completionOf } from '@focus/core/tasks/ticks';
 import { sessionDraft, taskDraft } from '@focus/core/testing/drafts';
 import { expect, test } from './support/app';
+import { readProfile } from './support/recount';
 import { everyKindOfTask } from './support/tasks';
 
 const focused = (fields) => ({
@@ -90,6 +91,22 @@ test('many badges make one moment, and the grid shows what is left', async ({ ap
   await expect(app.id('achievements-tally')).toContainText(/^4 of/);
   await expect(app.id('badge-first-session')).toContainText('17 Mar 2027');
   await expect(app.id('badge-hours-10')).toContainText('2 / 10');
+});
+
+test('news waits until the chat is left, whose newest reply it would cover', async ({
+  app,
+  page,
+}) => {
+  await app.open('/pet/chat', focused({ actualMin: 120, locked: true }));
+  await app.id('chat-input').waitFor();
+  const stored = async () => new Map(await page.evaluate(readProfile)).has('unlock');
+  await expect.poll(stored).toBe(true);
+  await page.waitForLoadState('networkidle');
+  await page.clock.runFor(1000);
+  expect(await app.id('celebration').count()).toBe(0);
+  await page.clock.runFor(5000);
+  await app.tap('back');
+  await expect(app.id('celebration')).toContainText('4 new badges');
 });
 
 test('a goal finished on a day long past earns its badge, clear of the screen’s header', async ({

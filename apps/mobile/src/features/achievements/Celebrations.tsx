@@ -6,7 +6,8 @@ import { announcedLevel, claimLevel, levelIn, stagedLevel } from '@focus/core/pe
 import { petStatus } from '@focus/core/pet/status';
 import type { State } from '@focus/core/store/state';
 import { isCatchingUp } from '@focus/core/sync/link';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { navigationRef } from '../../navigation/routes';
 import { clock } from '../../platform/clock';
 import { store, useStore } from '../../state/store';
 import { onStateOrTime } from '../../state/time';
@@ -55,11 +56,20 @@ function Announcement(props: { news: News; onDone(news: null): void }): ReactNod
   return banner && <banner.NewsBanner {...props} />;
 }
 
-/** Watches for levels and badges. A moment waits for a session to end, and for a toast to leave its place. */
+const onNavigation = (listener: () => void): (() => void) =>
+  navigationRef.addListener('state', listener);
+const isChatting = (): boolean =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'PetChat';
+
+/**
+ * Watches for levels and badges. A moment waits for a session to end, and for its place to be free
+ * of a toast and of the chat's newest reply.
+ */
 export function Celebrations(): ReactNode {
   const [news, setNews] = useState<News | null>(null);
   const focusing = useStore((state) => runningSession.get(state) !== null);
   const toasting = useToastShown();
+  const chatting = useSyncExternalStore(onNavigation, isChatting);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -78,5 +88,7 @@ export function Celebrations(): ReactNode {
     };
   }, []);
 
-  return news && !focusing && !toasting && <Announcement news={news} onDone={setNews} />;
+  return (
+    news && !focusing && !toasting && !chatting && <Announcement news={news} onDone={setNews} />
+  );
 }
