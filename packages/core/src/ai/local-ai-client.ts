@@ -42,8 +42,11 @@ const advice: Answer = (asked) => {
 
 /** The first that matches answers. */
 const ANSWERS: [RegExp, Answer][] = [
-  [/\btrial|\bexperiment|尝试|实验/, (a) => [trialLine(a.summary, a.language) ?? text(a).noTrial]],
-  [/\b(tired|sleepy|exhausted)|累|困(?!难)|疲/, (a) => [text(a).energy.low]],
+  [
+    /\btrial|\bexperiment|尝试|实验(?![报室课])/,
+    (a) => [trialLine(a.summary, a.language) ?? text(a).noTrial],
+  ],
+  [/\b(tired|sleepy|exhausted)|(^|[^积])累(?![计积])|困(?!难)|疲/, (a) => [text(a).energy.low]],
   [/\b(stress|anxi|worr|nervous|overwhelm)|压力|焦虑|紧张/, (a) => [text(a).mood.stressed]],
   [
     /\b(sad|down|lonely|unhappy)\b|难过|低落|伤心|孤独|心情不好|不开心|好烦|考砸/,
