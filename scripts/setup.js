@@ -31,6 +31,7 @@ const SOURCE_FOLDERS = [
   'apps/server/src',
   'apps/mobile/src',
   'apps/mobile/public',
+  'apps/mobile/sounds',
 ];
 const SOURCE_FILES = [
   'package.json',
