@@ -72,7 +72,7 @@ export const dataText = defineText(
     csv: {
       sessions: { title: 'Focus sessions', detail: 'CSV, a row for each session' },
       tasks: { title: 'Tasks', detail: 'CSV, with goals and habits' },
-      completions: { title: 'Ticks', detail: 'CSV, a row for each day done' },
+      completions: { title: 'Ticks', detail: 'CSV, a row for each task and day' },
     },
     auto: {
       title: 'Automatic export',
@@ -158,7 +158,7 @@ export const dataText = defineText(
     csv: {
       sessions: { title: '专注记录', detail: 'CSV 表格，每次专注一行' },
       tasks: { title: '任务', detail: 'CSV 表格，含目标和习惯' },
-      completions: { title: '打卡记录', detail: 'CSV 表格，每次打卡一行' },
+      completions: { title: '打卡记录', detail: 'CSV 表格，按任务每天一行' },
     },
     auto: {
       title: '自动导出',

@@ -82,7 +82,7 @@ export const resultText = defineText(
     completed: 'Well done',
     stopped: 'Every minute counts',
     short: 'A short one',
-    shortBody: 'Sessions earn coins and XP from five minutes.',
+    shortBody: 'A session needs five minutes to earn coins and XP.',
     forfeited: 'Next time, then',
     'gave-up': 'You gave up a locked session, so it earned nothing.',
     left: 'You were away for more than 10 seconds, so this counts as giving up.',

@@ -71,8 +71,7 @@ export function SessionForm(props: Props): ReactNode {
       task.id === initial.taskId;
     if (same && !props.changed) return onClose();
     setView('asking');
-    const question = { title: t.discardTitle, action: t.discard, cancel: t.keepEditing };
-    if (await confirm({ ...question, danger: true })) onClose();
+    if (await confirm({ ...common.discard, danger: true })) onClose();
     else setView('form');
   }
 

@@ -32,9 +32,6 @@ export const historyText = defineText(
     gone: 'This session was deleted on another device.',
     deleted: 'Session deleted',
     added: 'Session added',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   {
     add: '补记专注',
@@ -66,8 +63,5 @@ export const historyText = defineText(
     gone: '这条记录已在其他设备上删除。',
     deleted: '已删除这条记录',
     added: '已补记',
-    discardTitle: '要放弃这些修改吗？',
-    discard: '放弃修改',
-    keepEditing: '继续编辑',
   },
 );

@@ -65,7 +65,7 @@ export const syncText = defineText(
     offlineDetail: '联网后会自动继续。',
     failed: '同步未完成',
     paused: '同步已暂停',
-    lapsed: '续费后自动恢复，数据不会丢失。',
+    lapsed: '会员恢复后会自动继续，数据不会丢失。',
     unverified: '请联网验证会员资格。',
     syncNow: '立即同步',
     joinTitle: '本机和云端都有记录',

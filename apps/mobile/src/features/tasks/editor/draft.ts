@@ -12,6 +12,7 @@ import { currentRepeat } from '@focus/core/tasks/schedule';
 import type { Task, TaskType } from '@focus/core/tasks/schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { commonText } from '../../../i18n/common';
 import { useText } from '../../../i18n/text';
 import { perform } from '../../../state/perform';
 import { useToday } from '../../../state/time';
@@ -47,6 +48,7 @@ const endsDailyHabit = (saved: Task, form: TaskForm, today: Day): boolean =>
 
 export function useTaskDraft(saved?: Task, type?: TaskType): TaskDraft {
   const t = useText(editorText);
+  const common = useText(commonText);
   const navigation = useNavigation();
   const today = useToday();
   const [opened] = useState(() => (saved ? formOf(saved) : blankForm(today, type)));
@@ -59,8 +61,7 @@ export function useTaskDraft(saved?: Task, type?: TaskType): TaskDraft {
   const problems = tried ? problemsIn(form, today, target) : {};
 
   usePreventRemove(JSON.stringify(form) !== JSON.stringify(opened), async ({ data }) => {
-    const question = { title: t.discard, action: t.discardAction, cancel: t.keepEditing };
-    if (leaving.current || (await confirm({ ...question, danger: true }))) {
+    if (leaving.current || (await confirm({ ...common.discard, danger: true }))) {
       navigation.dispatch(data.action);
     }
   });

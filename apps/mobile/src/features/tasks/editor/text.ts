@@ -54,9 +54,6 @@ export const editorText = defineText(
     note: 'Note',
     check: (fields: string[]) => `Not saved yet. Please check: ${fields.join(', ')}.`,
     gone: 'This task was deleted meanwhile. Save again to keep it as a new task.',
-    discard: 'Discard your changes?',
-    discardAction: 'Discard',
-    keepEditing: 'Keep editing',
     problems: {
       empty: 'Give the task a title.',
       'too-long': commonText.en.tooLong(TITLE_MAX),
@@ -122,9 +119,6 @@ export const editorText = defineText(
     note: '备注',
     check: (fields) => `还没保存，请检查：${fields.join('、')}。`,
     gone: '这个任务刚刚被删除了。再点一次保存，可以存为新任务。',
-    discard: '要放弃这些修改吗？',
-    discardAction: '放弃修改',
-    keepEditing: '继续编辑',
     problems: {
       empty: '请填写任务标题。',
       'too-long': commonText.zh.tooLong(TITLE_MAX),
