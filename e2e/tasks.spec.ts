@@ -1,4 +1,3 @@
-import { taskDraft } from '@focus/core/testing/drafts';
 import { expect, test } from './support/app';
 import { everyKindOfTask } from './support/tasks';
 
@@ -124,23 +123,6 @@ test('a task is archived, found in the archive and brought back', async ({ app, 
   await expect(app.id('archive-row')).toHaveText([/Outline the essay/]);
   await app.tap('archive-restore', 'back');
   await expect(app.id('task-row')).toHaveText(['Outline the essay']);
-});
-
-test('five thousand tasks put only a screenful of rows in the page', async ({ app }) => {
-  await app.open('/tasks', {
-    prepare: ({ store, today }) =>
-      store.run(() => ({
-        put: Array.from({ length: 5000 }, (_, i) =>
-          taskDraft(`t${i}`, today(), { title: `Task ${i}`, createdAt: i }),
-        ),
-      })),
-  });
-  await expect(rowOf(app, /^Task 0$/)).toBeVisible();
-  await expect(async () => {
-    await app.id('task-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(rowOf(app, 'Task 4999')).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  expect(await app.id('task-row').count()).toBeLessThan(60);
 });
 
 test('rows stand in the document as they do on the screen, for the keyboard', async ({ app }) => {

@@ -1,7 +1,7 @@
-import { PASSWORD } from '../support/accounts';
+import { PASSWORD, register } from '../support/accounts';
 import { expect } from '../support/app';
 import { tour } from '../support/shots';
-import { registerRival } from '../support/sync';
+import { openSyncing, registerRival } from '../support/sync';
 
 const RIVALS = {
   早起的鸟: 612,
@@ -50,4 +50,18 @@ tour('accounts, sync and the leaderboard', async ({ app, page, server, open, sho
   await app.goto('/leaderboard');
   await app.id('leaderboard-row').first().waitFor();
   await shot('leaderboard');
+});
+
+tour('data whose account is gone', async ({ app, server, open, shot }) => {
+  const gone = await openSyncing({ ...app, open }, server, '/account', { history: 'light' });
+  await expect(app.id('sync-state')).toContainText(/Synced|已同步/);
+  await gone.call('POST', '/account/deletion', { password: PASSWORD });
+  const { displayName } = await register(server, { member: true });
+  await app.goto('/account');
+  await app.id('account-name').fill(displayName);
+  await app.id('account-password').fill(PASSWORD);
+  await shot('account-gone');
+  await app.tap('account-sign-in', 'sync-switch');
+  await app.id('sync-join').waitFor();
+  await shot('sync-account-gone');
 });
