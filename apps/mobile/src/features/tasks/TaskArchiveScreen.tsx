@@ -105,6 +105,7 @@ export function TaskArchiveScreen(): ReactNode {
   const list = useText(tasksText);
   const typed = useArchiveSearch();
   const search = useDeferredValue(typed);
+  const searching = search.trim() !== '';
   const [whole, setWhole] = useState(false);
   const readWhole = useCallback(() => setWhole(true), []);
   const query = whole ? wholeArchive : latestArchive;
@@ -115,8 +116,8 @@ export function TaskArchiveScreen(): ReactNode {
     const found = data.items.filter(({ task }) => wanted(task));
     if (data.complete) return found;
     // A search needs the rest at once, and scrolling only on nearing the end.
-    return search.trim() ? ['older', ...found] : [...found, 'older'];
-  }, [data, search]);
+    return searching ? ['older', ...found] : [...found, 'older'];
+  }, [data, search, searching]);
 
   return (
     <Screen title={list.archive} scroll={false}>
@@ -137,6 +138,8 @@ export function TaskArchiveScreen(): ReactNode {
         <LoadingState />
       ) : (
         <List
+          // A search begins at the top, where it says that it is still looking.
+          key={searching ? 'found' : 'all'}
           items={items}
           keyOf={keyOf}
           kindOf={kindOf}
@@ -147,7 +150,7 @@ export function TaskArchiveScreen(): ReactNode {
           testID="archive-list"
           contentContainerStyle={gutter}
           empty={
-            search.trim() ? (
+            searching ? (
               <EmptyState glyph={Search} title={list.noMatch} body={t.noMatchBody} />
             ) : (
               <EmptyState glyph={Archive} title={t.empty} body={t.emptyBody} />
