@@ -27,7 +27,7 @@ export const challengeText = defineText(
     daysDone: (done: number, days: number) => `${done} of ${days} days done`,
     midnight: 'midnight',
     deadline: (time: string, left: string) => `Check in before ${time}: ${left} left.`,
-    checkInToday: 'Done for today',
+    checkInToday: 'Check in for today',
     checkIn: 'Check in',
     checkedIn: (done: number, days: number) => `Checked in: ${done} of ${days} days.`,
     tickedOnly: 'Today’s habit is ticked, but not yet checked in for your challenge.',

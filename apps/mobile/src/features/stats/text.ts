@@ -125,7 +125,7 @@ export const statsText = defineText(
     notYet: '还没到',
 
     runningTotal: '累计走势',
-    versus: (now, before) => `${now}，上期 ${before}`,
+    versus: (now, before) => `${now}，同期 ${before}`,
 
     byTask: '时间花在哪',
     otherTasks: '其他任务',

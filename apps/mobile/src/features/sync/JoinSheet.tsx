@@ -54,7 +54,8 @@ export function JoinSheet({
   const [choice, setChoice] = useState(question.choices[0]!);
   const [progress, onProgress] = useState<Progress | null>(null);
   const foreign = !question.choices.includes('merge');
-  const { ownerGone } = question.account;
+  const { ownerGone, hasHistory, petName } = question.account;
+  const keepsOwnPet = !petName || (!hasHistory && question.device.hasHistory);
   const restored = useStore(restoredProfile.get) === question.profile;
   const answer = (): Promise<void> =>
     attempt.run(() => answerJoin({ ...sides, onProgress }, question, choice).then(onClose));
@@ -67,9 +68,7 @@ export function JoinSheet({
     >
       {foreign && <Text tone="muted">{t.foreignBody}</Text>}
       {ownerGone && <Text tone="muted">{t.orphanBody}</Text>}
-      {restored && !foreign && question.account.hasHistory && (
-        <Banner text={t.restored} testID="sync-restored" />
-      )}
+      {restored && !foreign && hasHistory && <Banner text={t.restored} testID="sync-restored" />}
       {question.unsent > 0 && <Banner text={t.unsent(question.unsent)} />}
       <Row wrap style={styles.sides}>
         <Side title={t.device} glyph={Smartphone} held={question.device} />
@@ -82,7 +81,7 @@ export function JoinSheet({
             role="radio"
             aria-checked={each === choice}
             title={t.choices[each][0]!}
-            detail={t.choices[each][1]}
+            detail={each === 'merge' && keepsOwnPet ? t.mergeOwnPet : t.choices[each][1]}
             end={
               <Icon
                 glyph={each === choice ? CircleCheck : Circle}

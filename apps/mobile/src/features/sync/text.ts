@@ -41,6 +41,7 @@ export const syncText = defineText(
         'Deletes the account’s data. Your other devices will follow this one.',
       ],
     },
+    mergeOwnPet: 'Keeps the history of both, and this device’s pet.',
     actions: {
       merge: 'Merge and sync',
       'use-account': 'Use the account’s data',
@@ -88,6 +89,7 @@ export const syncText = defineText(
       'use-account': ['使用云端数据', '本机数据会另存为一份恢复副本。'],
       'replace-account': ['覆盖云端数据', '删除云端数据，其他设备也将以本机为准。'],
     },
+    mergeOwnPet: '两边的记录都保留，宠物以本机的为准。',
     actions: {
       merge: '合并两边的记录',
       'use-account': '使用云端数据',
