@@ -36,6 +36,8 @@ export function openWal(file: string, onError: (error: Error) => void): Wal {
     const library = createRequire(import.meta.url).resolve('better-sqlite3');
     return new Worker(CHECKPOINTER, { eval: true, workerData: { file, library } });
   });
+  /** Never closed: closing any descriptor of a file drops the locks that SQLite holds on it. */
+  let database: number | undefined;
   let [copying, copiedAt] = [false, 0];
 
   return {
@@ -46,6 +48,8 @@ export function openWal(file: string, onError: (error: Error) => void): Wal {
       [copying, copiedAt] = [true, changes];
       void checkpointer
         .ask(null)
+        // SQLite leaves that to the checkpoint that ends the log, which holds up the event loop.
+        .then(() => syncToDisk((database ??= openSync(file, 'r+'))))
         .catch(onError)
         .finally(() => (copying = false));
     },

@@ -1,7 +1,10 @@
 import { isRanked } from '@focus/core/leaderboard/minutes';
+import type { AnyRecord } from '@focus/core/records/schema';
 import { compileIsSound, type Position, pushSchema } from '@focus/core/sync/schema';
 import { safeParse } from 'secure-json-parse';
-import { MAX_NESTING, nestsDeeperThan } from '../http/nesting';
+import { MAX_NESTING } from '../http/nesting';
+import { outlineOf } from './outline';
+import { SEPARATOR } from './separator';
 
 /** A sound record, ready to store. A list crosses between threads faster than an object does. */
 export type Arrival = [
@@ -12,33 +15,57 @@ export type Arrival = [
   /** The start of a session that can count on the leaderboard, or else 0. */
   rankedAt: number,
   size: number,
-  body: string,
+  /** Where it starts in the push's `bodies`. */
+  start: number,
 ];
 
 export interface CheckedPush extends Position {
   /** Null stands for a record that is not sound. */
   records: (Arrival | null)[];
+  /** The sound records as they were sent, joined as in a segment, so that the main thread never handles their text. */
+  bodies: Uint8Array;
 }
 
 const isSound = compileIsSound();
+const SEPARATOR_BYTES = [...Buffer.from(SEPARATOR)];
 
-function arrivalOf(record: unknown): Arrival | null {
-  if (!isSound(record)) return null;
-  const body = JSON.stringify(record);
-  return [
-    `${record.kind} ${record.id}`,
-    record.updatedAt,
-    record.deviceId,
-    record.deleted ? 1 : 0,
-    record.kind === 'session' && isRanked(record) ? record.startedAt : 0,
-    Buffer.byteLength(body),
-    body,
-  ];
+/** In JSON they stand only where a space means the same. */
+function blankLineBreaks(json: Buffer): void {
+  for (let at = json.indexOf('\n'); at >= 0; at = json.indexOf('\n', at)) json.write(' ', at);
 }
 
+const arrivalOf = (record: AnyRecord, size: number, start: number): Arrival => [
+  `${record.kind} ${record.id}`,
+  record.updatedAt,
+  record.deviceId,
+  record.deleted ? 1 : 0,
+  record.kind === 'session' && isRanked(record) ? record.startedAt : 0,
+  size,
+  start,
+];
+
 /** All the work of a push that needs no database. Null if the request is to be refused whole. */
-export function checkPush(text: string): CheckedPush | null {
-  const sent: unknown = safeParse(text);
-  const push = nestsDeeperThan(sent, MAX_NESTING) ? undefined : pushSchema.safeParse(sent).data;
-  return push ? { ...push, records: push.records.map(arrivalOf) } : null;
+export function checkPush(json: Buffer): CheckedPush | null {
+  const push = pushSchema.safeParse(safeParse(json.toString())).data;
+  if (!push) return null;
+  const { spans, depth } = outlineOf(json);
+  if (depth > MAX_NESTING) return null;
+
+  blankLineBreaks(json);
+  // Each record is moved forward to its place, which is cheaper than copying it between two buffers.
+  const room = spans.length * SEPARATOR.length;
+  const bodies = Buffer.allocUnsafe(room + json.length);
+  bodies.set(json, room);
+  let [nested, next] = [0, 0];
+  const records = push.records.map((record) => {
+    if (typeof record !== 'object' || record === null) return null;
+    const { start, end } = spans[nested++]!;
+    if (!isSound(record)) return null;
+    const arrival = arrivalOf(record, end - start, next);
+    bodies.copyWithin(next, room + start, room + end);
+    next += end - start;
+    for (const byte of SEPARATOR_BYTES) bodies[next++] = byte;
+    return arrival;
+  });
+  return { epoch: push.epoch, logId: push.logId, cursor: push.cursor, records, bodies };
 }

@@ -6,7 +6,7 @@ import { isSqlite } from '../database/sqlite';
 import { Refused } from '../http/errors';
 import type { SyncTables } from './migration';
 
-type Head = SyncTables['sync_heads'];
+export type Head = SyncTables['sync_heads'];
 
 export const EMPTY = { seq: 0, bytes: 0, latest_stamp: 0 };
 

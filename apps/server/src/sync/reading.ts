@@ -6,7 +6,8 @@ import { prepared } from '../database/prepared';
 import { utf8Of } from '../database/utf8';
 import { free } from '../http/free';
 import { readHead } from './heads';
-import { bodyAt, SEPARATOR } from './segments';
+import { bodyAt } from './segments';
+import { SEPARATOR } from './separator';
 
 const PAGE_BYTES = 512 * 1024;
 

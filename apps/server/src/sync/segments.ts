@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { insertRows, prepared } from '../database/prepared';
 import type { SyncTables } from './migration';
+import { SEPARATOR } from './separator';
 
 /**
  * Records that arrived one after another are stored in one row, a segment, because a row costs
@@ -10,8 +11,6 @@ import type { SyncTables } from './migration';
  */
 type Segment = SyncTables['segments'];
 
-/** JSON text has no line break of its own, and a segment with these is the inside of an array. */
-export const SEPARATOR = ',\n';
 /** It fits in one of SQLite's pages, where it is cached. An edit rewrites the rest of its segment. */
 const SEGMENT_BYTES = 7900;
 
@@ -19,45 +18,47 @@ export interface Entry {
   seq: number;
   size: number;
   ranked_at: number | null;
-  body: string;
+  /** Where its text starts in the bytes that come with it. */
+  start: number;
 }
 
-const continues = (segment: Segment, entry: Entry): boolean =>
-  segment.seq === entry.seq - entry.size &&
-  entry.seq - segment.after <= SEGMENT_BYTES &&
-  (segment.ranked_at === null) === (entry.ranked_at === null);
+/** A segment whose text is the bytes from `start` to `end`. */
+type Span = Omit<Segment, 'account_id' | 'bodies'> & { start: number; end: number };
 
-function pack(account_id: string, entries: readonly Entry[]): Segment[] {
-  const segments: Segment[] = [];
+const continues = (span: Span, entry: Entry): boolean =>
+  span.seq === entry.seq - entry.size &&
+  span.end + SEPARATOR.length === entry.start &&
+  entry.seq - span.after <= SEGMENT_BYTES &&
+  (span.ranked_at === null) === (entry.ranked_at === null);
+
+function pack(entries: readonly Entry[]): Span[] {
+  const spans: Span[] = [];
   for (const entry of entries) {
-    const { seq, size, ranked_at, body } = entry;
-    const last = segments.at(-1);
+    const { seq, size, ranked_at, start } = entry;
+    const last = spans.at(-1);
     if (last && continues(last, entry)) {
       last.seq = seq;
       last.count++;
       last.ranked_at &&= Math.max(last.ranked_at, ranked_at!);
-      last.bodies += SEPARATOR + body;
-    } else segments.push({ account_id, after: seq - size, seq, count: 1, ranked_at, bodies: body });
+      last.end = start + size;
+    } else spans.push({ after: seq - size, seq, count: 1, ranked_at, start, end: start + size });
   }
-  return segments;
+  return spans;
 }
 
-function unpack({ after, ranked_at, bodies }: Segment): Entry[] {
+function unpack({ after, ranked_at, bodies }: Segment): (Entry & { body: string })[] {
   let seq = after;
-  return bodies.split(SEPARATOR).map((body) => {
-    const size = Buffer.byteLength(body);
-    return { seq: (seq += size), size, ranked_at, body };
+  return bodies.split(SEPARATOR).map((body, i) => {
+    const [size, start] = [Buffer.byteLength(body), seq - after + i * SEPARATOR.length];
+    return { seq: (seq += size), size, ranked_at, start, body };
   });
 }
 
-const insertSegments = insertRows('segments', [
-  'account_id',
-  'after',
-  'seq',
-  'count',
-  'ranked_at',
-  'bodies',
-]);
+const insertSegments = insertRows(
+  'segments',
+  ['account_id', 'after', 'seq', 'count', 'ranked_at', 'bodies'],
+  { utf8: 'bodies' },
+);
 
 const selectHolder = prepared((db, accountId: string, seq: number) =>
   db
@@ -74,8 +75,18 @@ const deleteSegment = prepared((db, accountId: string, seq: number) =>
 );
 
 /** Takes entries in the order of their `seq`. */
-export const addEntries = (trx: Database, accountId: string, entries: Entry[]): Promise<void> =>
-  insertSegments(trx, pack(accountId, entries));
+export function addEntries(
+  trx: Database,
+  account_id: string,
+  entries: readonly Entry[],
+  bytes: Uint8Array,
+): Promise<unknown> {
+  const segments = pack(entries).map(({ after, seq, count, ranked_at, start, end }) => {
+    const bodies = Buffer.from(bytes.buffer, bytes.byteOffset + start, end - start);
+    return { account_id, after, seq, count, ranked_at, bodies };
+  });
+  return insertSegments(trx, segments);
+}
 
 /** Cuts records out of their segments. The others keep their `seq`. */
 export async function removeEntries(
@@ -91,7 +102,7 @@ export async function removeEntries(
     reached = segment.seq;
     await deleteSegment(trx, accountId, segment.seq);
     const kept = unpack(segment).filter((entry) => !removed.has(entry.seq));
-    await addEntries(trx, accountId, kept);
+    await addEntries(trx, accountId, kept, Buffer.from(segment.bodies));
   }
 }
 

@@ -1,17 +1,13 @@
 import { isLater, type Stamp } from '@focus/core/records/record';
 import { RECORD_BYTES, STAMP_LEEWAY } from '@focus/core/sync/limits';
 import type { Lineage, Receipt, RefusalReason } from '@focus/core/sync/schema';
-import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { chunksOf, insertRows, prepared } from '../database/prepared';
 import { Refused } from '../http/errors';
 import { RANKED_FOR } from '../leaderboard/standings';
 import type { Arrival, CheckedPush } from './checking';
-import { EMPTY, lockLineage, saveHead } from './heads';
-import type { SyncTables } from './migration';
+import { EMPTY, type Head, lockLineage, saveHead } from './heads';
 import { addEntries, type Entry, removeEntries } from './segments';
-
-type Version = SyncTables['versions'];
+import { addIfAllNew, findVersions, saveVersions, type Version } from './versions';
 
 export interface Writer {
   accountId: string;
@@ -34,47 +30,23 @@ const isUnseenRival = (held: Version | undefined, sent: Stamp, cursor = Infinity
   held.seq > cursor &&
   (held.updated_at !== sent.updatedAt || held.device_id !== sent.deviceId);
 
-// For `in`, SQLite would first build an index of the keys, which takes as long as finding them.
-const selectVersions = prepared((db, head: number, ...keys: string[]) =>
-  db
-    .selectFrom(
-      sql<{ column1: string }>`(values ${sql.join(keys.map((key) => sql`(${key})`))})`.as('wanted'),
-    )
-    .crossJoin('versions')
-    .selectAll('versions')
-    .where('head', '=', head)
-    .whereRef('key', '=', 'column1'),
-);
-
-const saveVersions = insertRows(
-  'versions',
-  ['head', 'key', 'seq', 'updated_at', 'device_id', 'deleted', 'size'],
-  ['head', 'key'],
-);
-
-async function findHeld(
-  trx: Database,
-  head: number,
-  keys: string[],
-): Promise<Map<string, Version>> {
-  const held = new Map<string, Version>();
-  for (const chunk of chunksOf(keys)) {
-    for (const row of await selectVersions(trx, head, ...chunk)) held.set(row.key, row);
-  }
-  return held;
+/** What a push comes to. */
+interface Plan {
+  head: Head;
+  taken: (Version & Entry)[];
+  /** The `seq` of each version that gives way. */
+  replaced: number[];
+  refused: Receipt['refused'];
 }
 
 /** Keeps each record that is later than the one held. An earlier one is acknowledged and dropped. */
-export async function writeRecords(
-  trx: Database,
-  writer: Writer,
+function planPush(
+  { now, quota }: Writer,
   push: CheckedPush,
-): Promise<Receipt> {
-  const { accountId, now, quota } = writer;
-  const head = await lockLineage(trx, accountId, push);
-  const keys = push.records.filter((arrival) => arrival !== null).map(([key]) => key);
-  const held = await findHeld(trx, head.number, keys);
-  const before = head.seq;
+  before: Head,
+  held: ReadonlyMap<string, Version>,
+): Plan {
+  const head = { ...before };
   // If this server's clock was once ahead, the account's stamps are too, and must still be passed.
   const stampLimit = Math.max(now + STAMP_LEEWAY, head.latest_stamp + 1);
   const rows = new Map<string, Version & Entry>();
@@ -82,7 +54,7 @@ export async function writeRecords(
 
   function take(arrival: Arrival | null): RefusalReason | undefined {
     if (!arrival) return 'invalid-record';
-    const [key, updatedAt, deviceId, deleted, rankedAt, size, body] = arrival;
+    const [key, updatedAt, deviceId, deleted, rankedAt, size, start] = arrival;
     if (updatedAt > stampLimit) return 'future-stamp';
     const old = rows.get(key) ?? held.get(key);
     const stamp = { updatedAt, deviceId };
@@ -109,7 +81,7 @@ export async function writeRecords(
       deleted,
       size,
       ranked_at,
-      body,
+      start,
     });
   }
 
@@ -118,14 +90,45 @@ export async function writeRecords(
     const reason = take(arrival);
     if (reason) refused.push({ index, reason });
   });
-  if (rows.size > 0) {
-    const taken = [...rows.values()];
+  return { head, taken: [...rows.values()], replaced, refused };
+}
+
+/** A push this long is nearly always part of a first sync or an import. */
+const LIKELY_NEW_FROM = 50;
+
+/** Trying a long push as all new costs less than looking up each of its keys first. */
+async function writeVersions(
+  trx: Database,
+  writer: Writer,
+  push: CheckedPush,
+  head: Head,
+): Promise<Plan> {
+  if (push.records.length >= LIKELY_NEW_FROM) {
+    const plan = planPush(writer, push, head, new Map());
+    // A refusal can depend on what is held: a full account still takes edits.
+    if (plan.refused.length === 0 && (await addIfAllNew(trx, plan.taken))) return plan;
+  }
+  const keys = push.records.filter((arrival) => arrival !== null).map(([key]) => key);
+  const plan = planPush(writer, push, head, await findVersions(trx, head.number, keys));
+  await saveVersions(trx, plan.taken);
+  return plan;
+}
+
+export async function writeRecords(
+  trx: Database,
+  writer: Writer,
+  push: CheckedPush,
+): Promise<Receipt> {
+  const { accountId, now } = writer;
+  const before = await lockLineage(trx, accountId, push);
+  const { head, taken, replaced, refused } = await writeVersions(trx, writer, push, before);
+  if (taken.length > 0) {
     await removeEntries(trx, accountId, replaced);
-    await addEntries(trx, accountId, taken);
-    await saveVersions(trx, taken);
+    await addEntries(trx, accountId, taken, push.bodies);
     await saveHead(trx, head);
   }
-  return { refused, before, after: head.seq, stamp: Math.max(now, head.latest_stamp + 1) };
+  const stamp = Math.max(now, head.latest_stamp + 1);
+  return { refused, before: before.seq, after: head.seq, stamp };
 }
 
 export async function clearRecords(
