@@ -43,10 +43,11 @@ export function prepared<Values extends unknown[], Row>(
 /** Few enough that a prepared statement can be kept for every length. */
 const ROWS_PER_QUERY = 100;
 
-export const chunksOf = <T>(items: readonly T[], size = ROWS_PER_QUERY): T[][] =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
-    items.slice(i * size, (i + 1) * size),
-  );
+export function chunksOf<T>(items: readonly T[], size = ROWS_PER_QUERY): T[][] {
+  const chunks = [];
+  for (let from = 0; from < items.length; from += size) chunks.push(items.slice(from, from + size));
+  return chunks;
+}
 
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
 

@@ -1,17 +1,12 @@
 import { isUtf8 } from 'node:buffer';
 import { Worker } from 'node:worker_threads';
 import type { FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { Refused } from '../http/errors';
 import { free } from '../http/free';
 import { createThread } from '../thread';
 import { type CheckedPush, checkPush } from './checking';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    /** Set under `parsePushes`. Null if the body is to be refused. */
-    push: CheckedPush | null;
-  }
-}
 
 /** The build puts it beside the server. Run from its source, the server does without it. */
 const THREAD_FILE = new URL('./sync/checking-thread.js', import.meta.url);
@@ -32,20 +27,26 @@ function checkerOf(api: FastifyInstance): (bytes: Buffer) => Promise<CheckedPush
     IS_BUILT && bytes.length >= THREAD_FROM_BYTES ? thread.ask(bytes) : checkPush(bytes);
 }
 
-/** Sets `request.push` under `api`. A body that is no push goes the usual way, to be refused. */
+/** Makes each body under `api` a `CheckedPush`. Any other goes the usual way, to be refused. */
 export function parsePushes(api: FastifyInstance): void {
-  api.decorateRequest('push', null);
   const check = checkerOf(api);
   const parseAsUsual = api.getDefaultJsonParser('error', 'error');
+  api.setValidatorCompiler<ZodType>((route) => {
+    const validateAsUsual = validatorCompiler(route);
+    return (body: Partial<CheckedPush> | null) => {
+      if (body?.bodies instanceof Uint8Array) return true;
+      const outcome = validateAsUsual(body);
+      // What was parsed can pass if the deep part was under a name that is given twice.
+      return 'error' in (outcome as object) ? outcome : { error: new Refused(400, 'too-deep') };
+    };
+  });
   api.addContentTypeParser<Buffer>(
     'application/json',
     { parseAs: 'buffer' },
     (request, bytes, done) => {
       if (!isUtf8(bytes)) return done(new Refused(400, 'invalid-request', NOT_UTF8));
       check(bytes).then((push) => {
-        request.push = push;
-        // The route's schema has only the rest of it left to see.
-        if (push) done(null, { epoch: push.epoch, logId: push.logId, records: [] });
+        if (push) done(null, push);
         else void parseAsUsual(request, bytes.toString(), done);
         free(bytes);
       }, done);

@@ -12,8 +12,8 @@ import { accountExists } from '../accounts/accounts';
 import type { Context } from '../context';
 import type { Commits } from '../database/shared-commits';
 import type { Routes } from '../http/api';
-import { Refused } from '../http/errors';
 import { free } from '../http/free';
+import type { CheckedPush } from './checking';
 import { membersOnly } from './members-only';
 import { parsePushes } from './push-parser';
 import { readHoldings, readPage } from './reading';
@@ -69,11 +69,12 @@ export function syncRoutes(api: Routes, context: Context, commits: Commits): voi
       {
         onRequest: membersOnly(context),
         bodyLimit: PUSH_BYTES,
+        // The busiest route. Its receipt is typed, and holds nothing that a schema must strip.
+        serializerCompiler: () => JSON.stringify,
         schema: { summary: 'Push records', body: pushSchema, response: { 200: receiptSchema } },
       },
-      async ({ account, push }) => {
-        // The parsed body passed, so what nests too deep was under a name that is given twice.
-        if (!push) throw new Refused(400, 'too-deep');
+      async ({ account, body }) => {
+        const push = body as CheckedPush;
         const receipt = await atomically((trx) => writeRecords(trx, writer(account.id), push));
         free(push.bodies);
         return receipt;
