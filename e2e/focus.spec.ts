@@ -187,3 +187,15 @@ test('the task focused on most lately is offered first, whatever the others’ p
   await app.tap('focus-task');
   await expect(app.id('task-choice')).toHaveText([/./, 'new', 'old']);
 });
+
+test('a click on text leaves no caret under the session, for the browser to seek in each frame', async ({
+  app,
+  page,
+}) => {
+  const selection = () => page.evaluate(() => getSelection().type);
+  await app.open('/focus');
+  await page.getByRole('heading', { level: 1 }).click();
+  expect(await selection()).toBe('Caret');
+  await start(app);
+  await expect.poll(selection).toBe('None');
+});

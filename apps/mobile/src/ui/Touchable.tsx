@@ -1,37 +1,16 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Pressable, type PressableProps } from '../platform/Pressable';
 import { TARGET } from './tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress(): void;
-  style?: StyleProp<ViewStyle>;
-}
+export type TouchableProps = PressableProps;
 
 /** The base of everything that can be tapped: thumb-sized, with a pressed look, and usable by keyboard. */
-export function Touchable({
-  role = 'button',
-  style,
-  onPress,
-  disabled,
-  ...rest
-}: TouchableProps): ReactNode {
+export function Touchable({ role = 'button', style, ...rest }: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
       {...rest}
     />
   );
@@ -39,6 +18,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET },
-  pressed: { opacity: 0.72, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.45 },
 });
