@@ -6,6 +6,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 import {
   compileHints,
   dropFirefoxRule,
+  nameChartCode,
   preloadFirstScreen,
   requiresAsImports,
   worklets,
@@ -62,6 +63,7 @@ export default defineConfig(async ({ mode }) => ({
     dropFirefoxRule(),
     compileHints(),
     preloadFirstScreen(),
+    nameChartCode(),
     { ...(await worklets()), apply: 'build' },
     VitePWA({
       injectRegister: false,
