@@ -92,6 +92,7 @@ export function SessionScreen({ running }: { running: RunningSession }): ReactNo
         <TimerFace
           caption={useCaption(running, reached)}
           dimmed={watch.paused}
+          small={asks}
           hideDigits={mode === 'free' && hideDigits && !asks}
         />
         {!asks && (

@@ -61,6 +61,8 @@ function Digits({ width, dimmed }: { width: number; dimmed?: boolean }): ReactNo
   );
 }
 
+const SMALLEST_RING = 228;
+
 /** Sizes that leave room for the controls on a short phone. */
 export function useTimerSizes(): { ring: number; scene: number } {
   const { width, height } = useWindowDimensions();
@@ -68,7 +70,7 @@ export function useTimerSizes(): { ring: number; scene: number } {
   const fit = (size: number, min: number, max: number): number =>
     Math.round(Math.min(max, width - 48, Math.max(min, size)));
   return {
-    ring: fit(height * 0.31, 228, 320),
+    ring: fit(height * 0.31, SMALLEST_RING, 320),
     scene: fit(((height - 500) * 0.75) / Math.max(1, scale), 120, 320),
   };
 }
@@ -77,11 +79,14 @@ interface Props {
   caption: string;
   dimmed?: boolean;
   hideDigits?: boolean;
+  /** Leaves room for a card above it. */
+  small?: boolean;
 }
 
-export function TimerFace({ caption, dimmed, hideDigits }: Props): ReactNode {
+export function TimerFace({ caption, dimmed, hideDigits, small }: Props): ReactNode {
   const t = useText(sessionText);
-  const { ring } = useTimerSizes();
+  const sizes = useTimerSizes();
+  const ring = small ? Math.min(sizes.ring, SMALLEST_RING) : sizes.ring;
   return (
     <LiveRing size={ring} full={hideDigits}>
       <Column center style={{ width: ring - 40 }}>
