@@ -61,7 +61,8 @@ function Digits({ width, dimmed }: { width: number; dimmed?: boolean }): ReactNo
   );
 }
 
-const SMALLEST_RING = 228;
+/** The least that holds three digits of minutes with room to spare. */
+const SMALL_RING = 244;
 
 /** Sizes that leave room for the controls on a short phone. */
 export function useTimerSizes(): { ring: number; scene: number } {
@@ -70,7 +71,7 @@ export function useTimerSizes(): { ring: number; scene: number } {
   const fit = (size: number, min: number, max: number): number =>
     Math.round(Math.min(max, width - 48, Math.max(min, size)));
   return {
-    ring: fit(height * 0.31, SMALLEST_RING, 320),
+    ring: fit(height * 0.31, 228, 320),
     scene: fit(((height - 500) * 0.75) / Math.max(1, scale), 120, 320),
   };
 }
@@ -86,7 +87,7 @@ interface Props {
 export function TimerFace({ caption, dimmed, hideDigits, small }: Props): ReactNode {
   const t = useText(sessionText);
   const sizes = useTimerSizes();
-  const ring = small ? Math.min(sizes.ring, SMALLEST_RING) : sizes.ring;
+  const ring = small ? Math.min(sizes.ring, SMALL_RING) : sizes.ring;
   return (
     <LiveRing size={ring} full={hideDigits}>
       <Column center style={{ width: ring - 40 }}>
