@@ -25,10 +25,6 @@ import { statsText } from './text';
 
 const AdviceCard = deferred(async () => (await import('../coach/AdviceCard')).AdviceCard);
 
-function Advice(): ReactNode {
-  return useAfterCharts() ? <AdviceCard /> : null;
-}
-
 interface Figures {
   stats: PeriodStats;
   efficiency: Efficiency;
@@ -41,18 +37,28 @@ const figuresOf =
     efficiency: await weekEfficiency(state, context),
   });
 
-const LowerCards = memo(function LowerCards({ stats, efficiency }: Figures): ReactNode {
+/** Out of view when the screen opens, so they wait for the first chart. */
+function FarCards({ stats }: Pick<Figures, 'stats'>): ReactNode {
   const member = useMember();
+  if (!useAfterCharts()) return null;
   return (
     <>
-      <EfficiencyCard efficiency={efficiency} />
-      <Advice />
+      <AdviceCard />
       <TrendCard stats={stats} />
       <TimeByTaskCard stats={stats} />
       <CompletionCard stats={stats} />
       <HabitsCard stats={stats} />
       {member && <WeekdayHoursCard stats={stats} />}
       {member ? <HeatmapCard stats={stats} /> : <LockedCard />}
+    </>
+  );
+}
+
+const LowerCards = memo(function LowerCards({ stats, efficiency }: Figures): ReactNode {
+  return (
+    <>
+      <EfficiencyCard efficiency={efficiency} />
+      <FarCards stats={stats} />
     </>
   );
 });

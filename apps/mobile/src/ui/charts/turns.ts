@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { prepareGraphics } from '../../platform/graphics';
 import type { Plot } from './Plot';
 
@@ -40,8 +40,9 @@ export function usePlot(): { Loaded?: typeof Plot; failed?: true } {
 export function useAfterCharts(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setReady(true), LONGEST_WAIT_MS);
-    void turn.then(() => setReady(true));
+    const show = (): void => startTransition(() => setReady(true));
+    const timer = setTimeout(show, LONGEST_WAIT_MS);
+    void turn.then(show);
     return () => clearTimeout(timer);
   }, []);
   return ready;
