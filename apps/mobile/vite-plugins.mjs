@@ -82,18 +82,6 @@ export const preloadFirstScreen = () => ({
   },
 });
 
-/** Tells graphics.web.ts which file to fetch while CanvasKit starts. */
-export const nameChartCode = () => ({
-  name: 'name-chart-code',
-  apply: 'build',
-  transformIndexHtml(_html, { bundle }) {
-    const { fileName } = Object.values(bundle).find((file) => file.name === 'Plot');
-    return [
-      { tag: 'meta', attrs: { name: 'chart-code', content: `/${fileName}` }, injectTo: 'head' },
-    ];
-  },
-});
-
 const FIREFOX_RULE = /"button::-moz-focus-inner[^"]*",/;
 
 /**

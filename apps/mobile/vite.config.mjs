@@ -6,7 +6,6 @@ import { VitePWA } from 'vite-plugin-pwa';
 import {
   compileHints,
   dropFirefoxRule,
-  nameChartCode,
   preloadFirstScreen,
   requiresAsImports,
   worklets,
@@ -63,7 +62,6 @@ export default defineConfig(async ({ mode }) => ({
     dropFirefoxRule(),
     compileHints(),
     preloadFirstScreen(),
-    nameChartCode(),
     { ...(await worklets()), apply: 'build' },
     VitePWA({
       injectRegister: false,
