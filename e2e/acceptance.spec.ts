@@ -109,6 +109,8 @@ test.describe('with notifications allowed', () => {
     expect(await shown()).toEqual([]);
 
     await app.passMinutes(1);
+    // The card comes once the browser has shown the notification, so listing them cannot race with that.
+    await expect(app.id('reminder-card')).toBeVisible();
     await expect.poll(shown).toEqual([['Read', 'Done', 'Snooze 10 min']]);
 
     // What the system does when the notification's Done is pressed.
